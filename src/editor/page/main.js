@@ -1,0 +1,91 @@
+// The page inside the WebView. docs/guide/documents.md lists the messages that drive it.
+import { Editor } from '@tiptap/core';
+import { Placeholder, TrailingNode } from '@tiptap/extensions';
+
+import { listenToApp, postToApp } from './bridge';
+import { getToolbarState, runCommand } from './commands';
+import { createPlainTextContent } from './documentText';
+import { schemaExtensions } from './extensions';
+import { highlightMatches, highlightQuotes, Highlights, scrollToQuote } from './highlights';
+import { cleanPastedHtml } from './pastedHtml';
+import { reportReaderEvents } from './readerEvents';
+
+// Serializing a long document on every keystroke would delay typing.
+const CHANGE_THROTTLE_MS = 100;
+const CARET_MARGIN_PX = 48;
+
+let editor = null;
+let changeTimer = null;
+
+function reportChange() {
+  clearTimeout(changeTimer);
+  changeTimer = null;
+  postToApp('change', { html: editor.getHTML(), text: editor.getText({ blockSeparator: '\n' }) });
+}
+
+function getEditingOptions() {
+  return {
+    extensions: [
+      ...schemaExtensions,
+      TrailingNode,
+      Placeholder.configure({ placeholder: 'Start writing' }),
+    ],
+    editorProps: {
+      attributes: { role: 'textbox', 'aria-label': 'Document text', 'aria-multiline': 'true' },
+      transformPastedHTML: cleanPastedHtml,
+      scrollMargin: CARET_MARGIN_PX,
+      scrollThreshold: CARET_MARGIN_PX,
+    },
+    onUpdate: ({ transaction }) => {
+      // The trailing paragraph is appended to the first transaction, even to a mere focus.
+      if (transaction.docChanged) changeTimer ??= setTimeout(reportChange, CHANGE_THROTTLE_MS);
+    },
+    onBlur: () => changeTimer !== null && reportChange(),
+    onTransaction: (event) => postToApp('toolbarState', { state: getToolbarState(event.editor) }),
+  };
+}
+
+function getReadingOptions() {
+  return {
+    editable: false,
+    extensions: [...schemaExtensions, Highlights],
+    editorProps: { attributes: { role: 'document', 'aria-label': 'Document text' } },
+  };
+}
+
+function loadContent({ html, plainText, isEditable }) {
+  const { scrollY } = window;
+  clearTimeout(changeTimer);
+  changeTimer = null;
+  editor?.destroy();
+  editor = new Editor({
+    element: document.querySelector('main'),
+    content: html ?? createPlainTextContent(plainText),
+    parseOptions: { preserveWhitespace: true },
+    ...(isEditable ? getEditingOptions() : getReadingOptions()),
+  });
+  window.scrollTo(0, scrollY);
+  postToApp('loaded');
+}
+
+listenToApp({
+  setAppearance: ({ cssVariables }) => {
+    for (const [name, value] of Object.entries(cssVariables)) {
+      document.documentElement.style.setProperty(name, value);
+    }
+  },
+  load: loadContent,
+  runCommand: ({ name, argument }) => runCommand(editor, name, argument),
+  find: (query) => postToApp('matchCount', { count: highlightMatches(editor, query) }),
+  setQuotes: ({ comments }) => highlightQuotes(editor, comments),
+  scrollToQuote: ({ commentId }) => scrollToQuote(commentId),
+  clearSelection: () => document.getSelection().removeAllRanges(),
+  blur: () => editor.commands.blur(),
+});
+
+reportReaderEvents(() => editor);
+
+// The viewport shrinks when the keyboard opens, which can leave the caret behind the toolbar.
+window.addEventListener('resize', () => editor?.isFocused && editor.commands.scrollIntoView());
+
+postToApp('ready');
