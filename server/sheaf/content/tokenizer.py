@@ -1,0 +1,100 @@
+"""The one tokenizer for indexed text, queries and highlights."""
+
+import unicodedata
+from functools import lru_cache
+from typing import NamedTuple
+
+import regex
+import Stemmer
+
+MAX_WORD_LENGTH = 64
+CACHE_SIZE = 100_000
+
+# Scripts written without spaces between words, and Hangul, whose particles attach to the noun.
+UNSPACED_CHARACTER = (
+    r"[[\p{Han}\p{Hiragana}\p{Katakana}\p{Hangul}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}"
+    r"\u30fc\uff70\uff9e\uff9f]&&[\p{L}\p{M}\p{Nl}]]"
+)
+WORD_CHARACTER = rf"[[\p{{L}}\p{{N}}]--{UNSPACED_CHARACTER}]"
+# Marks and invisible characters continue a word. A zero-width space (U+200B) separates words.
+WORD_EXTENDER = r"[[\p{M}\p{Cf}\ufffe]--\u200b]"
+# An unspaced run continues over one line break, because PDF and OCR text wraps inside words.
+TOKEN_PATTERN = regex.compile(
+    rf"(?V1){WORD_CHARACTER}[{WORD_CHARACTER}{WORD_EXTENDER}]*"
+    rf"|(?P<run>(?:{UNSPACED_CHARACTER}{WORD_EXTENDER}*(?:\r?\n(?={UNSPACED_CHARACTER}))?)+)"
+)
+ASCII_TOKEN_PATTERN = regex.compile(r"[a-zA-Z0-9]+")
+GRAPHEME_PATTERN = regex.compile(r"(?![\r\n])\X")
+UNSPACED_PATTERN = regex.compile(rf"(?V1){UNSPACED_CHARACTER}")
+# Accents and the optional vowel marks of Hebrew and Arabic. Other marks distinguish words.
+IGNORED_CHARACTER_PATTERN = regex.compile(
+    r"[\u0300-\u036f\u0591-\u05c7\u0640\u064b-\u065f\u0670\p{Variation_Selector}]"
+    r"|[^\p{L}\p{N}\p{M}]"
+)
+# Letters that Unicode does not decompose.
+LETTER_FOLDING = str.maketrans(
+    {"ł": "l", "ø": "o", "đ": "d", "ð": "d", "ħ": "h", "ı": "i", "æ": "ae", "œ": "oe", "þ": "th"}
+)
+
+
+class Token(NamedTuple):
+    """A word, or one character of an unspaced script, with its offsets in the original text.
+
+    `word` is the normalized form, which phrases compare. `term` is the index key: the word's
+    stem, or in an unspaced script the character joined with the next one (a bigram).
+    """
+
+    word: str
+    term: str
+    start: int
+    end: int
+
+
+def normalize_word(word: str) -> str:
+    """Folds case, accents and compatibility forms, and removes invisible characters."""
+    folded = unicodedata.normalize("NFKD", unicodedata.normalize("NFKD", word).casefold())
+    stripped = IGNORED_CHARACTER_PATTERN.sub("", folded).translate(LETTER_FOLDING)
+    return unicodedata.normalize("NFC", stripped)[:MAX_WORD_LENGTH]
+
+
+def stem_words(words: list[str]) -> list[str]:
+    # A Stemmer is not thread-safe, and without its own cache it is cheap to create.
+    stems: list[str] = Stemmer.Stemmer("english", 0).stemWords(words)
+    return stems
+
+
+def is_unspaced(word: str) -> bool:
+    return not word.isascii() and UNSPACED_PATTERN.match(word) is not None
+
+
+def tokenize(text: str) -> list[Token]:
+    tokens = []
+    pattern = ASCII_TOKEN_PATTERN if text.isascii() else TOKEN_PATTERN
+    for match in pattern.finditer(text):
+        start, end = match.span()
+        if match.lastgroup == "run":
+            tokens.extend(_tokenize_unspaced_run(text, start, end))
+            continue
+        word, term = _analyze_word(text[start : min(end, start + 4 * MAX_WORD_LENGTH)])
+        if word:
+            tokens.append(Token(word, term, start, end))
+    return tokens
+
+
+@lru_cache(maxsize=CACHE_SIZE)
+def _analyze_word(original_word: str) -> tuple[str, str]:
+    word = normalize_word(original_word)
+    return word, stem_words([word])[0]
+
+
+def _tokenize_unspaced_run(text: str, start: int, end: int) -> list[Token]:
+    characters = [
+        (word, match.span())
+        for match in GRAPHEME_PATTERN.finditer(text, start, end)
+        if (word := _analyze_word(match[0])[0])
+    ]
+    next_words = [word for word, _ in characters[1:]] + [""]
+    return [
+        Token(word, word + next_word, *span)
+        for (word, span), next_word in zip(characters, next_words, strict=False)
+    ]
