@@ -30,6 +30,7 @@ export const schemaExtensions = [
       defaultProtocol: 'https',
       HTMLAttributes: { target: null, rel: null },
       isAllowedUri: isAllowedLink,
+      shouldAutoLink: isAllowedLink,
     },
   }),
   TaskList,

@@ -8,6 +8,7 @@ from sheaf.content.diff.words import find_matches, get_token_keys, split_tokens
 
 # Two lines are related when they share this fraction of the shorter line's words.
 MIN_SHARED_WORD_FRACTION = 0.5
+MAX_UNCUT_LINE_COUNT = 40
 
 
 class LineGroup(NamedTuple):
@@ -30,8 +31,24 @@ def align_lines(old_lines: list[str], new_lines: list[str]) -> Iterator[LineGrou
 def _align_changed_lines(
     gap: LineGroup, old_lines: list[str], new_lines: list[str]
 ) -> Iterator[LineGroup]:
+    """Cuts a long gap at similar lines, since aligning its words at once takes quadratic time."""
+    while len(gap.old) + len(gap.new) > MAX_UNCUT_LINE_COUNT:
+        similar_pair = _find_similar_pair(gap, old_lines, new_lines)
+        if similar_pair is None:
+            break
+        old_index, new_index = similar_pair
+        skipped = LineGroup(range(gap.old.start, old_index), range(gap.new.start, new_index))
+        yield from _align_by_words(skipped, old_lines, new_lines)
+        yield LineGroup(range(old_index, old_index + 1), range(new_index, new_index + 1))
+        gap = LineGroup(range(old_index + 1, gap.old.stop), range(new_index + 1, gap.new.stop))
+    yield from _align_by_words(gap, old_lines, new_lines)
+
+
+def _align_by_words(
+    gap: LineGroup, old_lines: list[str], new_lines: list[str]
+) -> Iterator[LineGroup]:
     old_end, new_end = gap.old.start, gap.new.start
-    if gap.old and gap.new and not _is_edited_in_place(gap, old_lines, new_lines):
+    if gap.old and gap.new and len(gap.old) + len(gap.new) > 2:
         for group in _find_related_groups(gap, old_lines, new_lines):
             yield from _align_by_position(
                 range(old_end, group.old.start), range(new_end, group.new.start)
@@ -41,14 +58,21 @@ def _align_changed_lines(
     yield from _align_by_position(range(old_end, gap.old.stop), range(new_end, gap.new.stop))
 
 
-def _is_edited_in_place(gap: LineGroup, old_lines: list[str], new_lines: list[str]) -> bool:
-    """Detects the common case, which needs no word alignment across lines."""
-    if len(gap.old) != len(gap.new):
-        return False
-    return len(gap.old) == 1 or all(
-        _is_similar(old_lines[old_index].split(), new_lines[new_index].split())
-        for old_index, new_index in zip(gap.old, gap.new, strict=True)
-    )
+def _find_similar_pair(
+    gap: LineGroup, old_lines: list[str], new_lines: list[str]
+) -> tuple[int, int] | None:
+    """Returns the indexes of the similar pair of lines that is nearest to the start of `gap`."""
+    for skipped_count in range(MAX_UNCUT_LINE_COUNT):
+        for old_offset in range(skipped_count + 1):
+            old_index = gap.old.start + old_offset
+            new_index = gap.new.start + skipped_count - old_offset
+            if (
+                old_index in gap.old
+                and new_index in gap.new
+                and _is_similar(old_lines[old_index].split(), new_lines[new_index].split())
+            ):
+                return old_index, new_index
+    return None
 
 
 def _is_similar(old_words: list[str], new_words: list[str]) -> bool:
