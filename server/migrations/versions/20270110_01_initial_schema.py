@@ -1,0 +1,805 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "20270110_01"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "company",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("root_folder_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["member.id"],
+            name=op.f("company_owner_id_fkey"),
+            initially="DEFERRED",
+            deferrable=True,
+            use_alter=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["root_folder_id"],
+            ["folder.id"],
+            name=op.f("company_root_folder_id_fkey"),
+            initially="DEFERRED",
+            deferrable=True,
+            use_alter=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("company_pkey")),
+    )
+    op.create_table(
+        "job",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("queue", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("run_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("failed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("job_pkey")),
+    )
+    op.create_index(
+        op.f("job_queue_run_at_index"),
+        "job",
+        ["queue", "run_at"],
+        unique=False,
+        postgresql_where=sa.text("failed_at IS NULL"),
+    )
+    op.create_table(
+        "rate_limit",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("use_count", sa.Integer(), nullable=False),
+        sa.Column("resets_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("rate_limit_pkey")),
+    )
+    op.create_table(
+        "sign_in_code",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("sign_in_code_pkey")),
+    )
+    op.create_table(
+        "user_account",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("user_account_pkey")),
+        sa.UniqueConstraint("email", name=op.f("user_account_email_key")),
+    )
+    op.create_table(
+        "member",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("superior_id", sa.Uuid(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("member_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["superior_id"], ["member.id"], name=op.f("member_superior_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("member_user_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("member_pkey")),
+    )
+    op.create_index(
+        op.f("member_company_id_email_index"),
+        "member",
+        ["company_id", "email"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'removed'"),
+    )
+    op.create_index(op.f("member_company_id_index"), "member", ["company_id"], unique=False)
+    op.create_index(op.f("member_email_index"), "member", ["email"], unique=False)
+    op.create_index(op.f("member_superior_id_index"), "member", ["superior_id"], unique=False)
+    op.create_index(op.f("member_user_id_index"), "member", ["user_id"], unique=False)
+    op.create_table(
+        "user_session",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("user_session_user_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("user_session_pkey")),
+    )
+    op.create_index(op.f("user_session_user_id_index"), "user_session", ["user_id"], unique=False)
+    op.create_table(
+        "folder",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "sort_key",
+            sa.Text(),
+            sa.Computed(
+                "regexp_replace(regexp_replace(lower(name), '(\\d+)', '000000000000\\1', 'g'), '0*(\\d{12})', '\\1', 'g')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_shared", sa.Boolean(), nullable=False),
+        sa.Column("collect_mode", sa.Boolean(), nullable=False),
+        sa.Column("instructions", sa.Text(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_by_id", sa.Uuid(), nullable=True),
+        sa.Column("in_trash", sa.Boolean(), nullable=False),
+        sa.Column("in_shared", sa.Boolean(), nullable=False),
+        sa.Column("in_collect", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("folder_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["member.id"], name=op.f("folder_created_by_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["deleted_by_id"], ["member.id"], name=op.f("folder_deleted_by_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["parent_id"], ["folder.id"], name=op.f("folder_parent_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("folder_pkey")),
+    )
+    op.create_index(op.f("folder_company_id_index"), "folder", ["company_id"], unique=False)
+    op.create_index(
+        op.f("folder_deleted_at_index"),
+        "folder",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("folder_parent_id_sort_key_id_index"),
+        "folder",
+        ["parent_id", "sort_key", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("folder_parent_id_updated_at_id_index"),
+        "folder",
+        ["parent_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "follow_rule",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("target_type", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("triggers", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("muted", sa.Boolean(), nullable=False),
+        sa.Column("delivery_mode", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("follow_rule_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["member.id"], name=op.f("follow_rule_member_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("follow_rule_pkey")),
+        sa.UniqueConstraint(
+            "member_id", "target_id", name=op.f("follow_rule_member_id_target_id_key")
+        ),
+    )
+    op.create_index(op.f("follow_rule_target_id_index"), "follow_rule", ["target_id"], unique=False)
+    op.create_table(
+        "run",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("step_count", sa.Integer(), nullable=False),
+        sa.Column("completed_step_count", sa.Integer(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["company.id"], name=op.f("run_company_id_fkey")),
+        sa.ForeignKeyConstraint(["member_id"], ["member.id"], name=op.f("run_member_id_fkey")),
+        sa.PrimaryKeyConstraint("id", name=op.f("run_pkey")),
+    )
+    op.create_index(
+        op.f("run_member_id_started_at_id_index"),
+        "run",
+        ["member_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "saved_search",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("query", sa.Text(), nullable=False),
+        sa.Column("filters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("saved_search_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["member.id"], name=op.f("saved_search_member_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("saved_search_pkey")),
+    )
+    op.create_index(
+        op.f("saved_search_member_id_index"), "saved_search", ["member_id"], unique=False
+    )
+    op.create_table(
+        "stored_file",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("processing_status", sa.Text(), nullable=False),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("page_offsets", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("ocr_pages", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("stored_file_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["member.id"], name=op.f("stored_file_uploader_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("stored_file_pkey")),
+    )
+    op.create_table(
+        "document",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("search_key", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("folder_id", sa.Uuid(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "sort_key",
+            sa.Text(),
+            sa.Computed(
+                "regexp_replace(regexp_replace(lower(title), '(\\d+)', '000000000000\\1', 'g'), '0*(\\d{12})', '\\1', 'g')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("current_version", sa.Integer(), nullable=False),
+        sa.Column("approval_status", sa.Text(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_by_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("document_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["member.id"], name=op.f("document_created_by_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["deleted_by_id"], ["member.id"], name=op.f("document_deleted_by_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["folder_id"], ["folder.id"], name=op.f("document_folder_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["updated_by_id"], ["member.id"], name=op.f("document_updated_by_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("document_pkey")),
+        sa.UniqueConstraint("search_key", name=op.f("document_search_key_key")),
+        sa.UniqueConstraint("slug", name=op.f("document_slug_key")),
+    )
+    op.create_index(
+        op.f("document_company_id_updated_at_index"),
+        "document",
+        ["company_id", "updated_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("document_created_by_id_index"), "document", ["created_by_id"], unique=False
+    )
+    op.create_index(
+        op.f("document_deleted_at_index"),
+        "document",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("document_folder_id_sort_key_id_index"),
+        "document",
+        ["folder_id", "sort_key", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("document_folder_id_updated_at_id_index"),
+        "document",
+        ["folder_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "folder_ancestor",
+        sa.Column("folder_id", sa.Uuid(), nullable=False),
+        sa.Column("ancestor_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("distance", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ancestor_id"],
+            ["folder.id"],
+            name=op.f("folder_ancestor_ancestor_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("folder_ancestor_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["folder_id"],
+            ["folder.id"],
+            name=op.f("folder_ancestor_folder_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("folder_id", "ancestor_id", name=op.f("folder_ancestor_pkey")),
+    )
+    op.create_index(
+        op.f("folder_ancestor_ancestor_id_folder_id_index"),
+        "folder_ancestor",
+        ["ancestor_id", "folder_id"],
+        unique=False,
+    )
+    op.create_table(
+        "invite",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("invited_by_id", sa.Uuid(), nullable=False),
+        sa.Column("folder_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("invite_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["folder_id"], ["folder.id"], name=op.f("invite_folder_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["invited_by_id"], ["member.id"], name=op.f("invite_invited_by_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["member.id"], name=op.f("invite_member_id_fkey")),
+        sa.PrimaryKeyConstraint("id", name=op.f("invite_pkey")),
+        sa.UniqueConstraint("member_id", name=op.f("invite_member_id_key")),
+    )
+    op.create_table(
+        "step_log",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("file_ref", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("step_log_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["file_ref"], ["stored_file.id"], name=op.f("step_log_file_ref_fkey")
+        ),
+        sa.ForeignKeyConstraint(["run_id"], ["run.id"], name=op.f("step_log_run_id_fkey")),
+        sa.PrimaryKeyConstraint("id", name=op.f("step_log_pkey")),
+        sa.UniqueConstraint("run_id", "order", name=op.f("step_log_run_id_order_key")),
+    )
+    op.create_index(op.f("step_log_file_ref_index"), "step_log", ["file_ref"], unique=False)
+    op.create_table(
+        "access_grant",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("folder_id", sa.Uuid(), nullable=True),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Enum("view", "edit", "manage", name="role"), nullable=False),
+        sa.Column("granted_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(folder_id, document_id) = 1", name=op.f("access_grant_one_target_check")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("access_grant_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["document.id"],
+            name=op.f("access_grant_document_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["folder_id"],
+            ["folder.id"],
+            name=op.f("access_grant_folder_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["granted_by_id"], ["member.id"], name=op.f("access_grant_granted_by_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["member.id"], name=op.f("access_grant_member_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("access_grant_pkey")),
+        sa.UniqueConstraint(
+            "member_id", "document_id", name=op.f("access_grant_member_id_document_id_key")
+        ),
+        sa.UniqueConstraint(
+            "member_id", "folder_id", name=op.f("access_grant_member_id_folder_id_key")
+        ),
+    )
+    op.create_index(
+        op.f("access_grant_company_id_index"), "access_grant", ["company_id"], unique=False
+    )
+    op.create_index(
+        op.f("access_grant_document_id_index"), "access_grant", ["document_id"], unique=False
+    )
+    op.create_index(
+        op.f("access_grant_folder_id_index"), "access_grant", ["folder_id"], unique=False
+    )
+    op.create_index(
+        op.f("access_grant_granted_by_id_index"), "access_grant", ["granted_by_id"], unique=False
+    )
+    op.create_table(
+        "approval_request",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("version_number", sa.Integer(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("approval_request_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["document.id"],
+            name=op.f("approval_request_document_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["member.id"], name=op.f("approval_request_requester_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("approval_request_pkey")),
+    )
+    op.create_index(
+        op.f("approval_request_document_id_index"),
+        "approval_request",
+        ["document_id"],
+        unique=False,
+    )
+    op.create_index(
+        "approval_request_one_pending_index",
+        "approval_request",
+        ["document_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "comment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("version_number", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("anchor_text", sa.Text(), nullable=True),
+        sa.Column("suggested_text", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["member.id"], name=op.f("comment_author_id_fkey")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("comment_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["document.id"],
+            name=op.f("comment_document_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("comment_pkey")),
+    )
+    op.create_index(
+        op.f("comment_document_id_created_at_index"),
+        "comment",
+        ["document_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "doc_link",
+        sa.Column("from_document_id", sa.Uuid(), nullable=False),
+        sa.Column("to_document_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("doc_link_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["member.id"], name=op.f("doc_link_created_by_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["from_document_id"],
+            ["document.id"],
+            name=op.f("doc_link_from_document_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_document_id"],
+            ["document.id"],
+            name=op.f("doc_link_to_document_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("from_document_id", "to_document_id", name=op.f("doc_link_pkey")),
+    )
+    op.create_index(
+        op.f("doc_link_to_document_id_index"), "doc_link", ["to_document_id"], unique=False
+    )
+    op.create_table(
+        "external_share",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("recipient_label", sa.Text(), nullable=False),
+        sa.Column("max_openers", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("watermark", sa.Text(), nullable=False),
+        sa.Column("require_confirm", sa.Boolean(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("external_share_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["member.id"], name=op.f("external_share_created_by_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["document.id"],
+            name=op.f("external_share_document_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("external_share_pkey")),
+        sa.UniqueConstraint("token", name=op.f("external_share_token_key")),
+    )
+    op.create_index(
+        op.f("external_share_company_id_index"), "external_share", ["company_id"], unique=False
+    )
+    op.create_index(
+        op.f("external_share_created_by_id_index"),
+        "external_share",
+        ["created_by_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("external_share_document_id_index"), "external_share", ["document_id"], unique=False
+    )
+    op.create_table(
+        "read_mark",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("last_viewed_version", sa.Integer(), nullable=False),
+        sa.Column("viewed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("read_mark_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["document.id"],
+            name=op.f("read_mark_document_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["member.id"], name=op.f("read_mark_member_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("document_id", "member_id", name=op.f("read_mark_pkey")),
+    )
+    op.create_index(
+        op.f("read_mark_member_id_viewed_at_index"),
+        "read_mark",
+        ["member_id", "viewed_at"],
+        unique=False,
+    )
+    op.create_table(
+        "version",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("content_html", sa.Text(), nullable=True),
+        sa.Column("content_text", sa.Text(), nullable=True),
+        sa.Column("file_ref", sa.Uuid(), nullable=True),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("added_word_count", sa.Integer(), nullable=False),
+        sa.Column("removed_word_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["member.id"], name=op.f("version_author_id_fkey")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("version_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["document.id"],
+            name=op.f("version_document_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["file_ref"], ["stored_file.id"], name=op.f("version_file_ref_fkey")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("version_pkey")),
+        sa.UniqueConstraint("document_id", "number", name=op.f("version_document_id_number_key")),
+    )
+    op.create_index(op.f("version_file_ref_index"), "version", ["file_ref"], unique=False)
+    op.create_table(
+        "approver",
+        sa.Column("approval_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("decision", sa.Text(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["approval_id"],
+            ["approval_request.id"],
+            name=op.f("approver_approval_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("approver_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["member.id"], name=op.f("approver_member_id_fkey")),
+        sa.PrimaryKeyConstraint("approval_id", "member_id", name=op.f("approver_pkey")),
+    )
+    op.create_index(op.f("approver_member_id_index"), "approver", ["member_id"], unique=False)
+    op.create_table(
+        "event",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("folder_id", sa.Uuid(), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("approval_id", sa.Uuid(), nullable=True),
+        sa.Column("share_id", sa.Uuid(), nullable=True),
+        sa.Column("run_id", sa.Uuid(), nullable=True),
+        sa.Column("saved_search_id", sa.Uuid(), nullable=True),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["member.id"], name=op.f("event_actor_id_fkey")),
+        sa.ForeignKeyConstraint(
+            ["approval_id"],
+            ["approval_request.id"],
+            name=op.f("event_approval_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["comment_id"], ["comment.id"], name=op.f("event_comment_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["company.id"], name=op.f("event_company_id_fkey")),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["document.id"],
+            name=op.f("event_document_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["folder_id"], ["folder.id"], name=op.f("event_folder_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["run_id"], ["run.id"], name=op.f("event_run_id_fkey")),
+        sa.ForeignKeyConstraint(
+            ["saved_search_id"],
+            ["saved_search.id"],
+            name=op.f("event_saved_search_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["share_id"],
+            ["external_share.id"],
+            name=op.f("event_share_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("event_pkey")),
+    )
+    op.create_index(op.f("event_document_id_index"), "event", ["document_id"], unique=False)
+    op.create_table(
+        "share_event",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("share_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("device_label", sa.Text(), nullable=False),
+        sa.Column("version_number", sa.Integer(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("share_event_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["share_id"],
+            ["external_share.id"],
+            name=op.f("share_event_share_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("share_event_pkey")),
+    )
+    op.create_index(op.f("share_event_share_id_index"), "share_event", ["share_id"], unique=False)
+    op.create_table(
+        "share_opener",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("share_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("device_label", sa.Text(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_version", sa.Integer(), nullable=True),
+        sa.Column("confirmed_version", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("share_opener_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["share_id"],
+            ["external_share.id"],
+            name=op.f("share_opener_share_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("share_opener_pkey")),
+        sa.UniqueConstraint(
+            "share_id", "device_id", name=op.f("share_opener_share_id_device_id_key")
+        ),
+    )
+    op.create_foreign_key(
+        op.f("company_owner_id_fkey"),
+        "company",
+        "member",
+        ["owner_id"],
+        ["id"],
+        initially="DEFERRED",
+        deferrable=True,
+        use_alter=True,
+    )
+    op.create_foreign_key(
+        op.f("company_root_folder_id_fkey"),
+        "company",
+        "folder",
+        ["root_folder_id"],
+        ["id"],
+        initially="DEFERRED",
+        deferrable=True,
+        use_alter=True,
+    )

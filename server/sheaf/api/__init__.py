@@ -1,0 +1,1 @@
+"""JSON routes. The application includes the `router` of every module in this package."""

@@ -1,0 +1,41 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from sheaf import api, pages
+from sheaf.api.error_handlers import register_error_handlers
+from sheaf.api.request_limits import RequestLimitMiddleware
+from sheaf.discovery import collect_attributes
+from sheaf.runtime import Runtime
+from sheaf.schemas.common import ErrorResponse
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.runtime.engine.dispose()
+
+
+def create_routed_app() -> FastAPI:
+    """The routes without a runtime, which is enough to export the OpenAPI document."""
+    app = FastAPI(
+        title="Sheaf",
+        version="1.0.0",
+        lifespan=lifespan,
+        # The built-in documentation pages load their scripts from a third-party host.
+        docs_url=None,
+        redoc_url=None,
+        responses={"4XX": {"model": ErrorResponse, "description": "The request was refused"}},
+    )
+    for router in collect_attributes(api, "router") + collect_attributes(pages, "router"):
+        app.include_router(router)
+    register_error_handlers(app)
+    app.add_middleware(RequestLimitMiddleware)
+    return app
+
+
+def create_app(runtime: Runtime) -> FastAPI:
+    app = create_routed_app()
+    app.state.runtime = runtime
+    return app

@@ -1,0 +1,1 @@
+"""Browser pages. The application includes the `router` of every module in this package."""

@@ -1,0 +1,10 @@
+from sheaf.schemas.common import Name, RequestSchema, TimeZoneName
+
+
+class MemberProfile(RequestSchema):
+    display_name: Name
+    time_zone: TimeZoneName = "UTC"
+
+
+class CompanyCreate(MemberProfile):
+    name: Name

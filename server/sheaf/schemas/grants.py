@@ -1,0 +1,51 @@
+from datetime import datetime
+from uuid import UUID
+
+from sheaf.models.grants import Role
+from sheaf.schemas.common import PathSegment, Person, RequestSchema, Schema
+from sheaf.schemas.items import ItemType
+from sheaf.schemas.members import MemberSummary
+
+
+class GrantCreate(RequestSchema):
+    target_type: ItemType
+    target_id: UUID
+    member_id: UUID
+    role: Role
+
+
+class GrantUpdate(RequestSchema):
+    role: Role
+
+
+class SavedGrant(Schema):
+    id: UUID
+    member_id: UUID
+    role: Role
+    created_at: datetime
+
+
+class GrantEntry(Schema):
+    id: UUID
+    member: MemberSummary
+    role: Role
+    # Null on the Owner's grant.
+    granted_by: Person | None
+    is_inherited: bool
+    # Null on a direct grant, and when the viewer cannot open the folder that it is on.
+    inherited_from: PathSegment | None
+    can_change: bool
+
+
+class GrantList(Schema):
+    title: str
+    role: Role
+    grantable_roles: list[Role]
+    items: list[GrantEntry]
+    next_cursor: str | None = None
+
+
+class GrantImpact(Schema):
+    """The other members whose grants a revocation removes, or a lower role caps."""
+
+    affected_members: list[Person]

@@ -1,0 +1,116 @@
+"""Uploads: storing, attaching, authorizing a download, and deleting the unreferenced ones."""
+
+import unicodedata
+from collections.abc import AsyncIterable, AsyncIterator
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, and_, delete, exists, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sheaf.clock import get_current_time
+from sheaf.content.file_types import get_mime_type
+from sheaf.errors import InvalidInputError, NoAccessError, TooLargeError
+from sheaf.limits import FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES
+from sheaf.models.companies import Member
+from sheaf.models.documents import Document, Version
+from sheaf.models.files import StoredFile
+from sheaf.models.folders import Folder
+from sheaf.models.work import Run, StepLog
+from sheaf.runtime import Runtime
+from sheaf.services.access import can_open_document, can_read_record
+
+MAX_FILE_NAME_LENGTH = 255
+ABANDONED_UPLOAD_AGE = timedelta(days=30)
+
+
+def normalize_file_name(name: str) -> str:
+    """Drop the directory and control characters, which no client should have sent."""
+    base_name = name.replace("\\", "/").rpartition("/")[2]
+    characters = (char for char in base_name if unicodedata.category(char) not in {"Cc", "Cs"})
+    normalized = unicodedata.normalize("NFC", "".join(characters)).strip()
+    if not 1 <= len(normalized) <= MAX_FILE_NAME_LENGTH:
+        raise InvalidInputError(
+            "invalid_file_name", f"A file name must have 1 to {MAX_FILE_NAME_LENGTH} characters."
+        )
+    return normalized
+
+
+async def _limit_size(chunks: AsyncIterable[bytes]) -> AsyncIterator[bytes]:
+    size_bytes = 0
+    async for chunk in chunks:
+        size_bytes += len(chunk)
+        if size_bytes > MAX_FILE_BYTES:
+            raise TooLargeError("file_too_large", FILE_TOO_LARGE_MESSAGE)
+        yield chunk
+
+
+async def store_file(
+    runtime: Runtime, member: Member, name: str, chunks: AsyncIterable[bytes]
+) -> StoredFile:
+    """The row commits, in its own transaction, only after the bytes are durable."""
+    name = normalize_file_name(name)
+    ref = uuid4()
+    size_bytes = await runtime.storage.write_file(ref, _limit_size(chunks))
+    file = StoredFile(
+        id=ref,
+        company_id=member.company_id,
+        uploader_id=member.id,
+        name=name,
+        mime=get_mime_type(name),
+        size_bytes=size_bytes,
+    )
+    async with runtime.sessions.begin() as session:
+        session.add(file)
+    return file
+
+
+async def get_attachable_file(session: AsyncSession, member: Member, ref: UUID) -> StoredFile:
+    """Only its uploader attaches a file, and only one that they can still read."""
+    file = await get_readable_file(session, member, ref)
+    if file.uploader_id != member.id:
+        raise NoAccessError
+    return file
+
+
+def _is_unreferenced() -> ColumnElement[bool]:
+    return and_(
+        ~exists().where(Version.file_ref == StoredFile.id),
+        ~exists().where(StepLog.file_ref == StoredFile.id),
+    )
+
+
+async def get_readable_file(session: AsyncSession, member: Member, ref: UUID) -> StoredFile:
+    in_visible_version = exists().where(
+        Version.file_ref == ref,
+        Document.id == Version.document_id,
+        Folder.id == Document.folder_id,
+        can_open_document(member),
+    )
+    in_visible_step_log = exists().where(
+        StepLog.file_ref == ref, Run.id == StepLog.run_id, can_read_record(member, Run.member_id)
+    )
+    is_own_upload = and_(StoredFile.uploader_id == member.id, _is_unreferenced())
+    file = await session.scalar(
+        select(StoredFile).where(
+            StoredFile.id == ref,
+            StoredFile.company_id == member.company_id,
+            or_(in_visible_version, in_visible_step_log, is_own_upload),
+        )
+    )
+    if file is None:
+        raise NoAccessError
+    return file
+
+
+async def delete_unreferenced_files(runtime: Runtime) -> None:
+    """Rows go first, so that a crash leaves an orphaned file and never a row without its file."""
+    cutoff = get_current_time() - ABANDONED_UPLOAD_AGE
+    async with runtime.sessions.begin() as session:
+        refs = await session.scalars(
+            delete(StoredFile)
+            .where(StoredFile.created_at <= cutoff, _is_unreferenced())
+            .returning(StoredFile.id)
+        )
+    for ref in refs:
+        await runtime.storage.delete_file(ref)

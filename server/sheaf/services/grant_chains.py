@@ -1,0 +1,143 @@
+"""Keeps every grant supported by a chain of grants from the Owner."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, func, or_, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sheaf.models.documents import Document
+from sheaf.models.folders import Folder, FolderAncestor
+from sheaf.models.grants import ROLES, Grant, Role, get_role_rank
+from sheaf.services.folder_tree import select_ancestor_ids, select_subtree_ids
+
+# The new role of each changed grant, by grant id. None removes the grant.
+RoleChanges = dict[UUID, Role | None]
+
+
+@dataclass(frozen=True)
+class GrantNode:
+    id: UUID
+    member_id: UUID
+    granted_by_id: UUID | None
+    role: Role
+    target_id: UUID
+    # The target and every folder above it.
+    lineage_ids: frozenset[UUID]
+
+
+class GrantGraph:
+    def __init__(self, nodes: Iterable[GrantNode]) -> None:
+        self.nodes = {node.id: node for node in nodes}
+        self.nodes_by_granter: dict[UUID | None, list[GrantNode]] = defaultdict(list)
+        for node in self.nodes.values():
+            self.nodes_by_granter[node.granted_by_id].append(node)
+        [self.owner_node] = self.nodes_by_granter[None]
+
+    def _get_delegated_nodes(self, node: GrantNode) -> list[GrantNode]:
+        """The grants that the holder of `node` made on its target and beneath it."""
+        made_by_holder = self.nodes_by_granter.get(node.member_id, [])
+        return [other for other in made_by_holder if node.target_id in other.lineage_ids]
+
+    def plan_lowering(self, grant_id: UUID, role: Role | None) -> RoleChanges:
+        """Lower a grant to `role`, or revoke it, and do the same down the chain."""
+        changes: RoleChanges = {grant_id: role}
+        pending_nodes = [self.nodes[grant_id]]
+        while pending_nodes:
+            node = pending_nodes.pop()
+            if node.member_id == self.owner_node.member_id:
+                continue
+            for other in self._get_delegated_nodes(node):
+                if other.id not in changes and get_role_rank(other.role) > get_role_rank(role):
+                    changes[other.id] = role
+                    pending_nodes.append(other)
+        return self.plan_reconciliation(changes)
+
+    def plan_reconciliation(self, changes: RoleChanges | None = None) -> RoleChanges:
+        """Add to `changes` the removal or cap of each grant that its chain no longer supports."""
+        changes = changes or {}
+        supported_roles: RoleChanges = {self.owner_node.id: "manage"}
+        pending_nodes = [self.owner_node]
+        while pending_nodes:
+            node = pending_nodes.pop()
+            for other in self._get_delegated_nodes(node):
+                requested_role = changes.get(other.id, other.role)
+                role = min(requested_role, supported_roles[node.id], key=get_role_rank)
+                if get_role_rank(role) > get_role_rank(supported_roles.get(other.id)):
+                    supported_roles[other.id] = role
+                    pending_nodes.append(other)
+        return {
+            node.id: supported_roles.get(node.id)
+            for node in self.nodes.values()
+            if supported_roles.get(node.id) != node.role
+        }
+
+    def supports_access_of(self, grant_id: UUID, member_id: UUID) -> bool:
+        """Whether revoking the grant would lower the member's own role on its target."""
+        revoked = self.nodes[grant_id]
+        if revoked.member_id != member_id and revoked.member_id not in self.nodes_by_granter:
+            return False
+        changes = self.plan_lowering(grant_id, None)
+        held_nodes = [
+            node
+            for node in self.nodes.values()
+            if node.member_id == member_id and node.target_id in revoked.lineage_ids
+        ]
+        rank_before = max((get_role_rank(node.role) for node in held_nodes), default=0)
+        rank_after = max(
+            (get_role_rank(changes.get(node.id, node.role)) for node in held_nodes), default=0
+        )
+        return rank_after < rank_before
+
+
+def is_on_or_above(item: Folder | Document) -> ColumnElement[bool]:
+    if isinstance(item, Folder):
+        return Grant.folder_id.in_(select_ancestor_ids(item.id))
+    return or_(
+        Grant.document_id == item.id, Grant.folder_id.in_(select_ancestor_ids(item.folder_id))
+    )
+
+
+async def load_grant_graph(
+    session: AsyncSession, item: Folder | Document, *, include_subtree: bool = True
+) -> GrantGraph:
+    """Load the grants on `item`, above it and beneath it. No other grant can support them."""
+    folder_id = func.coalesce(Grant.folder_id, Document.folder_id)
+    condition = is_on_or_above(item)
+    if include_subtree and isinstance(item, Folder):
+        condition |= folder_id.in_(select_subtree_ids(item.id))
+    ancestor_ids = (
+        select(func.array_agg(FolderAncestor.ancestor_id))
+        .where(FolderAncestor.folder_id == folder_id)
+        .scalar_subquery()
+    )
+    target_id = func.coalesce(Grant.folder_id, Grant.document_id)
+    statement = (
+        select(Grant.id, Grant.member_id, Grant.granted_by_id, Grant.role, target_id, ancestor_ids)
+        .outerjoin(Document, Document.id == Grant.document_id)
+        .where(Grant.company_id == item.company_id, condition)
+    )
+    return GrantGraph(
+        GrantNode(grant_id, member_id, granter_id, role, target, frozenset([target, *ancestors]))
+        for grant_id, member_id, granter_id, role, target, ancestors in await session.execute(
+            statement
+        )
+    )
+
+
+async def apply_role_changes(session: AsyncSession, changes: RoleChanges) -> None:
+    for role in (None, *ROLES):
+        grant_ids = [grant_id for grant_id, new_role in changes.items() if new_role == role]
+        if grant_ids:
+            statement = delete(Grant) if role is None else update(Grant).values(role=role)
+            await session.execute(statement.where(Grant.id.in_(grant_ids)))
+
+
+async def reconcile_grants(session: AsyncSession, item: Folder | Document) -> set[UUID]:
+    """Drop or cap the unsupported grants on and beneath `item`; return their holders' ids."""
+    graph = await load_grant_graph(session, item)
+    changes = graph.plan_reconciliation()
+    await apply_role_changes(session, changes)
+    return {graph.nodes[grant_id].member_id for grant_id in changes}

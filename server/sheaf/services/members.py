@@ -1,0 +1,64 @@
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import func, or_, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sheaf.errors import NoAccessError
+from sheaf.models.companies import Member
+from sheaf.schemas.common import Page
+from sheaf.schemas.members import MemberSummary
+from sheaf.services.access import select_visible_members
+from sheaf.services.pagination import decode_cursor, encode_cursor
+
+MEMBER_CURSOR = TypeAdapter(tuple[str, UUID])
+
+
+def describe_member(viewer: Member, member: Member) -> MemberSummary:
+    return MemberSummary(
+        id=member.id,
+        display_name=member.display_name,
+        email=member.email if viewer.is_staff else None,
+        superior_id=member.superior_id if viewer.is_staff else None,
+        kind=member.kind,
+        status=member.status,
+    )
+
+
+async def get_current_member(session: AsyncSession, company_id: UUID, member_id: UUID) -> Member:
+    """Return an invited or active member of the company, or raise `NoAccessError`."""
+    member = await session.scalar(
+        select(Member).where(
+            Member.id == member_id, Member.company_id == company_id, Member.status != "removed"
+        )
+    )
+    if member is None:
+        raise NoAccessError
+    return member
+
+
+async def list_members(
+    session: AsyncSession, viewer: Member, query: str, cursor: str | None, limit: int
+) -> Page[MemberSummary]:
+    sort_name = func.lower(Member.display_name)
+    statement = (
+        select_visible_members(viewer)
+        .add_columns(sort_name)
+        .where(Member.status != "removed")
+        .order_by(sort_name, Member.id)
+        .limit(limit + 1)
+    )
+    if query:
+        columns = [Member.display_name, Member.email] if viewer.is_staff else [Member.display_name]
+        statement = statement.where(
+            or_(*(column.icontains(query, autoescape=True) for column in columns))
+        )
+    if cursor:
+        statement = statement.where(
+            tuple_(sort_name, Member.id) > decode_cursor(cursor, MEMBER_CURSOR)
+        )
+    rows = (await session.execute(statement)).all()
+    page = Page[MemberSummary](items=[describe_member(viewer, row[0]) for row in rows[:limit]])
+    if len(rows) > limit:
+        page.next_cursor = encode_cursor(rows[limit - 1][1], rows[limit - 1][0].id)
+    return page

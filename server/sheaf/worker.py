@@ -1,0 +1,10 @@
+"""The production worker entry point: `python -m sheaf.worker`."""
+
+import asyncio
+
+from sheaf.jobs.runner import run_worker
+from sheaf.runtime import create_production_runtime
+from sheaf.settings import Settings, load_settings
+
+if __name__ == "__main__":
+    asyncio.run(run_worker(create_production_runtime(load_settings(Settings))))
