@@ -4,7 +4,7 @@ import { Placeholder, TrailingNode } from '@tiptap/extensions';
 
 import { listenToApp, postToApp } from './bridge';
 import { getToolbarState, runCommand } from './commands';
-import { createPlainTextContent } from './documentText';
+import { createPlainTextContent, getDocumentText } from './documentText';
 import { schemaExtensions } from './extensions';
 import { highlightMatches, highlightQuotes, Highlights, scrollToQuote } from './highlights';
 import { cleanPastedHtml } from './pastedHtml';
@@ -20,7 +20,7 @@ let changeTimer = null;
 function reportChange() {
   clearTimeout(changeTimer);
   changeTimer = null;
-  postToApp('change', { html: editor.getHTML(), text: editor.getText({ blockSeparator: '\n' }) });
+  postToApp('change', { html: editor.getHTML(), text: getDocumentText(editor.state.doc).text });
 }
 
 function getEditingOptions() {
