@@ -41,6 +41,11 @@ class ReadMarkUpdate(RequestSchema):
     version_number: PositiveInteger
 
 
+class ApprovalProgress(Schema):
+    approved_count: int
+    approver_count: int
+
+
 class DocumentDetail(Schema):
     id: UUID
     slug: str
@@ -52,6 +57,8 @@ class DocumentDetail(Schema):
     current_version: int
     last_viewed_version: int | None
     approval_status: DocumentApprovalStatus
+    # Set only while an approval is pending.
+    approval_progress: ApprovalProgress | None
     role: Role
     allowed_actions: list[Action]
     grantable_roles: list[Role]

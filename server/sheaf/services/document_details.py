@@ -1,16 +1,31 @@
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sheaf.models.approvals import ApprovalRequest, Approver
 from sheaf.models.companies import Member
-from sheaf.models.documents import ReadMark, Version
+from sheaf.models.documents import Document, ReadMark, Version
 from sheaf.models.files import StoredFile
 from sheaf.schemas.common import Person
-from sheaf.schemas.documents import DocumentDetail
+from sheaf.schemas.documents import ApprovalProgress, DocumentDetail
 from sheaf.schemas.files import FileSummary
 from sheaf.services.access import get_document_access, get_grantable_roles, get_visible_paths
 from sheaf.settings import Settings
+
+
+async def _get_approval_progress(
+    session: AsyncSession, document: Document
+) -> ApprovalProgress | None:
+    if document.approval_status != "pending":
+        return None
+    statement = (
+        select(func.count().filter(Approver.decision == "approve"), func.count())
+        .join_from(Approver, ApprovalRequest, ApprovalRequest.id == Approver.approval_id)
+        .where(ApprovalRequest.document_id == document.id, ApprovalRequest.status == "pending")
+    )
+    approved_count, approver_count = (await session.execute(statement)).one()
+    return ApprovalProgress(approved_count=approved_count, approver_count=approver_count)
 
 
 async def get_document(
@@ -40,6 +55,7 @@ async def get_document(
         current_version=document.current_version,
         last_viewed_version=last_viewed_version,
         approval_status=document.approval_status,
+        approval_progress=await _get_approval_progress(session, document),
         role=access.role,
         allowed_actions=access.actions,
         grantable_roles=get_grantable_roles(member, access.role),

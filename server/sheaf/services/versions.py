@@ -1,6 +1,5 @@
 """Saving versions."""
 
-import asyncio
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
@@ -9,7 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.diff import count_changed_words
 from sheaf.content.file_types import DocumentType, get_document_type
-from sheaf.content.rich_text import extract_plain_text, sanitize_html
+from sheaf.content.rich_text import (
+    MAX_NESTING_DEPTH,
+    NestingError,
+    extract_plain_text,
+    sanitize_html,
+)
 from sheaf.errors import ConflictError, InvalidInputError, TooLargeError
 from sheaf.limits import MAX_RICH_TEXT_BYTES, RICH_TEXT_TOO_LARGE_MESSAGE
 from sheaf.models.companies import Member
@@ -17,14 +21,17 @@ from sheaf.models.documents import Document, Version
 from sheaf.models.events import Event
 from sheaf.models.files import StoredFile
 from sheaf.schemas.documents import ContentRequest
+from sheaf.schemas.version_history import VersionRestore
 from sheaf.schemas.versions import VersionCreate
 from sheaf.services.access import get_document_access
 from sheaf.services.approvals import reset_approval
+from sheaf.services.cpu_work import run_text_work
 from sheaf.services.events import publish_change, publish_event
 from sheaf.services.file_processing import enqueue_processing
 from sheaf.services.files import get_attachable_file
 from sheaf.services.read_marks import store_read_mark
 from sheaf.services.search import index_document
+from sheaf.services.version_history import load_version_rows
 
 
 @dataclass(frozen=True)
@@ -40,9 +47,13 @@ class Content:
         return get_document_type(self.file.name) if self.file else "richtext"
 
 
-def build_rich_text_content(html: str) -> Content:
+def _check_rich_text_size(html: str) -> None:
     if len(html.encode()) > MAX_RICH_TEXT_BYTES:
         raise TooLargeError("rich_text_too_large", RICH_TEXT_TOO_LARGE_MESSAGE)
+
+
+def build_rich_text_content(html: str) -> Content:
+    _check_rich_text_size(html)
     sanitized_html = sanitize_html(html)
     return Content(html=sanitized_html, text=extract_plain_text(sanitized_html))
 
@@ -50,7 +61,14 @@ def build_rich_text_content(html: str) -> Content:
 async def prepare_content(session: AsyncSession, member: Member, body: ContentRequest) -> Content:
     if body.file_ref is not None:
         return Content(file=await get_attachable_file(session, member, body.file_ref))
-    return await asyncio.to_thread(build_rich_text_content, body.content_html or "")
+    html = body.content_html or ""
+    # Checked here too, since a ProductError cannot be pickled back from a worker process.
+    _check_rich_text_size(html)
+    try:
+        return await run_text_work(build_rich_text_content, html)
+    except NestingError:
+        message = f"This document is nested too deeply ({MAX_NESTING_DEPTH} levels max)"
+        raise InvalidInputError("rich_text_too_deep", message) from None
 
 
 async def _count_word_changes(
@@ -63,7 +81,7 @@ async def _count_word_changes(
             Version.document_id == document.id, Version.number == document.current_version
         )
     )
-    return await asyncio.to_thread(count_changed_words, previous_text or "", content.text)
+    return await run_text_work(count_changed_words, previous_text or "", content.text)
 
 
 async def insert_version(
@@ -96,7 +114,7 @@ async def insert_version(
     document.type = content.document_type
     document.updated_by_id = author.id
     document.updated_at = version.created_at
-    if content.file:
+    if content.file and content.file.processing_status == "pending":
         enqueue_processing(session, content.file)
     await store_read_mark(session, author, document.id, version.number)
     await index_document(session, document.id)
@@ -134,19 +152,43 @@ async def append_version(
     return version
 
 
+async def _begin_save(
+    session: AsyncSession, member: Member, document_id: UUID, body: VersionCreate | VersionRestore
+) -> tuple[Document, Version | None]:
+    """Lock the document, and return it with the version that `body.id` already saved, if any."""
+    access = await get_document_access(session, member, document_id, "edit", for_update=True)
+    if body.id is not None and (repeated := await session.get(Version, body.id)):
+        if (repeated.document_id, repeated.author_id) != (document_id, member.id):
+            raise ConflictError("id_in_use", f"id {body.id} is already in use")
+        return access.document, repeated
+    if body.base_version != access.document.current_version:
+        raise ConflictError("stale_version", "Someone saved a newer version")
+    return access.document, None
+
+
 async def save_version(
     session: AsyncSession, member: Member, document_id: UUID, body: VersionCreate
 ) -> Version:
-    access = await get_document_access(session, member, document_id, "edit", for_update=True)
-    document = access.document
-    if body.id is not None and (repeated := await session.get(Version, body.id)):
-        if (repeated.document_id, repeated.author_id) != (document.id, member.id):
-            raise ConflictError("id_in_use", f"id {body.id} is already in use")
+    document, repeated = await _begin_save(session, member, document_id, body)
+    if repeated:
         return repeated
-    if body.base_version != document.current_version:
-        raise ConflictError("stale_version", "Someone saved a newer version")
     if (body.file_ref is None) != (document.kind == "richtext"):
         expected_field = "contentHtml" if document.kind == "richtext" else "fileRef"
         raise InvalidInputError("wrong_kind", f"A version of this document needs {expected_field}")
     content = await prepare_content(session, member, body)
     return await append_version(session, member, document, content, body.note, body.id)
+
+
+async def restore_version(
+    session: AsyncSession, member: Member, document_id: UUID, number: int, body: VersionRestore
+) -> Version:
+    """Save the content of version `number` as the next version. A file is shared, not copied."""
+    document, repeated = await _begin_save(session, member, document_id, body)
+    if repeated:
+        return repeated
+    (row,) = await load_version_rows(
+        session, document_id, [number], Version.content_html, Version.content_text
+    )
+    content = Content(html=row.content_html, text=row.content_text, file=row.StoredFile)
+    note = body.note or f"Restored v{number}"
+    return await append_version(session, member, document, content, note, body.id)

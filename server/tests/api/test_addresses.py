@@ -1,0 +1,82 @@
+import pytest
+
+from sheaf.services.addresses import MAX_ACCESS_REQUESTS_PER_DAY
+
+
+@pytest.fixture
+async def folder(owner):
+    return await owner.create_folder("Legal")
+
+
+@pytest.fixture
+async def document(owner, folder):
+    return await owner.create_document("Merger plan", folder=folder)
+
+
+async def request_access(user, slug):
+    return await user.post(f"/addresses/{slug}/access-requests")
+
+
+async def count_access_requests(user):
+    items = (await user.get_json("/activity"))["items"]
+    return sum(item["eventCount"] for item in items if item["type"] == "access_requested")
+
+
+async def test_address_is_the_same_after_a_save_and_a_rename(owner, document):
+    await owner.save_version(document, "<p>Edit</p>")
+    await owner.patch(f"/documents/{document['id']}", title="Renamed")
+
+    target = await owner.get_json(f"/addresses/{document['slug']}")
+
+    assert target == {"documentId": document["id"], "companyId": owner.company_id}
+
+
+async def test_address_resolves_into_another_of_the_users_companies(owner, document):
+    first_company_id = owner.company_id
+    await owner.create_company("Second Company", "Maya Chen")
+
+    target = await owner.get_json(f"/addresses/{document['slug']}")
+
+    assert target["companyId"] == first_company_id
+
+
+async def test_hidden_and_unknown_addresses_get_the_same_answer(liam, document):
+    hidden = await liam.get(f"/addresses/{document['slug']}")
+    unknown = await liam.get("/addresses/unknownslug2")
+
+    assert (hidden.status_code, hidden.json()) == (403, unknown.json())
+
+
+async def test_request_reaches_only_the_nearest_manager(owner, liam, priya, folder, document):
+    await owner.grant_role(priya, "manage", folder)
+
+    await request_access(liam, document["slug"])
+
+    assert (await count_access_requests(priya), await count_access_requests(owner)) == (1, 0)
+
+
+async def test_repeated_request_notifies_once(owner, liam, document):
+    await request_access(liam, document["slug"])
+    await request_access(liam, document["slug"])
+
+    assert await count_access_requests(owner) == 1
+
+
+async def test_request_for_an_unknown_address_looks_successful(liam):
+    assert (await request_access(liam, "unknownslug2")).status_code == 204
+
+
+async def test_partner_and_outsider_requests_notify_nobody(owner, outsider, document):
+    partner = await owner.add_partner("Noor Aziz", await owner.create_folder("Shared"))
+
+    await request_access(partner, document["slug"])
+    await request_access(outsider, document["slug"])
+
+    assert await count_access_requests(owner) == 0
+
+
+async def test_requests_are_limited_per_day(liam):
+    for _ in range(MAX_ACCESS_REQUESTS_PER_DAY):
+        await request_access(liam, "unknownslug2")
+
+    assert (await request_access(liam, "unknownslug2")).status_code == 429
