@@ -1,0 +1,105 @@
+"""Recognizes the text on a scanned page with Tesseract. Runs in the sandbox."""
+
+import functools
+import io
+from dataclasses import dataclass
+from pathlib import Path
+from typing import NamedTuple
+
+import regex
+from PIL import Image
+
+from sheaf.content.external_tools import run_tool
+from sheaf.content.extraction.cleaning import clean_text
+from sheaf.content.file_limits import UnreadableFileError
+from sheaf.content.preview.pages import Rectangle, WordBox
+from sheaf.content.preview.pdf_document import open_pdf
+from sheaf.content.preview.pdf_text import get_text_rectangles
+from sheaf.content.preview.rendering import render_bitmap
+
+PIXELS_PER_POINT = 3
+MAX_LONG_SIDE = 2_800
+LAYOUT_WITH_ORIENTATION_MODE = "1"
+SPARSE_TEXT_MODE = "11"
+MIN_LAYOUT_WORD_COUNT = 3
+MIN_CONFIDENCE = 30
+MIN_SPARSE_CONFIDENCE = 70
+UNSPACED_SCRIPT_PATTERN = regex.compile(r"[\p{Han}\p{scx=Hiragana}\p{scx=Katakana}\p{Thai}]{2}")
+
+
+class Word(NamedTuple):
+    text: str
+    line_key: tuple[str, ...]
+    rectangle: Rectangle
+
+
+@dataclass(frozen=True)
+class RecognizedText:
+    text: str
+    word_boxes: list[WordBox]
+
+
+@functools.cache
+def check_languages(languages: str) -> None:
+    installed_languages = run_tool("tesseract", "--list-langs").decode().splitlines()
+    if missing_languages := sorted(set(languages.split("+")) - set(installed_languages)):
+        raise UnreadableFileError("tool_missing", f"tesseract has no data for {missing_languages}")
+
+
+def recognize_words(
+    image: Image.Image, languages: str, mode: str, min_confidence: int
+) -> list[Word]:
+    bitmap = io.BytesIO()
+    image.save(bitmap, "PPM")
+    arguments = ["stdin", "stdout", "-l", languages, "--psm", mode, "tsv"]
+    output = run_tool("tesseract", *arguments, input_bytes=bitmap.getvalue()).decode()
+    words = []
+    for row in output.rstrip("\n").split("\n")[1:]:
+        _, _, *line_key, _, left, top, width, height, confidence, text = row.split("\t")
+        if float(confidence) >= min_confidence and text.strip():
+            sizes = zip((left, top, width, height), image.size * 2, strict=True)
+            rectangle = Rectangle(*(round(int(pixels) / size, 4) for pixels, size in sizes))
+            words.append(Word(clean_text(text.strip()), tuple(line_key), rectangle))
+    return words
+
+
+def is_inside_any(rectangle: Rectangle, areas: list[Rectangle]) -> bool:
+    x, y = rectangle.x + rectangle.width / 2, rectangle.y + rectangle.height / 2
+    return any(0 <= x - area.x <= area.width and 0 <= y - area.y <= area.height for area in areas)
+
+
+def join_words(words: list[Word]) -> RecognizedText:
+    text = ""
+    word_boxes = []
+    for index, word in enumerate(words):
+        if index > 0 and word.line_key != words[index - 1].line_key:
+            is_hyphenated = text.endswith("-") and word.text.islower()
+            text = text[:-1] if is_hyphenated else f"{text}\n"
+        elif index > 0 and not UNSPACED_SCRIPT_PATTERN.match(text[-1:] + word.text):
+            text += " "
+        word_boxes.append(WordBox(len(text), len(text) + len(word.text), *word.rectangle))
+        text += word.text
+    return RecognizedText(text, word_boxes)
+
+
+def recognize_page(path: Path, page_number: int, languages: str) -> RecognizedText:
+    """Returns the words on the page that its text layer lacks. `languages` is like "eng+deu"."""
+    check_languages(languages)
+    with open_pdf(path) as document:
+        page = document[page_number - 1]
+        width, height = page.get_size()
+        # A long screenshot or receipt is limited by its width.
+        long_side = min(max(width, height), min(width, height) * 1.5)
+        image = render_bitmap(page, width * min(PIXELS_PER_POINT, MAX_LONG_SIDE / long_side))
+        text_areas = get_text_rectangles(page.get_textpage())
+    image = image.convert("L")
+    words = recognize_words(image, languages, LAYOUT_WITH_ORIENTATION_MODE, MIN_CONFIDENCE)
+    if len(words) < MIN_LAYOUT_WORD_COUNT:
+        # Layout analysis takes a photo of a sign or a label for one picture without text.
+        sparse_words = recognize_words(image, languages, SPARSE_TEXT_MODE, MIN_SPARSE_CONFIDENCE)
+        words = max(words, sparse_words, key=len)
+    return join_words([word for word in words if not is_inside_any(word.rectangle, text_areas)])
+
+
+def locate_recognized_range(word_boxes: list[WordBox], start: int, end: int) -> list[Rectangle]:
+    return [Rectangle(*box[2:]) for box in word_boxes if box.start < end and start < box.end]
