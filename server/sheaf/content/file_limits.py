@@ -15,6 +15,7 @@ FailureReason = Literal[
     "too_many_pixels",
     "too_complex",
     "tool_missing",
+    "unknown_encoding",
     "unsupported",
 ]
 

@@ -1,7 +1,7 @@
 """Converts Office files with headless LibreOffice."""
 
 import json
-import shutil
+import re
 import tempfile
 from pathlib import Path
 
@@ -42,10 +42,16 @@ PROFILE_SETTINGS = [
     ("Writer/Content/Update", "Link", "2"),
     ("Calc/Content/Update", "Link", "1"),
 ]
+# The RTF filter loads the file that an INCLUDEPICTURE field names, whatever the profile says. So
+# every field but a page number loses its instruction, and shows its stored result.
+RTF_FIELD_INSTRUCTION_PATTERN = re.compile(
+    rb"\\fldinst(?![\s{]*+(?:\\(?:rtlch|ltrch|fcs|a?fs?|c[sf]|insrsid|charrsid)\d*\s*)*+"
+    rb"(?:PAGE|NUMPAGES)\s*(?:\\\\\* MERGEFORMAT\s*)?})"
+)
 
 
 def prepare_profile() -> Path:
-    """Returns the profile directory. Each sandbox process has its own TMPDIR, so its own profile."""
+    """Returns the profile directory, which is in TMPDIR and so private to a sandbox process."""
     profile_directory = Path(tempfile.gettempdir()) / "libreoffice-profile"
     settings_path = profile_directory / "user" / "registrymodifications.xcu"
     if not settings_path.exists():
@@ -86,7 +92,11 @@ def convert_to_package(
     """Converts DOC, RTF, XLS and PPT to OpenDocument, and returns any other format as it is."""
     if file_format not in OPEN_DOCUMENT_FORMATS:
         return path, file_format
-    input_path = shutil.copyfile(path, output_directory / f"legacy.{file_format}")
+    content = path.read_bytes()
+    if file_format == "rtf":
+        content = RTF_FIELD_INSTRUCTION_PATTERN.sub(rb"\\*\\ignored", content)
+    input_path = output_directory / f"legacy.{file_format}"
+    input_path.write_bytes(content)
     package_format = OPEN_DOCUMENT_FORMATS[file_format]
     return run_conversion(input_path, package_format), package_format
 

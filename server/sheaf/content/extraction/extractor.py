@@ -45,7 +45,7 @@ def read_office_text(path: Path, file_format: FileFormat) -> str:
             return join_lines(OOXML_READERS.get(package_format, read_open_document)(package))
 
 
-def extract_text(path: Path, file_name: str) -> Extraction:
+def extract_text(path: Path, file_name: str, text_encodings: list[str]) -> Extraction:
     file_format = detect_format(path, file_name)
     match file_format:
         case "pdf":
@@ -53,9 +53,9 @@ def extract_text(path: Path, file_name: str) -> Extraction:
         case "image":
             return Extraction(file_format)
         case "text":
-            text = decode_text(path.read_bytes())
+            text = decode_text(path.read_bytes(), text_encodings)
         case "html":
-            text = convert_html_to_text(decode_text(path.read_bytes()))
+            text = convert_html_to_text(decode_text(path.read_bytes(), text_encodings))
         case "eml":
             text = convert_email_to_text(path.read_bytes())
         case _:

@@ -24,10 +24,10 @@ EMAIL_HEADERS = ("Subject", "From", "To", "Cc", "Date")
 WHITESPACE_PATTERN = re.compile(r"\s+")
 
 
-def decode_text(content: bytes) -> str:
-    best_match = from_bytes(content).best()
+def decode_text(content: bytes, encodings: list[str]) -> str:
+    best_match = from_bytes(content, cp_isolation=encodings).best()
     if best_match is None:
-        raise UnreadableFileError("damaged", "content is not text in any known encoding")
+        raise UnreadableFileError("unknown_encoding", f"content is in none of {encodings}")
     return clean_text(str(best_match))
 
 

@@ -7,7 +7,7 @@ from pathlib import Path
 from typing import NamedTuple
 
 import regex
-from PIL import Image
+from PIL import Image, ImageOps
 
 from sheaf.content.external_tools import run_tool
 from sheaf.content.extraction.cleaning import clean_text
@@ -23,7 +23,10 @@ LAYOUT_WITH_ORIENTATION_MODE = "1"
 SPARSE_TEXT_MODE = "11"
 MIN_LAYOUT_WORD_COUNT = 3
 MIN_CONFIDENCE = 30
-MIN_SPARSE_CONFIDENCE = 70
+MIN_RELIABLE_CONFIDENCE = 70
+# Sauvola's local thresholding reads the shaded part of a photographed page; the default drops it.
+THRESHOLDING = "thresholding_method=2"
+RELIABLE_WORD_PATTERN = regex.compile(r"\w{2}|\p{Han}")
 UNSPACED_SCRIPT_PATTERN = regex.compile(r"[\p{Han}\p{scx=Hiragana}\p{scx=Katakana}\p{Thai}]{2}")
 
 
@@ -31,6 +34,7 @@ class Word(NamedTuple):
     text: str
     line_key: tuple[str, ...]
     rectangle: Rectangle
+    confidence: float
 
 
 @dataclass(frozen=True)
@@ -46,26 +50,42 @@ def check_languages(languages: str) -> None:
         raise UnreadableFileError("tool_missing", f"tesseract has no data for {missing_languages}")
 
 
-def recognize_words(
-    image: Image.Image, languages: str, mode: str, min_confidence: int
-) -> list[Word]:
+def recognize_words(image: Image.Image, languages: str, mode: str) -> list[Word]:
     bitmap = io.BytesIO()
     image.save(bitmap, "PPM")
-    arguments = ["stdin", "stdout", "-l", languages, "--psm", mode, "tsv"]
+    arguments = ["stdin", "stdout", "-l", languages, "--psm", mode, "-c", THRESHOLDING, "tsv"]
     output = run_tool("tesseract", *arguments, input_bytes=bitmap.getvalue()).decode()
     words = []
     for row in output.rstrip("\n").split("\n")[1:]:
         _, _, *line_key, _, left, top, width, height, confidence, text = row.split("\t")
-        if float(confidence) >= min_confidence and text.strip():
+        if float(confidence) >= MIN_CONFIDENCE and text.strip():
             sizes = zip((left, top, width, height), image.size * 2, strict=True)
             rectangle = Rectangle(*(round(int(pixels) / size, 4) for pixels, size in sizes))
-            words.append(Word(clean_text(text.strip()), tuple(line_key), rectangle))
+            words.append(
+                Word(clean_text(text.strip()), tuple(line_key), rectangle, float(confidence))
+            )
     return words
 
 
 def is_inside_any(rectangle: Rectangle, areas: list[Rectangle]) -> bool:
     x, y = rectangle.x + rectangle.width / 2, rectangle.y + rectangle.height / 2
     return any(0 <= x - area.x <= area.width and 0 <= y - area.y <= area.height for area in areas)
+
+
+def is_reliable(word: Word) -> bool:
+    is_confident = word.confidence >= MIN_RELIABLE_CONFIDENCE
+    return is_confident and RELIABLE_WORD_PATTERN.search(word.text) is not None
+
+
+def recognize_sparse_words(image: Image.Image, languages: str) -> list[Word]:
+    """Finds dark and light lettering in a photo, which layout analysis takes for one picture."""
+    results = (
+        list(filter(is_reliable, recognize_words(bitmap, languages, SPARSE_TEXT_MODE)))
+        for bitmap in (image, ImageOps.invert(image))
+    )
+    other_words, main_words = sorted(results, key=len)
+    areas = [word.rectangle for word in main_words]
+    return main_words + [word for word in other_words if not is_inside_any(word.rectangle, areas)]
 
 
 def join_words(words: list[Word]) -> RecognizedText:
@@ -93,11 +113,10 @@ def recognize_page(path: Path, page_number: int, languages: str) -> RecognizedTe
         image = render_bitmap(page, width * min(PIXELS_PER_POINT, MAX_LONG_SIDE / long_side))
         text_areas = get_text_rectangles(page.get_textpage())
     image = image.convert("L")
-    words = recognize_words(image, languages, LAYOUT_WITH_ORIENTATION_MODE, MIN_CONFIDENCE)
-    if len(words) < MIN_LAYOUT_WORD_COUNT:
-        # Layout analysis takes a photo of a sign or a label for one picture without text.
-        sparse_words = recognize_words(image, languages, SPARSE_TEXT_MODE, MIN_SPARSE_CONFIDENCE)
-        words = max(words, sparse_words, key=len)
+    words = recognize_words(image, languages, LAYOUT_WITH_ORIENTATION_MODE)
+    reliable_words = list(filter(is_reliable, words))
+    if len(reliable_words) < MIN_LAYOUT_WORD_COUNT:
+        words = max(reliable_words, recognize_sparse_words(image, languages), key=len)
     return join_words([word for word in words if not is_inside_any(word.rectangle, text_areas)])
 
 

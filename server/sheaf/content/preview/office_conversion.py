@@ -26,6 +26,7 @@ from sheaf.content.tracked_changes import accept_open_document_changes, accept_w
 COMMENT_RELATION_KINDS = {"comments", "commentsExtended", "threadedComment", "commentAuthors"}
 WORD_COMMENT_MARKERS = ("commentRangeStart", "commentRangeEnd", "commentReference")
 OPEN_DOCUMENT_LINKS = ("section-source", "table-source", "cell-range-source", "dde-source")
+TABLE_NAMESPACE = "{urn:oasis:names:tc:opendocument:xmlns:table:1.0}"
 LINK_ATTRIBUTE = "{http://www.w3.org/1999/xlink}href"
 EXTERNAL_ADDRESS_PATTERN = re.compile(r"^\s*(\w[\w+.-]*:|[/\\])|\.\.")
 # Cell data holds nothing to remove, and can be too large to parse as a tree.
@@ -53,7 +54,21 @@ def clean_workbook(root: Element) -> None:
             name.getparent().remove(name)
 
 
+def exclude_hidden_tables(root: Element) -> None:
+    """The OpenDocument counterpart of clean_workbook."""
+    hidden_style_names = {
+        get_attribute(properties.getparent(), "name")
+        for properties in root.iter("{*}table-properties")
+        if get_attribute(properties, "display") == "false"
+    }
+    for table in root.iterfind("{*}body/{*}spreadsheet/{*}table"):
+        if get_attribute(table, "style-name") in hidden_style_names:
+            table.attrib.pop(f"{TABLE_NAMESPACE}print-ranges", None)
+            table.set(f"{TABLE_NAMESPACE}print", "false")
+
+
 def clean_open_document_part(root: Element) -> None:
+    exclude_hidden_tables(root)
     accept_open_document_changes(root)
     remove_elements(root, "annotation", "annotation-end", *OPEN_DOCUMENT_LINKS)
     for element in root.iterfind(f".//*[@{LINK_ATTRIBUTE}]"):

@@ -7,12 +7,16 @@ from pathlib import Path
 
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
+import regex
 
 from sheaf.content.extraction.cleaning import INVALID_CHARACTER_PATTERN, clean_text
 from sheaf.content.file_limits import check_page_count
 from sheaf.content.preview.pages import Page, Rectangle
 from sheaf.content.preview.pdf_document import convert_to_rectangle, iterate_annotations, open_pdf
 
+RIGHT_TO_LEFT_SPAN_PATTERN = regex.compile(
+    r"[\p{bc=R}\p{bc=AL}][^\p{bc=L}\n]*[\p{bc=R}\p{bc=AL}]\p{M}*"
+)
 LINE_END_HYPHENS = ("\x02", "\ufffe")
 # A scanner often stamps a line of real text on a page that is otherwise one image.
 MAX_SCAN_TEXT_LENGTH = 300
@@ -40,6 +44,21 @@ def read_characters(text_page: pdfium.PdfTextPage) -> list[str]:
     return characters
 
 
+def read_text(text_page: pdfium.PdfTextPage) -> tuple[str, list[int]]:
+    """Returns the text in reading order, and the pdfium index of each of its characters."""
+    characters = read_characters(text_page)
+    indexes = [index for index, character in enumerate(characters) if character]
+    # pdfium orders the letters of a right-to-left word, but may list the words from the left.
+    for span in RIGHT_TO_LEFT_SPAN_PATTERN.finditer("".join(characters)):
+        start, end = span.span()
+        if text_page.get_charbox(indexes[start])[0] < text_page.get_charbox(indexes[end - 1])[0]:
+            words = reversed(list(regex.finditer(r"\S+|\s+", span[0])))
+            indexes[start:end] = [
+                indexes[start + offset] for word in words for offset in range(*word.span())
+            ]
+    return "".join(characters[index] for index in indexes), indexes
+
+
 def read_form_values(page: pdfium.PdfPage) -> Iterator[str]:
     for annotation in iterate_annotations(page):
         is_widget = pdfium_c.FPDFAnnot_GetSubtype(annotation) == pdfium_c.FPDF_ANNOT_WIDGET
@@ -64,7 +83,7 @@ def is_scanned(page: pdfium.PdfPage, text: str) -> bool:
 
 def read_page(document: pdfium.PdfDocument, page_index: int) -> Page:
     with closing(document[page_index]) as page:
-        text = "".join(read_characters(page.get_textpage()))
+        text, _ = read_text(page.get_textpage())
         width, height = page.get_size()
         full_text = "\n".join([text, *filter(None, read_form_values(page))])
         return Page(width, height, full_text, is_scanned(page, text))
@@ -89,9 +108,9 @@ def locate_page_ranges(
     page: pdfium.PdfPage, ranges: list[tuple[int, int]]
 ) -> list[list[Rectangle]]:
     text_page = page.get_textpage()
-    indexes = [index for index, character in enumerate(read_characters(text_page)) if character]
+    _, indexes = read_text(text_page)
     # A range in a form field's value lies past the text layer and has no rectangle.
-    selections = (indexes[start:end] for start, end in ranges)
+    selections = (sorted(indexes[start:end]) for start, end in ranges)
     return [
         get_text_rectangles(text_page, selected[0], selected[-1] - selected[0] + 1)
         if selected
