@@ -79,6 +79,7 @@ def run_conversion(input_path: Path, target: str) -> Path:
         "--outdir",
         str(input_path.parent),
         str(input_path),
+        confined_to=[input_path.parent, Path(tempfile.gettempdir())],
     )
     output_path = input_path.with_suffix(f".{target.partition(':')[0]}")
     if not output_path.exists():
