@@ -577,9 +577,18 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("watermark", sa.Text(), nullable=False),
         sa.Column("require_confirm", sa.Boolean(), nullable=False),
+        sa.Column("allow_download", sa.Boolean(), nullable=False),
         sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("opener_count", sa.Integer(), nullable=False),
+        sa.Column("confirmed_version", sa.Integer(), nullable=True),
+        sa.Column("refusal_count", sa.BigInteger(), nullable=False),
+        sa.Column("logged_refusal_count", sa.Integer(), nullable=False),
+        sa.Column("expiry_warned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "opener_count <= max_openers", name=op.f("external_share_opener_limit_check")
+        ),
         sa.ForeignKeyConstraint(
             ["company_id"], ["company.id"], name=op.f("external_share_company_id_fkey")
         ),
@@ -606,6 +615,9 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("external_share_document_id_index"), "external_share", ["document_id"], unique=False
+    )
+    op.create_index(
+        op.f("external_share_expires_at_index"), "external_share", ["expires_at"], unique=False
     )
     op.create_table(
         "read_mark",
@@ -739,12 +751,13 @@ def upgrade() -> None:
     op.create_index(op.f("event_document_id_index"), "event", ["document_id"], unique=False)
     op.create_table(
         "share_event",
-        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("share_id", sa.Uuid(), nullable=False),
         sa.Column("type", sa.Text(), nullable=False),
         sa.Column("device_id", sa.Text(), nullable=False),
         sa.Column("device_label", sa.Text(), nullable=False),
+        sa.Column("recipient_name", sa.Text(), nullable=True),
         sa.Column("version_number", sa.Integer(), nullable=True),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -758,7 +771,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("share_event_pkey")),
     )
-    op.create_index(op.f("share_event_share_id_index"), "share_event", ["share_id"], unique=False)
+    op.create_index(
+        op.f("share_event_share_id_id_index"), "share_event", ["share_id", "id"], unique=False
+    )
     op.create_table(
         "share_opener",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -766,9 +781,17 @@ def upgrade() -> None:
         sa.Column("share_id", sa.Uuid(), nullable=False),
         sa.Column("device_id", sa.Text(), nullable=False),
         sa.Column("device_label", sa.Text(), nullable=False),
+        sa.Column("recipient_name", sa.Text(), nullable=True),
         sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("opened_version", sa.Integer(), nullable=False),
+        sa.Column("visit_count", sa.Integer(), nullable=False),
+        sa.Column("last_visit_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("viewed_version", sa.Integer(), nullable=False),
+        sa.Column("furthest_page", sa.Integer(), nullable=True),
+        sa.Column("page_count", sa.Integer(), nullable=True),
         sa.Column("read_version", sa.Integer(), nullable=True),
         sa.Column("confirmed_version", sa.Integer(), nullable=True),
+        sa.Column("downloaded_version", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(
             ["company_id"], ["company.id"], name=op.f("share_opener_company_id_fkey")
         ),

@@ -2,16 +2,22 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from sheaf.clock import get_current_time
 from sheaf.models.base import Base, CompanyId, CreatedAt, DocumentId, MemberId, PrimaryKey
 
-ShareEventType = Literal["open", "read", "confirm", "refused"]
+ShareStatus = Literal["active", "exhausted", "expired", "revoked"]
+ShareEventType = Literal["open", "read", "confirm", "download", "refused"]
 
 
 class ExternalShare(Base):
     __tablename__ = "external_share"
+    __table_args__ = (
+        CheckConstraint("opener_count <= max_openers", name="opener_limit"),
+        Index(None, "expires_at"),
+    )
 
     id: Mapped[PrimaryKey]
     company_id: Mapped[CompanyId] = mapped_column(index=True)
@@ -22,9 +28,26 @@ class ExternalShare(Base):
     expires_at: Mapped[datetime]
     watermark: Mapped[str]
     require_confirm: Mapped[bool]
+    allow_download: Mapped[bool] = mapped_column(default=False)
     created_by_id: Mapped[MemberId] = mapped_column(index=True)
     created_at: Mapped[CreatedAt]
     revoked_at: Mapped[datetime | None]
+
+    opener_count: Mapped[int] = mapped_column(default=0)
+    # The highest version that any opener confirmed.
+    confirmed_version: Mapped[int | None]
+    refusal_count: Mapped[int] = mapped_column(BigInteger, default=0)
+    # The `refused` events stored since `max_openers` was last raised.
+    logged_refusal_count: Mapped[int] = mapped_column(default=0)
+    expiry_warned_at: Mapped[datetime | None]
+
+    @property
+    def status(self) -> ShareStatus:
+        if self.revoked_at is not None:
+            return "revoked"
+        if self.expires_at <= get_current_time():
+            return "expired"
+        return "exhausted" if self.opener_count >= self.max_openers else "active"
 
 
 class ShareOpener(Base):
@@ -38,21 +61,31 @@ class ShareOpener(Base):
     share_id: Mapped[UUID] = mapped_column(ForeignKey("external_share.id", ondelete="CASCADE"))
     device_id: Mapped[str]
     device_label: Mapped[str]
+    recipient_name: Mapped[str | None]
     opened_at: Mapped[CreatedAt]
+    opened_version: Mapped[int] = mapped_column(default=1)
+    visit_count: Mapped[int] = mapped_column(default=1)
+    # The start of the latest visit, which is the time in the watermark.
+    last_visit_at: Mapped[CreatedAt]
+    # The version last displayed. `furthest_page` and `page_count` refer to it.
+    viewed_version: Mapped[int] = mapped_column(default=1)
+    furthest_page: Mapped[int | None]
+    page_count: Mapped[int | None]
     read_version: Mapped[int | None]
     confirmed_version: Mapped[int | None]
+    downloaded_version: Mapped[int | None]
 
 
 class ShareEvent(Base):
     __tablename__ = "share_event"
+    __table_args__ = (Index(None, "share_id", "id"),)
 
-    id: Mapped[PrimaryKey]
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     company_id: Mapped[CompanyId]
-    share_id: Mapped[UUID] = mapped_column(
-        ForeignKey("external_share.id", ondelete="CASCADE"), index=True
-    )
+    share_id: Mapped[UUID] = mapped_column(ForeignKey("external_share.id", ondelete="CASCADE"))
     type: Mapped[ShareEventType]
     device_id: Mapped[str]
     device_label: Mapped[str]
+    recipient_name: Mapped[str | None]
     version_number: Mapped[int | None]
     at: Mapped[CreatedAt]

@@ -1,7 +1,10 @@
-from uuid import UUID
+"""External shares. `sending` and `tracking` serve members; `visits` and `recipient_events` serve
+recipients. The names below are the ones that other services use."""
 
-from sqlalchemy.ext.asyncio import AsyncSession
+from sheaf.services.shares.lifecycle import (
+    count_live_shares,
+    is_share_live,
+    revoke_unsupported_shares,
+)
 
-
-async def revoke_unsupported_shares(session: AsyncSession, company_id: UUID) -> None:
-    """Revoke the shares whose creator no longer has the edit role on the document."""
+__all__ = ["count_live_shares", "is_share_live", "revoke_unsupported_shares"]
