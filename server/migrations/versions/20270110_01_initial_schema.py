@@ -211,27 +211,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("follow_rule_target_id_index"), "follow_rule", ["target_id"], unique=False)
     op.create_table(
-        "run",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("member_id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("step_count", sa.Integer(), nullable=False),
-        sa.Column("completed_step_count", sa.Integer(), nullable=False),
-        sa.Column("status", sa.Text(), nullable=False),
-        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(["company_id"], ["company.id"], name=op.f("run_company_id_fkey")),
-        sa.ForeignKeyConstraint(["member_id"], ["member.id"], name=op.f("run_member_id_fkey")),
-        sa.PrimaryKeyConstraint("id", name=op.f("run_pkey")),
-    )
-    op.create_index(
-        op.f("run_member_id_started_at_id_index"),
-        "run",
-        ["member_id", "started_at", "id"],
-        unique=False,
-    )
-    op.create_table(
         "saved_search",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -272,6 +251,24 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("stored_file_pkey")),
     )
+    op.create_table(
+        "template",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("steps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["member.id"], name=op.f("template_author_id_fkey")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("template_company_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("template_pkey")),
+    )
+    op.create_index(op.f("template_company_id_index"), "template", ["company_id"], unique=False)
     op.create_table(
         "document",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -397,25 +394,43 @@ def upgrade() -> None:
         sa.UniqueConstraint("member_id", name=op.f("invite_member_id_key")),
     )
     op.create_table(
-        "step_log",
+        "run",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("run_id", sa.Uuid(), nullable=False),
-        sa.Column("order", sa.Integer(), nullable=False),
-        sa.Column("note", sa.Text(), nullable=False),
-        sa.Column("file_ref", sa.Uuid(), nullable=True),
-        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("steps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("step_count", sa.Integer(), nullable=False),
+        sa.Column("completed_step_count", sa.Integer(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("abandon_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["company.id"], name=op.f("run_company_id_fkey")),
+        sa.ForeignKeyConstraint(["member_id"], ["member.id"], name=op.f("run_member_id_fkey")),
         sa.ForeignKeyConstraint(
-            ["company_id"], ["company.id"], name=op.f("step_log_company_id_fkey")
+            ["template_id"], ["template.id"], name=op.f("run_template_id_fkey")
         ),
-        sa.ForeignKeyConstraint(
-            ["file_ref"], ["stored_file.id"], name=op.f("step_log_file_ref_fkey")
-        ),
-        sa.ForeignKeyConstraint(["run_id"], ["run.id"], name=op.f("step_log_run_id_fkey")),
-        sa.PrimaryKeyConstraint("id", name=op.f("step_log_pkey")),
-        sa.UniqueConstraint("run_id", "order", name=op.f("step_log_run_id_order_key")),
+        sa.PrimaryKeyConstraint("id", name=op.f("run_pkey")),
     )
-    op.create_index(op.f("step_log_file_ref_index"), "step_log", ["file_ref"], unique=False)
+    op.create_index(
+        op.f("run_member_id_done_at_index"), "run", ["member_id", "done_at"], unique=False
+    )
+    op.create_index(
+        op.f("run_member_id_started_at_id_index"),
+        "run",
+        ["member_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("run_member_id_updated_at_index"),
+        "run",
+        ["member_id", "updated_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'in_progress'"),
+    )
     op.create_table(
         "access_grant",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -646,6 +661,26 @@ def upgrade() -> None:
         ["member_id", "viewed_at"],
         unique=False,
     )
+    op.create_table(
+        "step_log",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("file_ref", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("step_log_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["file_ref"], ["stored_file.id"], name=op.f("step_log_file_ref_fkey")
+        ),
+        sa.ForeignKeyConstraint(["run_id"], ["run.id"], name=op.f("step_log_run_id_fkey")),
+        sa.PrimaryKeyConstraint("id", name=op.f("step_log_pkey")),
+        sa.UniqueConstraint("run_id", "order", name=op.f("step_log_run_id_order_key")),
+    )
+    op.create_index(op.f("step_log_file_ref_index"), "step_log", ["file_ref"], unique=False)
     op.create_table(
         "version",
         sa.Column("id", sa.Uuid(), nullable=False),

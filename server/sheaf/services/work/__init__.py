@@ -1,0 +1,1 @@
+"""Templates, their runs, and the work records that runs add up to."""
