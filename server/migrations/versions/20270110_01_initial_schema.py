@@ -127,6 +127,105 @@ def upgrade() -> None:
     )
     op.create_index(op.f("user_session_user_id_index"), "user_session", ["user_id"], unique=False)
     op.create_table(
+        "activity_item",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("last_event_id", sa.BigInteger(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("read_sequence", sa.Integer(), nullable=False),
+        sa.Column("emailed_sequence", sa.Integer(), nullable=False),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.Column("actor_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("from_version", sa.Integer(), nullable=True),
+        sa.Column(
+            "delivery_mode",
+            sa.Enum("immediate", "digest", "home_only", name="delivery_mode"),
+            nullable=False,
+        ),
+        sa.Column("email_pending_since", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email_actor_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("rule_target_id", sa.Uuid(), nullable=True),
+        sa.Column("alert_event_id", sa.BigInteger(), nullable=True),
+        sa.Column("alerted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("snoozed_until", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["member.id"], name=op.f("activity_item_member_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("activity_item_pkey")),
+        sa.UniqueConstraint(
+            "ref_id", "type", "member_id", name=op.f("activity_item_ref_id_type_member_id_key")
+        ),
+    )
+    op.create_index(
+        "activity_item_email_index",
+        "activity_item",
+        ["member_id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "read_sequence < last_sequence AND emailed_sequence < last_sequence AND delivery_mode <> 'home_only'"
+        ),
+    )
+    op.create_index(
+        op.f("activity_item_member_id_at_id_index"),
+        "activity_item",
+        ["member_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("activity_item_snoozed_until_index"),
+        "activity_item",
+        ["snoozed_until"],
+        unique=False,
+        postgresql_where=sa.text("snoozed_until IS NOT NULL"),
+    )
+    op.create_index(
+        "activity_item_unread_index",
+        "activity_item",
+        ["member_id", "at", "id"],
+        unique=False,
+        postgresql_where=sa.text("read_sequence < last_sequence"),
+    )
+    op.create_table(
+        "device",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("device_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["member.id"], name=op.f("device_member_id_fkey")),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_session.id"],
+            name=op.f("device_session_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", "member_id", name=op.f("device_pkey")),
+    )
+    op.create_index(op.f("device_member_id_index"), "device", ["member_id"], unique=False)
+    op.create_table(
+        "email_schedule",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("last_batch_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_digest_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("email_schedule_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["member.id"], name=op.f("email_schedule_member_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("email_schedule_pkey")),
+    )
+    op.create_table(
         "folder",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -196,7 +295,11 @@ def upgrade() -> None:
         sa.Column("triggers", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("enabled", sa.Boolean(), nullable=False),
         sa.Column("muted", sa.Boolean(), nullable=False),
-        sa.Column("delivery_mode", sa.Text(), nullable=False),
+        sa.Column(
+            "delivery_mode",
+            sa.Enum("immediate", "digest", "home_only", name="delivery_mode"),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id"], ["company.id"], name=op.f("follow_rule_company_id_fkey")
@@ -209,7 +312,38 @@ def upgrade() -> None:
             "member_id", "target_id", name=op.f("follow_rule_member_id_target_id_key")
         ),
     )
+    op.create_index(
+        op.f("follow_rule_member_id_created_at_id_index"),
+        "follow_rule",
+        ["member_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "follow_rule_mute_index",
+        "follow_rule",
+        ["target_id", "member_id"],
+        unique=False,
+        postgresql_where=sa.text("muted"),
+    )
     op.create_index(op.f("follow_rule_target_id_index"), "follow_rule", ["target_id"], unique=False)
+    op.create_table(
+        "notification_settings",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("email_enabled", sa.Boolean(), nullable=False),
+        sa.Column("follow_own_documents", sa.Boolean(), nullable=False),
+        sa.Column("digest_time", sa.Time(), nullable=False),
+        sa.Column("quiet_hours_enabled", sa.Boolean(), nullable=False),
+        sa.Column("quiet_hours_start", sa.Time(), nullable=False),
+        sa.Column("quiet_hours_end", sa.Time(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("notification_settings_company_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["member.id"], name=op.f("notification_settings_member_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("notification_settings_pkey")),
+    )
     op.create_table(
         "saved_search",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -734,56 +868,66 @@ def upgrade() -> None:
     )
     op.create_index(op.f("approver_member_id_index"), "approver", ["member_id"], unique=False)
     op.create_table(
-        "event",
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        "reminder",
+        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("type", sa.Text(), nullable=False),
-        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("target_type", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
         sa.Column("document_id", sa.Uuid(), nullable=True),
-        sa.Column("folder_id", sa.Uuid(), nullable=True),
-        sa.Column("comment_id", sa.Uuid(), nullable=True),
-        sa.Column("approval_id", sa.Uuid(), nullable=True),
         sa.Column("share_id", sa.Uuid(), nullable=True),
+        sa.Column("approval_id", sa.Uuid(), nullable=True),
         sa.Column("run_id", sa.Uuid(), nullable=True),
-        sa.Column("saved_search_id", sa.Uuid(), nullable=True),
-        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["actor_id"], ["member.id"], name=op.f("event_actor_id_fkey")),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("cancel_triggers", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("recurrence", sa.Text(), nullable=True),
+        sa.Column("series_start", sa.DateTime(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("waiting_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["approval_id"],
             ["approval_request.id"],
-            name=op.f("event_approval_id_fkey"),
+            name=op.f("reminder_approval_id_fkey"),
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
-            ["comment_id"], ["comment.id"], name=op.f("event_comment_id_fkey"), ondelete="CASCADE"
+            ["company_id"], ["company.id"], name=op.f("reminder_company_id_fkey")
         ),
-        sa.ForeignKeyConstraint(["company_id"], ["company.id"], name=op.f("event_company_id_fkey")),
         sa.ForeignKeyConstraint(
             ["document_id"],
             ["document.id"],
-            name=op.f("event_document_id_fkey"),
+            name=op.f("reminder_document_id_fkey"),
             ondelete="CASCADE",
         ),
-        sa.ForeignKeyConstraint(
-            ["folder_id"], ["folder.id"], name=op.f("event_folder_id_fkey"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(["run_id"], ["run.id"], name=op.f("event_run_id_fkey")),
-        sa.ForeignKeyConstraint(
-            ["saved_search_id"],
-            ["saved_search.id"],
-            name=op.f("event_saved_search_id_fkey"),
-            ondelete="CASCADE",
-        ),
+        sa.ForeignKeyConstraint(["member_id"], ["member.id"], name=op.f("reminder_member_id_fkey")),
+        sa.ForeignKeyConstraint(["run_id"], ["run.id"], name=op.f("reminder_run_id_fkey")),
         sa.ForeignKeyConstraint(
             ["share_id"],
             ["external_share.id"],
-            name=op.f("event_share_id_fkey"),
+            name=op.f("reminder_share_id_fkey"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("event_pkey")),
+        sa.PrimaryKeyConstraint("id", name=op.f("reminder_pkey")),
     )
-    op.create_index(op.f("event_document_id_index"), "event", ["document_id"], unique=False)
+    op.create_index(op.f("reminder_approval_id_index"), "reminder", ["approval_id"], unique=False)
+    op.create_index(op.f("reminder_document_id_index"), "reminder", ["document_id"], unique=False)
+    op.create_index(
+        op.f("reminder_due_at_index"),
+        "reminder",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'scheduled'"),
+    )
+    op.create_index(
+        op.f("reminder_member_id_due_at_id_index"),
+        "reminder",
+        ["member_id", "due_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("reminder_run_id_index"), "reminder", ["run_id"], unique=False)
+    op.create_index(op.f("reminder_share_id_index"), "reminder", ["share_id"], unique=False)
     op.create_table(
         "share_event",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -840,6 +984,116 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "share_id", "device_id", name=op.f("share_opener_share_id_device_id_key")
         ),
+    )
+    op.create_table(
+        "event",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("folder_id", sa.Uuid(), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("approval_id", sa.Uuid(), nullable=True),
+        sa.Column("share_id", sa.Uuid(), nullable=True),
+        sa.Column("run_id", sa.Uuid(), nullable=True),
+        sa.Column("saved_search_id", sa.Uuid(), nullable=True),
+        sa.Column("reminder_id", sa.Uuid(), nullable=True),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["member.id"], name=op.f("event_actor_id_fkey")),
+        sa.ForeignKeyConstraint(
+            ["approval_id"],
+            ["approval_request.id"],
+            name=op.f("event_approval_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["comment_id"], ["comment.id"], name=op.f("event_comment_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["company.id"], name=op.f("event_company_id_fkey")),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["document.id"],
+            name=op.f("event_document_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["folder_id"], ["folder.id"], name=op.f("event_folder_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reminder_id"],
+            ["reminder.id"],
+            name=op.f("event_reminder_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["run_id"], ["run.id"], name=op.f("event_run_id_fkey")),
+        sa.ForeignKeyConstraint(
+            ["saved_search_id"],
+            ["saved_search.id"],
+            name=op.f("event_saved_search_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["share_id"],
+            ["external_share.id"],
+            name=op.f("event_share_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("event_pkey")),
+    )
+    op.create_index(
+        op.f("event_actor_id_id_index"),
+        "event",
+        ["actor_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("run_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("event_approval_id_index"),
+        "event",
+        ["approval_id"],
+        unique=False,
+        postgresql_where=sa.text("approval_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("event_comment_id_index"),
+        "event",
+        ["comment_id"],
+        unique=False,
+        postgresql_where=sa.text("comment_id IS NOT NULL"),
+    )
+    op.create_index(op.f("event_company_id_id_index"), "event", ["company_id", "id"], unique=False)
+    op.create_index(
+        op.f("event_document_id_id_index"), "event", ["document_id", "id"], unique=False
+    )
+    op.create_index(
+        op.f("event_folder_id_index"),
+        "event",
+        ["folder_id"],
+        unique=False,
+        postgresql_where=sa.text("folder_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("event_reminder_id_index"),
+        "event",
+        ["reminder_id"],
+        unique=False,
+        postgresql_where=sa.text("reminder_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("event_saved_search_id_index"),
+        "event",
+        ["saved_search_id"],
+        unique=False,
+        postgresql_where=sa.text("saved_search_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("event_share_id_index"),
+        "event",
+        ["share_id"],
+        unique=False,
+        postgresql_where=sa.text("share_id IS NOT NULL"),
     )
     op.create_foreign_key(
         op.f("company_owner_id_fkey"),

@@ -1,7 +1,7 @@
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sheaf.models.base import Base, CompanyId, CreatedAt, DocumentId, FolderId, MemberId
@@ -21,19 +21,38 @@ EventType = Literal[
     "share_expiring",  # document_id, share_id. Direct: creator
     "step_done",  # run_id; order, step_title, is_run_done. Direct: superior
     "search_match",  # document_id, saved_search_id
-    "reminder_due",
+    "reminder_due",  # reminder_id and its target's columns; due_at. Direct: its member
 ]
+
+# Without an index on these, purging one row would scan every event.
+CASCADING_COLUMNS = (
+    "folder_id",
+    "comment_id",
+    "approval_id",
+    "share_id",
+    "saved_search_id",
+    "reminder_id",
+)
 
 
 class Event(Base):
     __tablename__ = "event"
+    __table_args__ = (
+        Index(None, "company_id", "id"),
+        Index(None, "document_id", "id"),
+        Index(None, "actor_id", "id", postgresql_where=text("run_id IS NOT NULL")),
+        *(
+            Index(None, column, postgresql_where=text(f"{column} IS NOT NULL"))
+            for column in CASCADING_COLUMNS
+        ),
+    )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     company_id: Mapped[CompanyId]
     type: Mapped[EventType]
     # Null when the actor is an external recipient or the server itself.
     actor_id: Mapped[MemberId | None]
-    document_id: Mapped[DocumentId | None] = mapped_column(index=True)
+    document_id: Mapped[DocumentId | None]
     folder_id: Mapped[FolderId | None]
     comment_id: Mapped[UUID | None] = mapped_column(ForeignKey("comment.id", ondelete="CASCADE"))
     approval_id: Mapped[UUID | None] = mapped_column(
@@ -46,5 +65,6 @@ class Event(Base):
     saved_search_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("saved_search.id", ondelete="CASCADE")
     )
+    reminder_id: Mapped[UUID | None] = mapped_column(ForeignKey("reminder.id", ondelete="CASCADE"))
     payload: Mapped[dict[str, Any]] = mapped_column(default=dict)
     at: Mapped[CreatedAt]
