@@ -1,3 +1,4 @@
+import codecs
 from pathlib import Path
 from typing import TypeVar
 from urllib.parse import urlsplit
@@ -21,9 +22,18 @@ class Settings(DatabaseSettings):
     storage_directory: Path
     sign_in_requests_per_ip_per_hour: int = Field(default=300, ge=1)
     ocr_languages: str = Field(default="eng", pattern=r"^\w+(\+\w+)*$")
+    text_encodings: str = "cp1252,cp1251,cp1253,cp1255,cp1256,cp932,gb18030,big5,cp949"
     ios_app_id: str | None = None
     android_package_name: str | None = None
     android_certificate_fingerprint: str | None = None
+
+    @field_validator("text_encodings")
+    @classmethod
+    def validate_text_encodings(cls, text_encodings: str) -> str:
+        try:
+            return ",".join(codecs.lookup(name).name for name in text_encodings.split(","))
+        except LookupError as error:
+            raise ValueError(f"must be a comma-separated list of encodings; {error}") from None
 
     @field_validator("public_url")
     @classmethod

@@ -375,8 +375,12 @@ def upgrade() -> None:
         sa.Column("processing_status", sa.Text(), nullable=False),
         sa.Column("failure_reason", sa.Text(), nullable=True),
         sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("has_text", sa.Boolean(), nullable=False),
+        sa.Column("is_text_truncated", sa.Boolean(), nullable=False),
         sa.Column("page_offsets", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("ocr_pages", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("preview_kind", sa.Text(), nullable=False),
+        sa.Column("page_sizes", postgresql.ARRAY(sa.Float(), dimensions=2), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id"], ["company.id"], name=op.f("stored_file_company_id_fkey")
         ),

@@ -17,6 +17,7 @@ FailureReason = Literal[
     "tool_missing",
     "unknown_encoding",
     "unsupported",
+    "server_error",
 ]
 
 

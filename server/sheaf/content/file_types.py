@@ -10,10 +10,10 @@ DocumentType = Literal[
 
 EXTENSIONS_BY_TYPE: dict[DocumentType, set[str]] = {
     "pdf": {"pdf"},
-    "word": {"doc", "docx", "docm", "dotx", "odt", "rtf"},
-    "sheet": {"xls", "xlsx", "xlsm", "ods", "csv", "tsv"},
-    "slides": {"ppt", "pptx", "pptm", "ppsx", "odp"},
-    "image": {"jpg", "jpeg", "png", "gif", "webp", "bmp", "tif", "tiff", "heic", "heif"},
+    "word": {"doc", "docx", "docm", "dotx", "dot", "odt", "ott", "rtf"},
+    "sheet": {"xls", "xlsx", "xlsm", "xltx", "ods", "ots", "csv", "tsv"},
+    "slides": {"ppt", "pptx", "pptm", "pps", "ppsx", "potx", "odp", "otp", "odg"},
+    "image": {"jpg", "jpeg", "png", "gif", "webp", "bmp", "tif", "tiff", "heic", "heif", "avif"},
     "video": {"mp4", "m4v", "mov", "webm"},
     "text": {"txt", "md", "markdown", "log", "json", "xml", "html", "htm", "eml"},
 }

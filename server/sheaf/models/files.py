@@ -1,12 +1,14 @@
 from typing import Literal
 
-from sqlalchemy import Integer
+from sqlalchemy import Float, Integer
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
+from sheaf.content.file_limits import FailureReason
 from sheaf.models.base import Base, CompanyId, CreatedAt, MemberId, PrimaryKey
 
 ProcessingStatus = Literal["pending", "done", "failed"]
+PreviewKind = Literal["pages", "text", "video", "none"]
 
 
 class StoredFile(Base):
@@ -23,9 +25,15 @@ class StoredFile(Base):
     created_at: Mapped[CreatedAt]
 
     processing_status: Mapped[ProcessingStatus] = mapped_column(default="pending")
-    failure_reason: Mapped[str | None]
+    # Also set when processing is done, if it produced only the text or only the preview.
+    failure_reason: Mapped[FailureReason | None]
     text: Mapped[str | None] = mapped_column(deferred=True, deferred_raiseload=True)
+    has_text: Mapped[bool] = mapped_column(default=False)
+    is_text_truncated: Mapped[bool] = mapped_column(default=False)
     # The offset in `text` at which each page starts; empty for a file without pages.
     page_offsets: Mapped[list[int]] = mapped_column(ARRAY(Integer), default=list)
     # The 1-based numbers of the pages whose text came from OCR.
     ocr_pages: Mapped[list[int]] = mapped_column(ARRAY(Integer), default=list)
+    preview_kind: Mapped[PreviewKind] = mapped_column(default="none")
+    # The [width, height] of each page, as displayed.
+    page_sizes: Mapped[list[list[float]]] = mapped_column(ARRAY(Float, dimensions=2), default=list)

@@ -13,8 +13,9 @@ from sheaf.content.libreoffice import run_conversion
 from sheaf.content.preview.conversion import convert_to_preview
 from sheaf.content.preview.pdf_text import read_pages
 from sheaf.content.sandbox import Sandbox
+from sheaf.settings import Settings
 
-TEXT_ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1251", "cp932"]
+TEXT_ENCODINGS = Settings.model_fields["text_encodings"].default.split(",")
 
 sandbox = Sandbox(process_count=1, timeout_seconds=120)
 
@@ -81,7 +82,9 @@ async def extract_file_text(file_name, content):
     with tempfile.TemporaryDirectory() as directory:
         path = write_file(directory, "original", content)
         extraction = await sandbox.run_function(extract_text, path, file_name, TEXT_ENCODINGS)
-    return extraction.text or "\n".join(page.text for page in extraction.pages)
+        if extraction.file_format == "pdf":
+            return "\n".join(page.text for page in await sandbox.run_function(read_pages, path))
+    return extraction.text
 
 
 async def build_preview(directory, file_name, content):

@@ -2,7 +2,7 @@
 
 import tempfile
 from collections.abc import Callable, Iterator
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from pathlib import Path
 
 from sheaf.content.extraction.cleaning import clean_text
@@ -19,8 +19,6 @@ from sheaf.content.file_formats import FileFormat, detect_format
 from sheaf.content.file_limits import MAX_TEXT_LENGTH
 from sheaf.content.libreoffice import convert_to_package
 from sheaf.content.office_package import OfficePackage
-from sheaf.content.preview.pages import Page
-from sheaf.content.preview.pdf_text import read_pages
 
 OOXML_READERS: dict[FileFormat, Callable[[OfficePackage], Iterator[str]]] = {
     "docx": read_docx,
@@ -31,11 +29,10 @@ OOXML_READERS: dict[FileFormat, Callable[[OfficePackage], Iterator[str]]] = {
 
 @dataclass(frozen=True)
 class Extraction:
-    """A PDF has `pages`, an image has nothing until OCR, and other formats have `text`."""
+    """`text` is empty for a PDF or an image, whose text is read from its pages."""
 
     file_format: FileFormat
-    text: str = ""
-    pages: list[Page] = field(default_factory=list)
+    text: str
 
 
 def read_office_text(path: Path, file_format: FileFormat) -> str:
@@ -48,10 +45,8 @@ def read_office_text(path: Path, file_format: FileFormat) -> str:
 def extract_text(path: Path, file_name: str, text_encodings: list[str]) -> Extraction:
     file_format = detect_format(path, file_name)
     match file_format:
-        case "pdf":
-            return Extraction(file_format, pages=read_pages(path))
-        case "image":
-            return Extraction(file_format)
+        case "pdf" | "image":
+            text = ""
         case "text":
             text = decode_text(path.read_bytes(), text_encodings)
         case "html":

@@ -12,6 +12,7 @@ from lxml import etree
 from sheaf.content.extraction.cleaning import clean_text
 from sheaf.content.file_limits import UnreadableFileError
 
+UNICODE_ENCODINGS = ("utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32")
 INVISIBLE_TAGS = ("script", "style", "template", "xml")
 BLOCK_TAGS = (
     *("address", "article", "aside", "blockquote", "br", "button", "caption", "dd", "details"),
@@ -25,7 +26,7 @@ WHITESPACE_PATTERN = re.compile(r"\s+")
 
 
 def decode_text(content: bytes, encodings: list[str]) -> str:
-    best_match = from_bytes(content, cp_isolation=encodings).best()
+    best_match = from_bytes(content, cp_isolation=[*UNICODE_ENCODINGS, *encodings]).best()
     if best_match is None:
         raise UnreadableFileError("unknown_encoding", f"content is in none of {encodings}")
     return clean_text(str(best_match))

@@ -118,7 +118,3 @@ def recognize_page(path: Path, page_number: int, languages: str) -> RecognizedTe
     if len(reliable_words) < MIN_LAYOUT_WORD_COUNT:
         words = max(reliable_words, recognize_sparse_words(image, languages), key=len)
     return join_words([word for word in words if not is_inside_any(word.rectangle, text_areas)])
-
-
-def locate_recognized_range(word_boxes: list[WordBox], start: int, end: int) -> list[Rectangle]:
-    return [Rectangle(*box[2:]) for box in word_boxes if box.start < end and start < box.end]

@@ -104,28 +104,18 @@ def get_text_rectangles(
     ]
 
 
-def locate_page_ranges(
-    page: pdfium.PdfPage, ranges: list[tuple[int, int]]
-) -> list[list[Rectangle]]:
-    text_page = page.get_textpage()
-    _, indexes = read_text(text_page)
-    # A range in a form field's value lies past the text layer and has no rectangle.
-    selections = (sorted(indexes[start:end]) for start, end in ranges)
-    return [
-        get_text_rectangles(text_page, selected[0], selected[-1] - selected[0] + 1)
-        if selected
-        else []
-        for selected in selections
-    ]
-
-
 def locate_ranges(
-    path: Path, ranges_by_page: dict[int, list[tuple[int, int]]]
-) -> dict[int, list[list[Rectangle]]]:
-    """Returns the rectangles of each (start, end) range of `Page.text`, by page number."""
-    rectangles_by_page = {}
-    with open_pdf(path) as document:
-        for page_number, ranges in ranges_by_page.items():
-            with closing(document[page_number - 1]) as page:
-                rectangles_by_page[page_number] = locate_page_ranges(page, ranges)
-    return rectangles_by_page
+    document: pdfium.PdfDocument, page_number: int, ranges: list[tuple[int, int]]
+) -> list[list[Rectangle]]:
+    """Returns the rectangles of each (start, end) range of `Page.text`."""
+    with closing(document[page_number - 1]) as page:
+        text_page = page.get_textpage()
+        _, indexes = read_text(text_page)
+        # A range in a form field's value lies past the text layer and has no rectangle.
+        selections = (sorted(indexes[start:end]) for start, end in ranges)
+        return [
+            get_text_rectangles(text_page, selected[0], selected[-1] - selected[0] + 1)
+            if selected
+            else []
+            for selected in selections
+        ]

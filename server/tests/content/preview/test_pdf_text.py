@@ -1,6 +1,7 @@
 import pytest
 
 from sheaf.content.preview.pages import split_into_pages
+from sheaf.content.preview.pdf_document import open_pdf
 from sheaf.content.preview.pdf_text import locate_ranges, read_pages
 from tests.support.sample_files import (
     build_pdf,
@@ -48,13 +49,15 @@ def test_rotated_page_has_its_displayed_size(tmp_path):
 )
 def test_rectangle_follows_page_rotation(tmp_path, rotation, expected_corner):
     path = write_file(tmp_path, "a.pdf", build_pdf("Tender closes", rotation=rotation))
-    [[rectangle]] = locate_ranges(path, {1: [(0, 6)]})[1]
+    with open_pdf(path) as document:
+        [[rectangle]] = locate_ranges(document, 1, [(0, 6)])
     assert (rectangle.x, rectangle.y) == pytest.approx(expected_corner, abs=0.01)
 
 
 def test_range_over_a_line_break_has_a_rectangle_per_line(tmp_path):
     path = write_file(tmp_path, "a.pdf", build_pdf("notice\nperiod"))
-    [rectangles] = locate_ranges(path, {1: [(0, len("notice\nperiod"))]})[1]
+    with open_pdf(path) as document:
+        [rectangles] = locate_ranges(document, 1, [(0, len("notice\nperiod"))])
     assert len(rectangles) == 2
 
 

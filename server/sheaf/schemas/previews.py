@@ -1,0 +1,60 @@
+from typing import Literal
+
+from pydantic import Field
+
+from sheaf.content.file_limits import FailureReason
+from sheaf.models.files import PreviewKind, ProcessingStatus
+from sheaf.schemas.common import Schema
+
+PreviewReason = FailureReason | Literal["processing"]
+
+
+class PageSize(Schema):
+    width: float
+    height: float
+
+
+class Preview(Schema):
+    kind: PreviewKind
+    processing_status: ProcessingStatus
+    reason: PreviewReason | None = Field(description="Why the preview or the text is missing")
+    message: str | None = Field(description="What to tell the member about `reason` or truncation")
+    pages: list[PageSize]
+    has_text: bool
+    is_text_truncated: bool
+
+
+class FileText(Schema):
+    text: str
+    page_offsets: list[int] = Field(description="Where each page starts, in UTF-16 code units")
+    is_truncated: bool
+
+
+class Rectangle(Schema):
+    """Fractions of the page's width and height, from its top left corner."""
+
+    x: float
+    y: float
+    width: float
+    height: float
+
+
+class PageMatch(Schema):
+    page: int
+    rectangles: list[Rectangle]
+
+
+class TextMatch(Schema):
+    """A range of the file's text, in UTF-16 code units."""
+
+    start: int
+    end: int
+    page: int | None
+
+
+class FileMatches(Schema):
+    """Text that is on no page, such as speaker notes, matches in `textMatches` only."""
+
+    page_matches: list[PageMatch]
+    text_matches: list[TextMatch]
+    is_truncated: bool
