@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query, Response
 
 from sheaf.api.dependencies import CurrentMember, RuntimeDependency, Session
+from sheaf.content.query_parser import MAX_QUERY_LENGTH
 from sheaf.models.files import StoredFile
 from sheaf.schemas.previews import FileMatches, FileText, Preview
 from sheaf.services import files, previews
@@ -49,7 +50,7 @@ async def get_file_text(file: ReadableFile, session: Session) -> FileText:
 @router.get("/matches")
 async def find_matches(
     file: ReadableFile,
-    q: Annotated[str, Query(max_length=500)],
+    q: Annotated[str, Query(max_length=MAX_QUERY_LENGTH)],
     runtime: RuntimeDependency,
     session: Session,
 ) -> FileMatches:

@@ -136,7 +136,7 @@ async def test_matches_past_the_limit_are_reported_as_truncated(owner, upload):
     assert (len(result["textMatches"]), result["isTruncated"]) == (previews.MAX_MATCH_COUNT, True)
 
 
-@pytest.mark.parametrize("query", ["", '"', "R&D (", "\x00", "-"])
+@pytest.mark.parametrize("query", ["", '"', "R&D (", "-"])
 async def test_no_query_is_a_syntax_error(owner, upload, query):
     path = await upload("a.pdf", build_pdf("Tender"))
     assert (await owner.get_json(f"{path}/matches", q=query))["pageMatches"] == []

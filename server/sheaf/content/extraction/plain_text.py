@@ -12,7 +12,7 @@ from lxml import etree
 from sheaf.content.extraction.cleaning import clean_text
 from sheaf.content.file_limits import UnreadableFileError
 
-UNICODE_ENCODINGS = ("utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32")
+UNICODE_ENCODINGS = ("utf_8", "utf_16", "utf_32")
 INVISIBLE_TAGS = ("script", "style", "template", "xml")
 BLOCK_TAGS = (
     *("address", "article", "aside", "blockquote", "br", "button", "caption", "dd", "details"),
