@@ -62,6 +62,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", name=op.f("rate_limit_pkey")),
     )
     op.create_table(
+        "search_page",
+        sa.Column("search_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("document_keys", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("folder_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("search_id", "number", name=op.f("search_page_pkey")),
+    )
+    op.create_table(
         "sign_in_code",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -361,6 +371,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("saved_search_pkey")),
     )
     op.create_index(
+        op.f("saved_search_company_id_index"), "saved_search", ["company_id"], unique=False
+    )
+    op.create_index(
         op.f("saved_search_member_id_index"), "saved_search", ["member_id"], unique=False
     )
     op.create_table(
@@ -480,6 +493,27 @@ def upgrade() -> None:
         ["folder_id", "updated_at", "id"],
         unique=False,
     )
+    op.create_index(
+        "document_search_author_index",
+        "document",
+        ["created_by_id"],
+        unique=False,
+        postgresql_include=["search_key", "id"],
+    )
+    op.create_index(
+        "document_search_scope_index",
+        "document",
+        ["folder_id"],
+        unique=False,
+        postgresql_include=[
+            "search_key",
+            "id",
+            "created_by_id",
+            "updated_at",
+            "type",
+            "approval_status",
+        ],
+    )
     op.create_table(
         "folder_ancestor",
         sa.Column("folder_id", sa.Uuid(), nullable=False),
@@ -509,6 +543,29 @@ def upgrade() -> None:
         ["ancestor_id", "folder_id"],
         unique=False,
     )
+    op.create_table(
+        "folder_passage",
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("words", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["key"], ["folder.id"], name=op.f("folder_passage_key_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("key", "position", name=op.f("folder_passage_pkey")),
+    )
+    op.create_table(
+        "folder_posting",
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("term", sa.Text(collation="C"), nullable=False),
+        sa.Column("weight", sa.SmallInteger(), nullable=False),
+        sa.Column("neighbors", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["key"], ["folder.id"], name=op.f("folder_posting_key_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("company_id", "term", "key", name=op.f("folder_posting_pkey")),
+    )
+    op.create_index(op.f("folder_posting_key_index"), "folder_posting", ["key"], unique=False)
     op.create_table(
         "invite",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -720,6 +777,41 @@ def upgrade() -> None:
         op.f("doc_link_to_document_id_index"), "doc_link", ["to_document_id"], unique=False
     )
     op.create_table(
+        "document_passage",
+        sa.Column("key", sa.Integer(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("page_number", sa.Integer(), nullable=True),
+        sa.Column("is_scanned", sa.Boolean(), nullable=False),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("terms", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("words", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["key"],
+            ["document.search_key"],
+            name=op.f("document_passage_key_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("key", "position", name=op.f("document_passage_pkey")),
+    )
+    op.create_table(
+        "document_posting",
+        sa.Column("key", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("term", sa.Text(collation="C"), nullable=False),
+        sa.Column("weight", sa.SmallInteger(), nullable=False),
+        sa.Column("neighbors", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["key"],
+            ["document.search_key"],
+            name=op.f("document_posting_key_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("company_id", "term", "key", name=op.f("document_posting_pkey")),
+    )
+    op.create_index(op.f("document_posting_key_index"), "document_posting", ["key"], unique=False)
+    op.create_table(
         "external_share",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -798,6 +890,35 @@ def upgrade() -> None:
         "read_mark",
         ["member_id", "viewed_at"],
         unique=False,
+    )
+    op.create_table(
+        "search_match",
+        sa.Column("saved_search_id", sa.Uuid(), nullable=False),
+        sa.Column("document_key", sa.Integer(), nullable=False),
+        sa.Column("is_new", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_key"],
+            ["document.search_key"],
+            name=op.f("search_match_document_key_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["saved_search_id"],
+            ["saved_search.id"],
+            name=op.f("search_match_saved_search_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("saved_search_id", "document_key", name=op.f("search_match_pkey")),
+    )
+    op.create_index(
+        op.f("search_match_document_key_index"), "search_match", ["document_key"], unique=False
+    )
+    op.create_index(
+        op.f("search_match_saved_search_id_index"),
+        "search_match",
+        ["saved_search_id"],
+        unique=False,
+        postgresql_where=sa.text("is_new"),
     )
     op.create_table(
         "step_log",

@@ -9,7 +9,6 @@ from sheaf.content.query_parser import ParsedQuery, Phrase, is_bigram, parse_que
 from sheaf.content.tokenizer import Token, normalize_word, tokenize
 from sheaf.content.word_forms import (
     MIN_COMPOUND_PART_LENGTH,
-    MIN_PREFIX_LENGTH,
     list_compound_parts,
 )
 
@@ -41,13 +40,10 @@ class Highlighter:
         self._words = query.words
         required_words = [word for word in query.words if not word.is_optional]
         self._terms = {word.term for word in required_words}.union(
-            *(word.completion_stems for word in required_words)
+            *(word.completion_stems for word in required_words),
+            *(word.corrected_terms for word in required_words),
         )
-        self._body_prefixes = tuple(
-            word.word
-            for word in required_words
-            if word.is_prefix and (len(word.word) >= MIN_PREFIX_LENGTH or not word.word.isascii())
-        )
+        self._text_prefixes = tuple(word.word for word in required_words if word.is_text_prefix)
 
     def find_ranges(self, text: str, *, is_title: bool = False) -> list[MatchRange]:
         """Returns the matches in `text` in order, with overlapping ones merged."""
@@ -64,7 +60,7 @@ class Highlighter:
             if token.term in self._terms:
                 last_token = tokens[index + 1] if is_bigram(token) else token
                 yield MatchRange(token.start, last_token.end, token.term)
-            elif token.word.startswith(self._body_prefixes):
+            elif token.word.startswith(self._text_prefixes):
                 yield MatchRange(token.start, token.end, "prefix")
 
     def _find_title_words(self, text: str, tokens: list[Token]) -> Iterator[MatchRange]:

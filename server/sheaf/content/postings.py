@@ -18,6 +18,7 @@ BM25_K1 = 1.2
 BM25_B = 0.75
 AVERAGE_WORD_COUNT = 300
 TITLE_BONUS = 0.3
+STOP_WORD_WEIGHT = 0.3
 # Weights are stored as integers, so that scores compare exactly in a paging cursor.
 WEIGHT_SCALE = 100
 # Lengths are rounded to powers of this, so that a small edit leaves most weights unchanged.
@@ -63,7 +64,9 @@ def compute_postings(title: list[Token], texts: list[list[Token]]) -> dict[str, 
 
     postings = {}
     for term, frequency in frequencies.items():
-        weight = frequency / (frequency + saturation) + TITLE_BONUS * (term in title_terms)
+        # A stop word is found in a text, but only a title ranks by it ("IT policy").
+        weight = STOP_WORD_WEIGHT if term in STOP_WORDS else frequency / (frequency + saturation)
+        weight += TITLE_BONUS * (term in title_terms)
         postings[term] = Posting(math.ceil(weight * WEIGHT_SCALE), neighbors[term])
     for token in title:
         # A word counts for more in a short title.

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 import regex
 
 from sheaf.content.tokenizer import Token, is_unspaced, tokenize
-from sheaf.content.word_forms import STOP_WORDS, list_completion_stems
+from sheaf.content.word_forms import MIN_PREFIX_LENGTH, STOP_WORDS, list_completion_stems
 
 MAX_QUERY_LENGTH = 500
 
@@ -29,10 +29,17 @@ class QueryWord:
     is_prefix: bool = False
     # A stop word beside other words adds to a title's score, but no match requires it.
     is_optional: bool = False
+    # The terms that typo correction matches beside `term`.
+    corrected_terms: tuple[str, ...] = ()
+
+    @property
+    def is_text_prefix(self) -> bool:
+        """A shorter prefix matches in titles only."""
+        return self.is_prefix and (len(self.word) >= MIN_PREFIX_LENGTH or is_unspaced(self.word))
 
     @property
     def completion_stems(self) -> set[str]:
-        return list_completion_stems(self.word) - {self.term} if self.is_prefix else set()
+        return list_completion_stems(self.word) if self.is_text_prefix else set()
 
 
 @dataclass(frozen=True)
@@ -57,6 +64,10 @@ class ParsedQuery:
     @property
     def has_search_terms(self) -> bool:
         return bool(self.words or self.phrases)
+
+    @property
+    def is_empty(self) -> bool:
+        return not (self.has_search_terms or self.excluded_terms or self.excluded_phrases)
 
 
 def parse_query(query: str) -> ParsedQuery:

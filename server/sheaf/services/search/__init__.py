@@ -1,13 +1,16 @@
+"""Search: the hooks that other services call. docs/search.md describes the design."""
+
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sheaf.models.folders import Folder
+from sheaf.services.search.indexing import index_folder, write_document_index
+from sheaf.services.search.match_tracking import enqueue_matching
+
+__all__ = ["enqueue_matching", "index_document", "index_folder"]
 
 
 async def index_document(session: AsyncSession, document_id: UUID) -> None:
-    """Bring the index up to date with a document's title, file name, text and comments."""
-
-
-async def index_folder(session: AsyncSession, folder: Folder) -> None:
-    """Bring the index up to date with a folder's name."""
+    """Brings the index up to date with a document's title, file name, text and comments."""
+    if company_id := await write_document_index(session, document_id):
+        await enqueue_matching(session, company_id, document_id)

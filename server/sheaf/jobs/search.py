@@ -1,0 +1,22 @@
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from sheaf.jobs.definitions import JobHandler, PeriodicTask
+from sheaf.runtime import Runtime
+from sheaf.services.search.match_tracking import MATCHING_JOB, update_matches
+from sheaf.services.search.paging import delete_expired_pages
+
+
+async def match_saved_searches(runtime: Runtime, payload: dict[str, Any]) -> None:
+    async with runtime.sessions.begin() as session:
+        await update_matches(session, UUID(payload["document_id"]))
+
+
+async def delete_expired_search_pages(runtime: Runtime) -> None:
+    async with runtime.sessions.begin() as session:
+        await delete_expired_pages(session)
+
+
+HANDLERS = [JobHandler(MATCHING_JOB, match_saved_searches)]
+PERIODIC_TASKS = [PeriodicTask(delete_expired_search_pages, timedelta(hours=1))]

@@ -1,0 +1,125 @@
+"""Builds the response rows of one page of matches."""
+
+from typing import Any
+
+from sqlalchemy import Row, any_, bindparam
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sheaf.content.highlighting import Highlighter, Segment, build_snippet, split_segments
+from sheaf.content.query_parser import ParsedQuery
+from sheaf.models.companies import Member
+from sheaf.schemas.common import PathSegment, Person
+from sheaf.schemas.search import DocumentHit, FolderHit, HitGroup, MatchLocation, TextSegment
+from sheaf.services.access import get_visible_paths
+from sheaf.services.item_rows import (
+    build_document_item,
+    build_folder_item,
+    select_document_rows,
+    select_folder_rows,
+)
+from sheaf.services.search.matches import Match
+from sheaf.services.search.ranking import COMPLETE_TIER, OWN_TIER, PARTIAL_TIER
+from sheaf.services.search.snippets import PassageRow, load_best_passages
+from sheaf.services.search.targets import DOCUMENTS, FOLDERS, SearchTarget
+
+ItemRow = Row[*tuple[Any, ...]]
+
+GROUP_BY_TIER: dict[int, HitGroup] = {
+    OWN_TIER: "yours",
+    COMPLETE_TIER: "other",
+    PARTIAL_TIER: "partial",
+}
+
+
+async def build_hits(
+    session: AsyncSession, member: Member, query: ParsedQuery, matches: list[Match]
+) -> list[DocumentHit | FolderHit]:
+    if not matches:
+        return []
+    documents = await _load_rows(session, member, DOCUMENTS, matches)
+    folders = await _load_rows(session, member, FOLDERS, matches)
+    passages = await load_best_passages(session, documents, query) if documents else {}
+    parent_ids = {key: row.Document.folder_id for key, row in documents.items()} | {
+        key: row.Folder.parent_id for key, row in folders.items()
+    }
+    paths = await get_visible_paths(session, member, set(parent_ids.values()))
+    rows = documents | folders
+    builder = HitBuilder(member, query)
+    # An item that was hidden since the ranking statement has no row.
+    return [
+        builder.build(match, rows[match.key], passages.get(match.key), paths[parent_ids[match.key]])
+        for match in matches
+        if match.key in rows
+    ]
+
+
+async def _load_rows(
+    session: AsyncSession, member: Member, target: SearchTarget, matches: list[Match]
+) -> dict[Any, ItemRow]:
+    keys = [match.key for match in matches if match.target is target]
+    if not keys:
+        return {}
+    select_rows = select_document_rows if target is DOCUMENTS else select_folder_rows
+    statement = (
+        select_rows(member)
+        .add_columns(target.key.label("key"), target.is_followed(member).label("is_followed"))
+        .where(target.key == any_(bindparam("keys", type_=ARRAY(target.key.type))))
+    )
+    return {row.key: row for row in await session.execute(statement, {"keys": keys})}
+
+
+class HitBuilder:
+    def __init__(self, member: Member, query: ParsedQuery) -> None:
+        self._member = member
+        self._has_query = query.has_search_terms
+        self._highlighter = Highlighter(query)
+
+    def build(
+        self, match: Match, row: ItemRow, passage: PassageRow | None, path: list[PathSegment]
+    ) -> DocumentHit | FolderHit:
+        is_document = match.target is DOCUMENTS
+        item = (build_document_item if is_document else build_folder_item)(self._member, row)
+        title_ranges = self._highlighter.find_ranges(item.title, is_title=True)
+        snippet, location = self._explain_match(passage, has_title_match=bool(title_ranges))
+        return (DocumentHit if is_document else FolderHit)(
+            **vars(item),
+            group=GROUP_BY_TIER[match.tier] if self._has_query else None,
+            title_segments=_convert_segments(split_segments(item.title, title_ranges)),
+            snippet="".join(segment.text for segment in snippet),
+            snippet_segments=_convert_segments(snippet),
+            match=location if self._has_query else None,
+            path=path,
+            is_mine=row[0].created_by_id == self._member.id,
+            is_followed=row.is_followed,
+        )
+
+    def _explain_match(
+        self, passage: PassageRow | None, *, has_title_match: bool
+    ) -> tuple[list[Segment], MatchLocation]:
+        if passage is None:
+            return [], MatchLocation(source="title")
+        text = passage.text
+        ranges = self._highlighter.find_ranges(text)
+        if not ranges and passage.next_text:
+            text = f"{text} {passage.next_text}"
+            ranges = self._highlighter.find_ranges(text)
+        if not ranges:
+            # The start of the text serves as a preview.
+            preview = build_snippet(passage.text, []) if passage.source == "text" else []
+            return preview, MatchLocation(source="title" if has_title_match else "text")
+        author = passage.author_id and Person(
+            id=passage.author_id, display_name=passage.author_name
+        )
+        location = MatchLocation(
+            source=passage.source,
+            page_number=passage.page_number,
+            is_scanned=passage.is_scanned,
+            comment_id=passage.comment_id,
+            comment_author=author,
+        )
+        return build_snippet(text, ranges), location
+
+
+def _convert_segments(segments: list[Segment]) -> list[TextSegment]:
+    return [TextSegment(text=text, is_match=is_match) for text, is_match in segments]

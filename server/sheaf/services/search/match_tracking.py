@@ -1,0 +1,155 @@
+"""Records which documents match each saved search, to tell when one starts to match."""
+
+from bisect import bisect_left
+from collections.abc import Callable
+from dataclasses import replace
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, delete, exists, false, literal, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from sheaf.content.query_parser import parse_query
+from sheaf.models.comments import Comment
+from sheaf.models.companies import Member
+from sheaf.models.documents import Document
+from sheaf.models.events import Event
+from sheaf.models.follow_rules import FollowRule
+from sheaf.models.search import SavedSearch, SearchMatch
+from sheaf.models.search_index import DocumentPosting
+from sheaf.schemas.search import SearchFilters
+from sheaf.services.access import select_visible_folder_ids
+from sheaf.services.events import publish_event
+from sheaf.services.job_queue import enqueue_job
+from sheaf.services.search.plan import (
+    TermCounts,
+    TermRange,
+    build_plan,
+    list_requirements,
+    list_term_ranges,
+)
+from sheaf.services.search.ranking import Ranking, StatementShape, build_parameters
+from sheaf.services.search.targets import DOCUMENTS
+
+MATCHING_JOB = "match_saved_searches"
+
+
+async def enqueue_matching(session: AsyncSession, company_id: UUID, document_id: UUID) -> None:
+    """Call it after a change that can make a document match: text, folder or approval status."""
+    if await session.scalar(select(exists().where(SavedSearch.company_id == company_id))):
+        enqueue_job(session, "delivery", MATCHING_JOB, {"document_id": str(document_id)})
+
+
+async def record_existing_matches(
+    session: AsyncSession, member: Member, saved_search: SavedSearch
+) -> None:
+    """Stores what matches a new or edited search now, so that none of it is reported as new."""
+    await session.execute(delete(SearchMatch).where(SearchMatch.saved_search_id == saved_search.id))
+    if built := _build_match_statement(member, saved_search, lambda _: True, document_key=None):
+        hit = built[0].subquery()
+        table = SearchMatch.metadata.tables[SearchMatch.__tablename__]
+        rows = select(literal(saved_search.id), hit.c.key, false())
+        columns = ["saved_search_id", "document_key", "is_new"]
+        await session.execute(insert(table).from_select(columns, rows), built[1])
+
+
+async def update_matches(session: AsyncSession, document_id: UUID) -> None:
+    """Publishes `search_match` for each followed search that the document has started to match."""
+    # The lock orders the jobs of one document, so a match is reported once.
+    document = await session.get(Document, document_id, with_for_update={"key_share": True})
+    if document is None or document.deleted_at is not None:
+        return
+    key = document.search_key
+    authors = await _find_matching_searches(session, document)
+    await session.execute(
+        delete(SearchMatch).where(
+            SearchMatch.document_key == key, SearchMatch.saved_search_id.not_in(authors)
+        )
+    )
+    if not authors:
+        return
+    actor_id = await _get_last_actor_id(session, document)
+    rows = [
+        {"saved_search_id": search_id, "document_key": key, "is_new": member_id != actor_id}
+        for search_id, member_id in authors.items()
+    ]
+    started_ids = await session.scalars(
+        insert(SearchMatch).on_conflict_do_nothing().returning(SearchMatch.saved_search_id), rows
+    )
+    followed_ids = await session.scalars(
+        select(FollowRule.target_id)
+        .where(FollowRule.target_id.in_(started_ids.all()), FollowRule.enabled)
+        .order_by(FollowRule.member_id)
+    )
+    for search_id in followed_ids.all():
+        event = Event(
+            company_id=document.company_id,
+            type="search_match",
+            actor_id=actor_id,
+            document_id=document_id,
+            saved_search_id=search_id,
+        )
+        await publish_event(session, event)
+
+
+async def _find_matching_searches(session: AsyncSession, document: Document) -> dict[UUID, UUID]:
+    """Maps the id of each saved search that the document matches to the id of its member."""
+    key = document.search_key
+    terms = sorted(
+        await session.scalars(select(DocumentPosting.term).where(DocumentPosting.key == key))
+    )
+
+    def has_term_in(term_range: TermRange) -> bool:
+        index = bisect_left(terms, term_range.first)
+        return index < len(terms) and terms[index] <= term_range.last
+
+    searches = await session.execute(
+        select(SavedSearch, Member)
+        .join(Member, Member.id == SavedSearch.member_id)
+        .options(joinedload(Member.company))
+        .where(SavedSearch.company_id == document.company_id, Member.status == "active")
+    )
+    matching = {}
+    for saved_search, member in searches.all():
+        built = _build_match_statement(member, saved_search, has_term_in, key)
+        if built and (await session.execute(*built)).first():
+            matching[saved_search.id] = member.id
+    return matching
+
+
+def _build_match_statement(
+    member: Member,
+    saved_search: SavedSearch,
+    has_term_in: Callable[[TermRange], bool],
+    document_key: int | None,
+) -> tuple[Select[*tuple[Any, ...]], dict[str, Any]] | None:
+    """Selects the documents with every word, as typed. None when `has_term_in` rules all out."""
+    query = parse_query(saved_search.query)
+    requirements = list_requirements(query)
+    # Scores are not needed here, so neither are the real counts.
+    plan = build_plan(requirements, TermCounts(0, dict.fromkeys(list_term_ranges(requirements), 0)))
+    plan = replace(plan, branches=[branch for branch in plan.branches if has_term_in(branch.terms)])
+    filters = SearchFilters.model_validate(saved_search.filters)
+    if not plan.can_match(is_complete=True):
+        return None
+    shape = StatementShape.from_query(query, plan)._replace(
+        has_many_postings=document_key is None, is_single_item=document_key is not None
+    )
+    statement = Ranking(DOCUMENTS, member, filters, shape).select_hits()
+    if filters.folder_id and filters.folder_id != member.company.root_folder_id:
+        visible_ids = select_visible_folder_ids(member)
+        statement = statement.where(literal(filters.folder_id).in_(visible_ids))
+    overrides = {"required_mask": plan.complete_mask, "item_key": document_key}
+    return statement, build_parameters(query, plan) | overrides
+
+
+async def _get_last_actor_id(session: AsyncSession, document: Document) -> UUID:
+    commenter_id = await session.scalar(
+        select(Comment.author_id)
+        .where(Comment.document_id == document.id, Comment.created_at > document.updated_at)
+        .order_by(Comment.created_at.desc())
+        .limit(1)
+    )
+    return commenter_id or document.updated_by_id

@@ -1,0 +1,193 @@
+"""Turns a parsed query into the index ranges that answer it, each with its share of the score."""
+
+import math
+from collections.abc import Iterator, Mapping
+from dataclasses import dataclass, replace
+from functools import reduce
+from operator import or_
+from typing import NamedTuple
+
+from sheaf.content.postings import COMPOUND_PART_MARKER, TITLE_WORD_MARKER, get_neighbor_bits
+from sheaf.content.query_parser import ParsedQuery, Phrase, QueryWord, is_bigram
+from sheaf.content.tokenizer import is_unspaced
+from sheaf.content.word_forms import (
+    MIN_COMPOUND_PART_LENGTH,
+    STOP_WORDS,
+    list_completion_stems,
+)
+
+# A prefix with more postings than this is matched in titles only.
+MAX_PREFIX_POSTINGS = 20_000
+# Each requirement is one bit of an integer. A longer query keeps its rarest words.
+MAX_REQUIREMENTS = 30
+IDF_SCALE = 100
+APPROXIMATE_MATCH_BOOST = 0.3
+LAST_CHARACTER = "\U0010ffff"
+
+
+class TermRange(NamedTuple):
+    """The terms from `first` to `last`, both included."""
+
+    first: str
+    last: str
+    is_limited: bool = False
+
+
+class TermCounts(NamedTuple):
+    """Company-wide numbers. They include hidden items, so they never reach a response."""
+
+    document_count: int
+    posting_counts: Mapping[TermRange, int]
+
+
+@dataclass(frozen=True)
+class Branch:
+    """One scan of the index."""
+
+    terms: TermRange
+    # Only the best approximate match of an item counts; exact matches add up.
+    is_approximate: bool = False
+    # The bits that a posting's `neighbors` filter must have.
+    neighbors: int = 0
+    factor: int = 0
+    requirement_bit: int = 0
+
+
+@dataclass(frozen=True)
+class Requirement:
+    """One word of the query. An item satisfies it through any one branch."""
+
+    branches: list[Branch]
+    word: QueryWord | None = None
+
+    @property
+    def is_optional(self) -> bool:
+        return self.word is not None and self.word.is_optional
+
+
+@dataclass(frozen=True)
+class QueryPlan:
+    branches: list[Branch]
+    # The requirement bits of an item that has every word, and those that every hit must have.
+    complete_mask: int
+    phrase_mask: int
+
+    def can_match(self, *, is_complete: bool = False) -> bool:
+        """Tells whether the branches can give a hit, or with `is_complete` one with every word."""
+        mask = reduce(or_, (branch.requirement_bit for branch in self.branches), 0)
+        required_mask = self.complete_mask if is_complete else self.phrase_mask
+        return mask & required_mask == required_mask and (mask != 0 or self.complete_mask == 0)
+
+
+def list_requirements(query: ParsedQuery) -> list[Requirement]:
+    requirements = [Requirement(_list_word_branches(word), word) for word in query.words]
+    for phrase in query.phrases:
+        requirements.extend(_list_phrase_requirements(phrase))
+    return requirements
+
+
+def list_term_ranges(requirements: list[Requirement]) -> set[TermRange]:
+    return {branch.terms for requirement in requirements for branch in requirement.branches}
+
+
+def exceeds_limit(branch: Branch, counts: TermCounts) -> bool:
+    return branch.terms.is_limited and counts.posting_counts[branch.terms] > MAX_PREFIX_POSTINGS
+
+
+def count_postings(requirement: Requirement, counts: TermCounts) -> int:
+    return sum(counts.posting_counts[branch.terms] for branch in requirement.branches)
+
+
+def build_plan(requirements: list[Requirement], counts: TermCounts) -> QueryPlan:
+    # The phrase check reads the text, so a phrase's word can be left out without a wrong hit.
+    usable = [
+        requirement
+        for requirement in requirements
+        if requirement.word or not any(exceeds_limit(b, counts) for b in requirement.branches)
+    ]
+    if len(usable) > MAX_REQUIREMENTS:
+        usable.sort(
+            key=lambda entry: (entry.is_optional, count_postings(entry, counts) or math.inf)
+        )
+    branches = []
+    complete_mask = phrase_mask = 0
+    for index, requirement in enumerate(usable[:MAX_REQUIREMENTS]):
+        bit = 0 if requirement.is_optional else 1 << index
+        complete_mask |= bit
+        phrase_mask |= 0 if requirement.word else bit
+        branches += [
+            replace(
+                branch, requirement_bit=bit, factor=_compute_factor(branch, requirement, counts)
+            )
+            for branch in requirement.branches
+            if not exceeds_limit(branch, counts)
+        ]
+    return QueryPlan(branches, complete_mask, phrase_mask)
+
+
+def match_term(term: str) -> TermRange:
+    return TermRange(term, term)
+
+
+def _match_prefix(prefix: str) -> TermRange:
+    return TermRange(prefix, prefix + LAST_CHARACTER)
+
+
+def _compute_factor(branch: Branch, requirement: Requirement, counts: TermCounts) -> int:
+    """Returns BM25's inverse document frequency, lowered for an approximate match."""
+    posting_count = counts.posting_counts[branch.terms]
+    boost = 1.0
+    if branch.is_approximate:
+        posting_count, boost = count_postings(requirement, counts), APPROXIMATE_MATCH_BOOST
+    other_count = max(counts.document_count - posting_count, 0)
+    idf = math.log(1 + (other_count + 0.5) / (posting_count + 0.5))
+    return math.ceil(idf * boost * IDF_SCALE)
+
+
+def _list_word_branches(word: QueryWord) -> list[Branch]:
+    title_word = TITLE_WORD_MARKER + word.word
+    if word.is_optional:
+        terms = _match_prefix(title_word) if word.is_prefix else match_term(title_word)
+        return [Branch(terms, is_approximate=True)]
+    if is_unspaced(word.word):
+        return [Branch(match_term(word.term) if is_bigram(word) else _match_prefix(word.word))]
+
+    branches = [Branch(match_term(term)) for term in (word.term, *word.corrected_terms)]
+    if len(word.word) >= MIN_COMPOUND_PART_LENGTH:
+        compound_parts = _match_prefix(COMPOUND_PART_MARKER + word.word)
+        branches.append(Branch(compound_parts, is_approximate=True))
+    if word.is_prefix:
+        branches.append(Branch(_match_prefix(title_word), is_approximate=True))
+    if word.is_text_prefix:
+        branches += _list_completion_branches(word.word, word.term)
+    return branches
+
+
+def _list_completion_branches(prefix: str, term: str) -> list[Branch]:
+    # A space sorts before every character of a term, so this start skips only `term` itself.
+    first = f"{prefix} " if prefix == term else prefix
+    ranges = [TermRange(first, prefix + LAST_CHARACTER, is_limited=True)]
+    ranges += map(match_term, sorted(list_completion_stems(prefix) - {term}))
+    return [Branch(terms, is_approximate=True) for terms in ranges]
+
+
+def _list_phrase_requirements(phrase: Phrase) -> Iterator[Requirement]:
+    tokens = phrase.tokens
+    complete_words = phrase.words[:-1] if phrase.is_prefix else phrase.words
+    has_content = not STOP_WORDS.issuperset(complete_words)
+    for index, token in enumerate(tokens):
+        is_incomplete = index == len(complete_words)
+        if is_unspaced(token.word) and not is_bigram(token):
+            if index > 0 and is_bigram(tokens[index - 1]):
+                continue
+            branches = [Branch(_match_prefix(token.word))]
+        elif token.word in STOP_WORDS and has_content:
+            continue
+        else:
+            branches = [Branch(match_term(token.term))]
+            if is_incomplete:
+                branches += _list_completion_branches(token.word, token.term)
+        neighbors = get_neighbor_bits(tokens[index - 1].word)[0] if index > 0 else 0
+        if index + 1 < len(complete_words):
+            neighbors |= get_neighbor_bits(complete_words[index + 1])[1]
+        yield Requirement([replace(branch, neighbors=neighbors) for branch in branches])

@@ -1,0 +1,253 @@
+"""The ranking statement: score every posting, sort, then check the items in rank order.
+
+The statement has no join for the planner to misestimate. Sets of keys are hashed subqueries, and
+items are read through lateral subqueries, which stop once the caller has enough hits.
+Every hit passes `SearchTarget.select_visible`; `_select_scope` only saves work before that.
+"""
+
+from dataclasses import dataclass
+from typing import Any, NamedTuple
+
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    CompoundSelect,
+    Integer,
+    Select,
+    Subquery,
+    Text,
+    all_,
+    any_,
+    bindparam,
+    case,
+    cast,
+    func,
+    literal,
+    or_,
+    select,
+    true,
+    union_all,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
+
+from sheaf.content.query_parser import ParsedQuery, Phrase
+from sheaf.models.companies import Member
+from sheaf.models.documents import Document
+from sheaf.schemas.search import SearchFilters, SearchSort
+from sheaf.services.access import (
+    select_folder_role,
+    select_granted_document_ids,
+    select_visible_folder_ids,
+)
+from sheaf.services.search.filters import Conditions, list_active_filters
+from sheaf.services.search.follows import select_own_or_followed_keys
+from sheaf.services.search.plan import QueryPlan
+from sheaf.services.search.targets import DOCUMENTS, SearchTarget
+
+# A rank is its tier times TIER_STEP, plus the score or the update time in microseconds.
+TIER_STEP = 10**17
+PARTIAL_TIER, COMPLETE_TIER, OWN_TIER = range(3)
+
+BRANCH_COLUMNS = {
+    "first_term": Text,
+    "last_term": Text,
+    "neighbors": Integer,
+    "exact_factor": Integer,
+    "approximate_factor": Integer,
+    "requirement_bit": Integer,
+}
+
+
+class StatementShape(NamedTuple):
+    """The parts that a ranking statement needs. The query's values are execution parameters."""
+
+    has_terms: bool
+    has_phrases: bool
+    has_excluded_terms: bool
+    sort: SearchSort = "relevance"
+    # With many postings, building sets of documents is cheaper than looking each document up.
+    has_many_postings: bool = False
+    is_single_item: bool = False
+
+    @classmethod
+    def from_query(cls, query: ParsedQuery, plan: QueryPlan) -> "StatementShape":
+        return cls(
+            has_terms=plan.complete_mask != 0,
+            has_phrases=bool(query.phrases or query.excluded_phrases),
+            has_excluded_terms=bool(query.excluded_terms),
+        )
+
+
+@dataclass(frozen=True)
+class Ranking:
+    target: SearchTarget
+    member: Member
+    filters: SearchFilters
+    shape: StatementShape
+
+    def select_hits(self) -> Select[*tuple[Any, ...]]:
+        """Selects the `key` and `rank` of every hit, best first."""
+        ranked = self._rank_matches() if self.shape.has_terms else self._rank_all_items()
+        # OFFSET 0 keeps the sort below the checks.
+        candidate = ranked.order_by(ranked.selected_columns.rank.desc()).offset(0).subquery()
+        item = (
+            self.target.select_visible(self.member)
+            .with_only_columns(self.target.key)
+            .where(self.target.key == candidate.c.key, *self._build_filter_conditions())
+            .limit(1)
+            .lateral("item")
+        )
+        statement = select(candidate.c.key, candidate.c.rank).join(item, true())
+        for check in self._select_text_checks(item.c[0]):
+            statement = statement.join(check.lateral(), true())
+        return statement.order_by(candidate.c.rank.desc())
+
+    def _build_filter_conditions(self) -> Conditions:
+        return self.target.build_conditions(self.member, self.filters)
+
+    def _is_unseen(self, key: Any) -> ColumnElement[bool]:
+        seen_keys = bindparam("seen_keys", type_=ARRAY(self.target.key.type))
+        return or_(func.cardinality(seen_keys) == 0, key.not_in(select(func.unnest(seen_keys))))
+
+    def _rank_all_items(self) -> Select[*tuple[Any, ...]]:
+        item = self.target.item
+        if self.shape.has_many_postings:
+            source = self._select_scope(Document.updated_at).subquery("scope")
+        else:
+            conditions = [item.company_id == self.member.company_id]
+            if self.shape.is_single_item:
+                conditions.append(self.target.key == bindparam("item_key"))
+            source = select(self.target.key, item.updated_at).where(*conditions).subquery()
+        key, updated_at = source.c
+        rank = _to_microseconds(updated_at) + COMPLETE_TIER * TIER_STEP
+        return select(key.label("key"), rank.label("rank")).where(self._is_unseen(key))
+
+    def _rank_matches(self) -> Select[*tuple[Any, ...]]:
+        match = self._group_postings()
+        is_partial = match.c.mask != bindparam("complete_mask")
+        if self.shape.sort == "date":
+            value = self._look_up(match, _to_microseconds(self.target.item.updated_at))
+            tier = case((is_partial, PARTIAL_TIER), else_=COMPLETE_TIER)
+        else:
+            value = match.c.score
+            is_own = self._is_own_or_followed(match)
+            tier = case((is_partial, PARTIAL_TIER), (is_own, OWN_TIER), else_=COMPLETE_TIER)
+        required_mask = bindparam("required_mask", type_=Integer)
+        return select(match.c.key, (tier * literal(TIER_STEP) + value).label("rank")).where(
+            match.c.mask != 0,
+            match.c.mask.bitwise_and(required_mask) == required_mask,
+            self._is_unseen(match.c.key),
+        )
+
+    def _group_postings(self) -> Subquery:
+        model = self.target.posting
+        arrays: list[Any] = [
+            bindparam(name, type_=ARRAY(type_)) for name, type_ in BRANCH_COLUMNS.items()
+        ]
+        branch = func.unnest(*arrays).table_valued(*BRANCH_COLUMNS).render_derived("branch")
+        conditions = [
+            model.company_id == self.member.company_id,
+            model.term.between(branch.c.first_term, branch.c.last_term),
+        ]
+        if self.shape.has_phrases:
+            conditions.append(model.neighbors.bitwise_and(branch.c.neighbors) == branch.c.neighbors)
+        if self.shape.is_single_item:
+            conditions.append(model.key == bindparam("item_key"))
+        if self.shape.has_many_postings:
+            conditions.append(self._is_in_scope(model.key))
+        posting = select(model.key, model.weight).where(*conditions).offset(0).lateral("posting")
+        score = func.sum(posting.c.weight * branch.c.exact_factor) + func.max(
+            posting.c.weight * branch.c.approximate_factor
+        )
+        mask = func.bit_or(branch.c.requirement_bit, type_=Integer)
+        return (
+            select(posting.c.key, score.label("score"), mask.label("mask"))
+            .select_from(branch.join(posting, true()))
+            .group_by(posting.c.key)
+            .subquery("match")
+        )
+
+    def _look_up(self, match: Subquery, column: ColumnElement[Any]) -> ColumnElement[Any]:
+        return select(column).where(self.target.key == match.c.key).scalar_subquery()
+
+    def _is_own_or_followed(self, match: Subquery) -> ColumnElement[bool]:
+        if self.shape.has_many_postings:
+            return match.c.key.in_(select_own_or_followed_keys(self.member))
+        is_own = self.target.item.created_by_id == self.member.id
+        return self._look_up(match, or_(is_own, self.target.is_followed(self.member)))
+
+    def _is_in_scope(self, key: Any) -> ColumnElement[bool]:
+        # IS TRUE makes the subquery a hashed filter; a bare IN would be planned as a join.
+        is_in_scope: ColumnElement[bool] = key.in_(self._select_scope()).is_(true())
+        if list_active_filters(self.filters):
+            return is_in_scope
+        root_role = select_folder_role(self.member, self.member.company.root_folder_id)
+        return or_(root_role.is_not(None), is_in_scope)
+
+    def _select_scope(self, *columns: Any) -> CompoundSelect[*tuple[Any, ...]]:
+        """A superset of the visible documents that pass the filters, read from indexes."""
+        folder_ids = func.array(select_visible_folder_ids(self.member).scalar_subquery())
+        documents = select(DOCUMENTS.key, *columns).where(*self._build_filter_conditions())
+        return union_all(
+            documents.where(Document.folder_id == any_(folder_ids)),
+            documents.where(
+                Document.id.in_(select_granted_document_ids(self.member)),
+                Document.folder_id.not_in(select_visible_folder_ids(self.member)),
+            ),
+        )
+
+    def _select_text_checks(self, key: Any) -> list[Select[Any]]:
+        """Each statement returns one row for an item that passes, and none otherwise."""
+        posting, passage = self.target.posting, self.target.passage
+        checks = []
+        if self.shape.has_excluded_terms:
+            checks.append(
+                select(func.count())
+                .where(
+                    posting.company_id == self.member.company_id,
+                    posting.term == any_(bindparam("excluded_terms", type_=ARRAY(Text))),
+                    posting.key == key,
+                )
+                .having(func.count() == 0)
+            )
+        if self.shape.has_phrases:
+            in_order = aggregate_order_by(literal(""), passage.position)
+            words = func.coalesce(func.string_agg(passage.words, in_order), "", type_=Text)
+            checks.append(
+                select(func.count())
+                .where(passage.key == key)
+                .having(
+                    words.like(all_(bindparam("phrases", type_=ARRAY(Text)))),
+                    words.not_like(all_(bindparam("excluded_phrases", type_=ARRAY(Text)))),
+                )
+            )
+        return checks
+
+
+def _to_microseconds(timestamp: Any) -> ColumnElement[int]:
+    return cast(func.date_part("epoch", timestamp) * 1_000_000, BigInteger)
+
+
+def get_phrase_pattern(phrase: Phrase) -> str:
+    """Normalized words hold only letters and digits, so none needs escaping for LIKE."""
+    return f"% {' '.join(phrase.words)}{'' if phrase.is_prefix else ' '}%"
+
+
+def build_parameters(query: ParsedQuery, plan: QueryPlan) -> dict[str, Any]:
+    branches = plan.branches
+    return {
+        "first_term": [branch.terms.first for branch in branches],
+        "last_term": [branch.terms.last for branch in branches],
+        "neighbors": [branch.neighbors for branch in branches],
+        "exact_factor": [0 if branch.is_approximate else branch.factor for branch in branches],
+        "approximate_factor": [
+            branch.factor if branch.is_approximate else 0 for branch in branches
+        ],
+        "requirement_bit": [branch.requirement_bit for branch in branches],
+        "complete_mask": plan.complete_mask,
+        "required_mask": plan.phrase_mask,
+        "phrases": [get_phrase_pattern(phrase) for phrase in query.phrases],
+        "excluded_phrases": [get_phrase_pattern(phrase) for phrase in query.excluded_phrases],
+        "excluded_terms": query.excluded_terms,
+        "seen_keys": [],
+    }

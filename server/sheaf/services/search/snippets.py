@@ -1,0 +1,89 @@
+"""Chooses the passage of each hit that shows best why it matched."""
+
+from collections.abc import Collection
+from typing import Any, Literal, NamedTuple
+
+from sqlalchemy import Row, text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sheaf.content.query_parser import ParsedQuery
+from sheaf.services.search.ranking import get_phrase_pattern
+
+PassageRow = Row[*tuple[Any, ...]]
+
+PHRASE_WEIGHT = 100
+TERM_WEIGHT = 3
+PREFIX_WEIGHT = 2
+MAX_NEEDLES = 40
+
+# Of equally good passages the first wins, so the text comes before the comments.
+BEST_PASSAGE_STATEMENT = text("""
+    SELECT
+        hit.key, passage.*, member.id AS author_id, member.display_name AS author_name,
+        (
+            SELECT text FROM document_passage
+            WHERE :has_phrases AND key = hit.key AND position = passage.position + 1
+        ) AS next_text
+    FROM unnest(CAST(:keys AS integer[])) AS hit(key)
+    JOIN LATERAL (
+        SELECT position, source, page_number, is_scanned, comment_id, text
+        FROM document_passage AS candidate
+        WHERE key = hit.key AND source <> 'title'
+        ORDER BY (
+            SELECT coalesce(sum(weight), 0)
+            FROM unnest(
+                CAST(:patterns AS text[]), CAST(:weights AS integer[]), CAST(:fields AS text[])
+            ) AS needle(pattern, weight, field)
+            WHERE CASE field
+                WHEN 'terms' THEN terms
+                WHEN 'words' THEN words || ' '
+                ELSE words || (
+                    SELECT words FROM document_passage
+                    WHERE key = hit.key AND position = candidate.position + 1
+                ) || ' '
+            END LIKE pattern
+        ) DESC, position
+        LIMIT 1
+    ) AS passage ON true
+    LEFT JOIN member ON member.id = (SELECT author_id FROM comment WHERE id = passage.comment_id)
+""")
+
+
+class Needle(NamedTuple):
+    """A LIKE pattern that adds `weight` to a passage. A phrase can end in the next passage."""
+
+    pattern: str
+    weight: int
+    field: Literal["terms", "words", "words_with_next"]
+
+
+async def load_best_passages(
+    session: AsyncSession, document_keys: Collection[int], query: ParsedQuery
+) -> dict[int, PassageRow]:
+    needles = _list_needles(query)[:MAX_NEEDLES]
+    parameters = {
+        "keys": list(document_keys),
+        "patterns": [needle.pattern for needle in needles],
+        "weights": [needle.weight for needle in needles],
+        "fields": [needle.field for needle in needles],
+        "has_phrases": bool(query.phrases),
+    }
+    return {row.key: row for row in await session.execute(BEST_PASSAGE_STATEMENT, parameters)}
+
+
+def _list_needles(query: ParsedQuery) -> list[Needle]:
+    needles = []
+    for pattern in map(get_phrase_pattern, query.phrases):
+        needles.append(Needle(pattern, PHRASE_WEIGHT, "words"))
+        needles.append(Needle(pattern, PHRASE_WEIGHT // 2, "words_with_next"))
+    for word in query.words:
+        if word.is_optional:
+            continue
+        terms = (word.term, *word.corrected_terms)
+        needles += [Needle(f"% {term} %", TERM_WEIGHT, "terms") for term in terms]
+        if word.is_text_prefix:
+            needles.append(Needle(f"% {word.word}%", PREFIX_WEIGHT, "words"))
+            needles += [
+                Needle(f"% {stem} %", PREFIX_WEIGHT, "terms") for stem in word.completion_stems
+            ]
+    return needles
