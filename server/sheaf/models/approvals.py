@@ -9,6 +9,7 @@ from sheaf.models.base import Base, CompanyId, CreatedAt, DocumentId, MemberId, 
 
 ApprovalStatus = Literal["pending", "approved", "changes_requested", "cancelled"]
 Decision = Literal["approve", "changes"]
+CancelReason = Literal["withdrawn", "new_version", "approver_lost_access", "trashed"]
 
 
 class ApprovalRequest(Base):
@@ -28,7 +29,10 @@ class ApprovalRequest(Base):
     version_number: Mapped[int]
     requester_id: Mapped[MemberId]
     status: Mapped[ApprovalStatus] = mapped_column(default="pending")
+    note: Mapped[str] = mapped_column(default="")
+    cancel_reason: Mapped[CancelReason | None]
     created_at: Mapped[CreatedAt]
+    closed_at: Mapped[datetime | None]
 
 
 class Approver(Base):
@@ -43,3 +47,7 @@ class Approver(Base):
     company_id: Mapped[CompanyId]
     decision: Mapped[Decision | None]
     decided_at: Mapped[datetime | None]
+    comment_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("comment.id", ondelete="SET NULL"), index=True
+    )
+    reminded_at: Mapped[datetime | None]

@@ -1,14 +1,5 @@
-from uuid import UUID
+"""Approval requests. Every change to one holds the row lock of its document, as a save does."""
 
-from sqlalchemy.ext.asyncio import AsyncSession
+from sheaf.services.approvals.cancellation import cancel_unreachable_approvals, reset_approval
 
-from sheaf.models.companies import Member
-from sheaf.models.documents import Document
-
-
-async def reset_approval(session: AsyncSession, author: Member, document: Document) -> None:
-    """After a new version: cancel the pending request and set the approval status to none."""
-
-
-async def cancel_unreachable_approvals(session: AsyncSession, company_id: UUID) -> None:
-    """Cancel the pending requests whose document is trashed or hidden from an approver."""
+__all__ = ["cancel_unreachable_approvals", "reset_approval"]

@@ -1,0 +1,1 @@
+"""Comment threads on a document, their quotes, and suggested changes."""
