@@ -688,7 +688,10 @@ def upgrade() -> None:
         sa.Column("version_number", sa.Integer(), nullable=False),
         sa.Column("requester_id", sa.Uuid(), nullable=False),
         sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["company_id"], ["company.id"], name=op.f("approval_request_company_id_fkey")
         ),
@@ -721,13 +724,26 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
         sa.Column("version_number", sa.Integer(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("mentioned_member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("decision", sa.Text(), nullable=True),
         sa.Column("anchor_text", sa.Text(), nullable=True),
+        sa.Column("anchor_prefix", sa.Text(), nullable=False),
+        sa.Column("anchor_suffix", sa.Text(), nullable=False),
+        sa.Column("is_anchor_repeated", sa.Boolean(), nullable=False),
         sa.Column("suggested_text", sa.Text(), nullable=True),
+        sa.Column("resolution", sa.Text(), nullable=True),
+        sa.Column("resolved_by_id", sa.Uuid(), nullable=True),
+        sa.Column("accepted_version_number", sa.Integer(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "suggested_text IS NULL OR anchor_text IS NOT NULL", name=op.f("comment_quoted_check")
+        ),
         sa.ForeignKeyConstraint(["author_id"], ["member.id"], name=op.f("comment_author_id_fkey")),
         sa.ForeignKeyConstraint(
             ["company_id"], ["company.id"], name=op.f("comment_company_id_fkey")
@@ -738,6 +754,12 @@ def upgrade() -> None:
             name=op.f("comment_document_id_fkey"),
             ondelete="CASCADE",
         ),
+        sa.ForeignKeyConstraint(
+            ["parent_id"], ["comment.id"], name=op.f("comment_parent_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolved_by_id"], ["member.id"], name=op.f("comment_resolved_by_id_fkey")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("comment_pkey")),
     )
     op.create_index(
@@ -746,6 +768,7 @@ def upgrade() -> None:
         ["document_id", "created_at"],
         unique=False,
     )
+    op.create_index(op.f("comment_parent_id_index"), "comment", ["parent_id"], unique=False)
     op.create_table(
         "doc_link",
         sa.Column("from_document_id", sa.Uuid(), nullable=False),
@@ -979,6 +1002,8 @@ def upgrade() -> None:
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("decision", sa.Text(), nullable=True),
         sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["approval_id"],
             ["approval_request.id"],
@@ -986,11 +1011,18 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
+            ["comment_id"],
+            ["comment.id"],
+            name=op.f("approver_comment_id_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
             ["company_id"], ["company.id"], name=op.f("approver_company_id_fkey")
         ),
         sa.ForeignKeyConstraint(["member_id"], ["member.id"], name=op.f("approver_member_id_fkey")),
         sa.PrimaryKeyConstraint("approval_id", "member_id", name=op.f("approver_pkey")),
     )
+    op.create_index(op.f("approver_comment_id_index"), "approver", ["comment_id"], unique=False)
     op.create_index(op.f("approver_member_id_index"), "approver", ["member_id"], unique=False)
     op.create_table(
         "reminder",

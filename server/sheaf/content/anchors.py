@@ -1,10 +1,12 @@
 """Ties a quote to one position in a text, and finds that position in later versions."""
 
+import re
 from dataclasses import dataclass
 
 from sheaf.content.quotes import collapse_whitespace, find_quote
 
 CONTEXT_LENGTH = 32
+UP_TO_FIRST_WORD = re.compile(r"\W*\w+")
 
 
 @dataclass(frozen=True)
@@ -51,8 +53,9 @@ def is_anchor_present(text: str, anchor: Anchor) -> bool:
 
 def _has_context(actual_text: str, expected_text: str, is_repeated: bool) -> bool:
     """Both texts start at the quote and run away from it."""
-    actual_words, expected_words = actual_text.split(), expected_text.split()
-    if not expected_words:
-        return not actual_words
-    required_text = " ".join(expected_words) if is_repeated else expected_words[0]
-    return " ".join(actual_words).startswith(required_text)
+    actual, expected = " ".join(actual_text.split()), " ".join(expected_text.split())
+    nearest_word = UP_TO_FIRST_WORD.match(expected)
+    if nearest_word is None:
+        # The quote was at an end of the text, where another occurrence may be now.
+        return actual == expected and not is_repeated
+    return actual.startswith(expected if is_repeated else nearest_word[0])

@@ -44,7 +44,10 @@ async def cancel_pending_approval(
         .order_by(ApprovalRequest.created_at.desc())
         .limit(1)
     )
-    document.approval_status = earlier_status or "none"
+    if earlier_status == "approved" or earlier_status == "changes_requested":
+        document.approval_status = earlier_status
+    else:
+        document.approval_status = "none"
     event = Event(
         company_id=document.company_id,
         type="approval_cancelled",
