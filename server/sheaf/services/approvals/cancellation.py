@@ -13,6 +13,7 @@ from sheaf.models.events import Event
 from sheaf.models.folders import Folder
 from sheaf.services.access import can_open_document
 from sheaf.services.events import publish_event
+from sheaf.services.search import enqueue_matching
 
 
 async def get_pending_approval(session: AsyncSession, document_id: UUID) -> ApprovalRequest | None:
@@ -48,6 +49,7 @@ async def cancel_pending_approval(
         document.approval_status = earlier_status
     else:
         document.approval_status = "none"
+    await enqueue_matching(session, document.company_id, document.id)
     event = Event(
         company_id=document.company_id,
         type="approval_cancelled",

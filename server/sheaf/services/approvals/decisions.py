@@ -18,6 +18,7 @@ from sheaf.services.approvals.listing import describe_approval
 from sheaf.services.approvals.permissions import get_approval_access, require_pending
 from sheaf.services.comments.creation import insert_comment
 from sheaf.services.events import publish_change, publish_event
+from sheaf.services.search import enqueue_matching
 
 
 def _derive_status(
@@ -54,6 +55,7 @@ async def record_decision(
     approval.status = access.document.approval_status = _derive_status(approvers)
     if approval.status != "pending":
         approval.closed_at = approver.decided_at
+        await enqueue_matching(session, approval.company_id, approval.document_id)
 
     detail = await describe_approval(session, member, access, approval)
     # The comment is part of this event, so that the requester gets one item and not two.

@@ -24,6 +24,7 @@ from sheaf.services.approvals.permissions import (
 from sheaf.services.document_members import are_document_members
 from sheaf.services.events import publish_change, publish_event
 from sheaf.services.locks import lock_company
+from sheaf.services.search import enqueue_matching
 
 MIN_REMINDER_INTERVAL = timedelta(hours=1)
 
@@ -83,6 +84,7 @@ async def request_approval(
         for approver_id in approver_ids
     )
     document.approval_status = "pending"
+    await enqueue_matching(session, document.company_id, document.id)
     detail = await describe_approval(session, member, access, approval)
     await _notify_approvers(session, member, approval, approver_ids, is_reminder=False)
     return detail
