@@ -1,5 +1,6 @@
-"""Which shares still open, and the revocation that follows a loss of access."""
+"""Which shares still open, their activity events, and revocation after a loss of access."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, or_, select, update
@@ -8,13 +9,35 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sheaf.clock import get_current_time
 from sheaf.models.companies import Member
 from sheaf.models.documents import Document
+from sheaf.models.events import Event, EventType
+from sheaf.models.folders import Folder
 from sheaf.models.shares import ExternalShare
 from sheaf.services.access import select_document_role
+from sheaf.services.events import publish_event
 
 
 def is_share_live() -> ColumnElement[bool]:
     """Neither revoked nor expired. An exhausted share is live for the devices it admitted."""
     return and_(ExternalShare.revoked_at.is_(None), ExternalShare.expires_at > get_current_time())
+
+
+def is_outside_trash() -> ColumnElement[bool]:
+    """A share is suspended while its `Document`, or the document's `Folder`, is in the trash."""
+    return and_(Document.deleted_at.is_(None), ~Folder.in_trash)
+
+
+async def publish_share_event(
+    session: AsyncSession, share: ExternalShare, event_type: EventType, payload: dict[str, Any]
+) -> None:
+    """An open reaches followers only; every other event goes directly to the share's creator."""
+    event = Event(
+        company_id=share.company_id,
+        type=event_type,
+        document_id=share.document_id,
+        share_id=share.id,
+        payload=payload,
+    )
+    await publish_event(session, event, [] if event_type == "share_opened" else [share.created_by_id])
 
 
 async def count_live_shares(session: AsyncSession, document_id: UUID) -> int:
