@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sheaf.errors import ConflictError, NotAllowedError
 from sheaf.models.events import EventType
 from sheaf.models.shares import ShareEvent, ShareEventType, ShareOpener
+from sheaf.schemas.shares import RecipientEventCreate
 from sheaf.services.events import publish_change
 from sheaf.services.shares.lifecycle import publish_share_event
 from sheaf.services.shares.visits import Device, NotAdmittedError, Visit
@@ -26,7 +27,7 @@ async def _log_event(
     event.company_id, event.share_id = share.company_id, share.id
     session.add(event)
     await session.flush()
-    await publish_change(session, share.company_id, "document", share.document_id)
+    await publish_change(session, share.company_id, "share", share.id)
     if activity_type is not None:
         payload = {
             "device_label": event.device_label,
@@ -92,7 +93,7 @@ async def _record_refusal(session: AsyncSession, visit: Visit, device: Device) -
     await _log_event(session, visit, event, "share_refused" if is_first else None)
 
 
-async def record_mark(
+async def _record_mark(
     session: AsyncSession,
     visit: Visit,
     mark: Literal["read", "confirm"],
@@ -120,6 +121,15 @@ async def record_mark(
     event = _build_event(opener, mark, version_number)
     await _log_event(session, visit, event, "share_confirmed" if mark == "confirm" else None)
     return opener
+
+
+async def record_event(
+    session: AsyncSession, visit: Visit, device: Device, body: RecipientEventCreate
+) -> ShareOpener | None:
+    """Return the device's opener, or None when its open is refused."""
+    if body.type == "open" or body.version_number is None:
+        return await admit_device(session, visit, device, body.name)
+    return await _record_mark(session, visit, body.type, body.version_number, body.name)
 
 
 async def record_download(session: AsyncSession, visit: Visit) -> None:

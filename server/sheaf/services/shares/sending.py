@@ -39,7 +39,7 @@ async def _finish_change(
     session: AsyncSession, settings: Settings, member: Member, share: ExternalShare
 ) -> ShareDetail:
     await session.flush()
-    await publish_change(session, share.company_id, "document", share.document_id)
+    await publish_change(session, share.company_id, "share", share.id)
     return await describe_share(session, settings, member, share.id)
 
 
