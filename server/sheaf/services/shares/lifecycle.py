@@ -37,7 +37,9 @@ async def publish_share_event(
         share_id=share.id,
         payload=payload,
     )
-    await publish_event(session, event, [] if event_type == "share_opened" else [share.created_by_id])
+    await publish_event(
+        session, event, [] if event_type == "share_opened" else [share.created_by_id]
+    )
 
 
 async def count_live_shares(session: AsyncSession, document_id: UUID) -> int:

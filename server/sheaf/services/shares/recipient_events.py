@@ -37,7 +37,9 @@ async def _log_event(
         await publish_share_event(session, share, activity_type, payload)
 
 
-def _build_event(opener: ShareOpener, event_type: ShareEventType, version_number: int) -> ShareEvent:
+def _build_event(
+    opener: ShareOpener, event_type: ShareEventType, version_number: int
+) -> ShareEvent:
     return ShareEvent(
         type=event_type,
         device_id=opener.device_id,

@@ -4,7 +4,18 @@ from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import BigInteger, ColumnElement, Row, Select, and_, case, cast, func, select, tuple_
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Row,
+    Select,
+    and_,
+    case,
+    cast,
+    func,
+    select,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -126,7 +137,9 @@ async def _load_events(
     statement = select(ShareEvent).where(ShareEvent.share_id == share_id)
     if cursor:
         statement = statement.where(ShareEvent.id < decode_cursor(cursor, EVENT_CURSOR)[0])
-    events = (await session.scalars(statement.order_by(ShareEvent.id.desc()).limit(limit + 1))).all()
+    events = (
+        await session.scalars(statement.order_by(ShareEvent.id.desc()).limit(limit + 1))
+    ).all()
     return Page[ShareEventEntry](
         items=[ShareEventEntry.model_validate(event) for event in events[:limit]],
         next_cursor=encode_cursor(events[limit - 1].id) if len(events) > limit else None,

@@ -92,7 +92,9 @@ async def load_visit(
             select(ExternalShare.id).where(is_requested).with_for_update(key_share=True)
         )
     is_current = (Version.document_id == Document.id) & (Version.number == Document.current_version)
-    is_this_device = (ShareOpener.share_id == ExternalShare.id) & (ShareOpener.device_id == device.id)
+    is_this_device = (ShareOpener.share_id == ExternalShare.id) & (
+        ShareOpener.device_id == device.id
+    )
     statement = (
         select(ExternalShare, Document, Version, StoredFile, Company.name, ShareOpener)
         .select_from(ExternalShare)
