@@ -40,7 +40,10 @@ function watchStatus() {
   document.addEventListener('visibilitychange', () => !document.hidden && checkStatus());
   window.addEventListener('online', checkStatus);
   // Back can restore the page from memory, without asking the server.
-  window.addEventListener('pagehide', (event) => event.persisted && document.body.replaceChildren());
+  window.addEventListener(
+    'pagehide',
+    (event) => event.persisted && document.body.replaceChildren(),
+  );
   window.addEventListener('pageshow', (event) => event.persisted && location.reload());
 }
 
@@ -72,7 +75,10 @@ async function sendMark(type, button, name) {
 
 function bindMarks() {
   readButton.addEventListener('click', () => !isDone(readButton) && sendMark('read', readButton));
-  confirmButton.addEventListener('click', () => !isDone(confirmButton) && confirmDialog.showModal());
+  confirmButton.addEventListener(
+    'click',
+    () => !isDone(confirmButton) && confirmDialog.showModal(),
+  );
   getElement('cancel-button').addEventListener('click', () => confirmDialog.close());
   confirmDialog.addEventListener('submit', (event) => {
     sendMark('confirm', confirmButton, new FormData(event.target).get('name'));
