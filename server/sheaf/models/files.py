@@ -23,6 +23,8 @@ class StoredFile(Base):
     mime: Mapped[str]
     size_bytes: Mapped[int]
     created_at: Mapped[CreatedAt]
+    # Stored by the import command, so its arrival notifies nobody.
+    is_imported: Mapped[bool] = mapped_column(default=False)
 
     processing_status: Mapped[ProcessingStatus] = mapped_column(default="pending")
     # Also set when processing is done, if it produced only the text or only the preview.

@@ -11,7 +11,7 @@ from contextlib import asynccontextmanager
 from uuid import UUID
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.extraction.extractor import extract_text
@@ -32,6 +32,7 @@ from sheaf.services.search import index_document
 logger = structlog.get_logger()
 
 OCR_BATCH_SIZE = 4
+RETRYABLE_REASONS = ("tool_missing", "unknown_encoding", "too_complex", "server_error")
 
 sandbox = Sandbox(process_count=4, timeout_seconds=180)
 
@@ -39,6 +40,26 @@ sandbox = Sandbox(process_count=4, timeout_seconds=180)
 def enqueue_processing(session: AsyncSession, file: StoredFile) -> None:
     """Queue text extraction and the preview of a file that a version now refers to."""
     enqueue_job(session, "extraction", "extract_file", {"ref": str(file.id)})
+
+
+async def requeue_failed_files(session: AsyncSession) -> int:
+    """Start again on the files that a missing tool, a setting or an overload defeated."""
+    statement = (
+        update(StoredFile)
+        .where(StoredFile.failure_reason.in_(RETRYABLE_REASONS))
+        .values(
+            processing_status="pending",
+            failure_reason=None,
+            has_text=False,
+            preview_kind="none",
+            page_sizes=[],
+        )
+        .returning(StoredFile)
+    )
+    files = (await session.scalars(statement)).all()
+    for file in files:
+        enqueue_processing(session, file)
+    return len(files)
 
 
 async def _get_pending_file(runtime: Runtime, ref: UUID) -> StoredFile | None:
