@@ -2,6 +2,7 @@
 
 import functools
 import shutil
+import signal
 import subprocess
 from pathlib import Path
 
@@ -12,6 +13,14 @@ SYSTEM_DIRECTORIES = (
     *("/bin", "/dev", "/etc", "/lib", "/lib64", "/proc", "/sys", "/usr"),
     *("/var/cache/fontconfig", "/var/lib/libreoffice", "/var/spool/libreoffice"),
 )
+
+
+def build_exit_error(program: str, return_code: int) -> Exception:
+    """A process that was stopped from outside, as in a shutdown, says nothing about the file."""
+    detail = f"{program} exited with status {return_code}"
+    if -return_code in (signal.SIGTERM, signal.SIGKILL):
+        return ChildProcessError(detail)
+    return UnreadableFileError("damaged", detail)
 
 
 def run_tool(
@@ -37,5 +46,5 @@ def run_tool(
         [executable, *arguments], input=input_bytes, capture_output=True, preexec_fn=confine_child
     )
     if result.returncode != 0:
-        raise UnreadableFileError("damaged", f"{program} exited with status {result.returncode}")
+        raise build_exit_error(program, result.returncode)
     return result.stdout

@@ -17,19 +17,23 @@ from concurrent.futures import ThreadPoolExecutor
 from multiprocessing import Pipe
 from typing import Any, ParamSpec, TypeVar
 
+from sheaf.content.external_tools import build_exit_error
 from sheaf.content.file_limits import UnreadableFileError
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
 
-DEFAULT_MEMORY_LIMIT_BYTES = 2 * 1024**3
+MEMORY_LIMIT_BYTES = 2 * 1024**3
 # The subprocess inherits no other variable, which keeps the server's secrets out of it.
 INHERITED_VARIABLES = ("PATH", "HOME", "LD_LIBRARY_PATH", "TESSDATA_PREFIX", "FONTCONFIG_PATH")
 
 
 class SandboxProcess:
-    def __init__(self, memory_limit_bytes: int) -> None:
-        self.temporary_directory = tempfile.TemporaryDirectory(prefix="sheaf-sandbox-")
+    def __init__(self, timeout_seconds: float) -> None:
+        self.timeout_seconds = timeout_seconds
+        self.temporary_directory = tempfile.TemporaryDirectory(
+            prefix="sheaf-sandbox-", ignore_cleanup_errors=True
+        )
         self.connection, child_connection = Pipe()
         environment = {name: os.environ[name] for name in INHERITED_VARIABLES if name in os.environ}
         environment |= {
@@ -41,9 +45,14 @@ class SandboxProcess:
         }
         with child_connection:
             descriptor = child_connection.fileno()
-            arguments = [str(descriptor), str(memory_limit_bytes)]
+            arguments = [
+                descriptor,
+                MEMORY_LIMIT_BYTES,
+                timeout_seconds,
+                self.temporary_directory.name,
+            ]
             self.process = subprocess.Popen(
-                [sys.executable, "-m", "sheaf.content.sandbox_main", *arguments],
+                [sys.executable, "-m", "sheaf.content.sandbox_main", *map(str, arguments)],
                 env=environment,
                 stdin=subprocess.DEVNULL,
                 stdout=subprocess.DEVNULL,
@@ -51,17 +60,16 @@ class SandboxProcess:
                 start_new_session=True,
             )
 
-    def call_function(self, request: object, timeout_seconds: float) -> Any:
+    def call_function(self, request: object) -> Any:
         try:
             self.connection.send(request)
-            if not self.connection.poll(timeout_seconds):
+            if not self.connection.poll(self.timeout_seconds):
                 self.kill()
-                raise UnreadableFileError("too_complex", f"timeout after {timeout_seconds} s")
+                raise UnreadableFileError("too_complex", f"timeout after {self.timeout_seconds} s")
             result, error = self.connection.recv()
         except (EOFError, ConnectionError):
             self.kill()
-            detail = f"subprocess exited with status {self.process.returncode}"
-            raise UnreadableFileError("damaged", detail) from None
+            raise build_exit_error("subprocess", self.process.returncode) from None
         if error is not None:
             raise error
         return result
@@ -78,14 +86,8 @@ class SandboxProcess:
 class Sandbox:
     """A pool of up to `process_count` subprocesses, each started on demand by its own thread."""
 
-    def __init__(
-        self,
-        process_count: int,
-        timeout_seconds: float,
-        memory_limit_bytes: int = DEFAULT_MEMORY_LIMIT_BYTES,
-    ) -> None:
+    def __init__(self, process_count: int, timeout_seconds: float) -> None:
         self.timeout_seconds = timeout_seconds
-        self.memory_limit_bytes = memory_limit_bytes
         self._executor = ThreadPoolExecutor(process_count, thread_name_prefix="sandbox")
         self._thread_state = threading.local()
 
@@ -95,12 +97,12 @@ class Sandbox:
         *args: Parameters.args,
         **kwargs: Parameters.kwargs,
     ) -> Result:
-        """Calls a module-level function, raising UnreadableFileError if the file defeats it."""
+        """Calls a module-level function, raising UnreadableFileError if the file cannot be read."""
         loop = asyncio.get_running_loop()
         return await loop.run_in_executor(self._executor, self._send, (function, args, kwargs))
 
     def _send(self, request: object) -> Any:
         child: SandboxProcess | None = getattr(self._thread_state, "child", None)
         if child is None or child.process.poll() is not None:
-            child = self._thread_state.child = SandboxProcess(self.memory_limit_bytes)
-        return child.call_function(request, self.timeout_seconds)
+            child = self._thread_state.child = SandboxProcess(self.timeout_seconds)
+        return child.call_function(request)

@@ -43,7 +43,7 @@ def enqueue_processing(session: AsyncSession, file: StoredFile) -> None:
 
 
 async def requeue_failed_files(session: AsyncSession) -> int:
-    """Start again on the files that a missing tool, a setting or an overload defeated."""
+    """Process the files again that failed because of a missing tool, a setting or a timeout."""
     statement = (
         update(StoredFile)
         .where(StoredFile.failure_reason.in_(RETRYABLE_REASONS))

@@ -1,4 +1,5 @@
 import os
+import signal
 import subprocess
 import time
 
@@ -47,3 +48,8 @@ async def test_subprocess_does_not_inherit_secrets(monkeypatch):
 async def test_storage_error_is_not_attributed_to_the_file(tmp_path):
     with pytest.raises(FileNotFoundError):
         await sandbox.run_function(os.stat, tmp_path / "missing")
+
+
+async def test_termination_from_outside_is_not_attributed_to_the_file():
+    with pytest.raises(ChildProcessError):
+        await sandbox.run_function(signal.raise_signal, signal.SIGTERM)

@@ -128,3 +128,30 @@ async def test_storage_error_leaves_the_file_pending_for_a_retry(runtime, owner)
     with pytest.raises(FileNotFoundError):
         await run_next_job(runtime, "extraction")
     assert (await load_file(runtime, ref)).processing_status == "pending"
+
+
+async def search_titles(user, query):
+    return [item["title"] for item in (await user.get_json("/search", q=query))["items"]]
+
+
+async def test_office_text_is_searchable_before_the_conversion(runtime, owner):
+    await attach_file(owner, "a.docx", build_docx(build_paragraph("Indemnity")))
+    await run_next_job(runtime, "extraction")
+    assert await search_titles(owner, "indemnity") == ["Upload"]
+
+
+async def test_late_result_of_a_replaced_file_is_not_indexed(runtime, owner):
+    document = await owner.upload_document("a.txt", b"Indemnity")
+    old_ref = UUID((await owner.get_json(f"/documents/{document['id']}"))["file"]["ref"])
+    new_ref = await owner.upload_file("a.txt", b"Warranty")
+    await owner.post_json(f"/documents/{document['id']}/versions", baseVersion=1, fileRef=new_ref)
+    for ref in (UUID(new_ref), old_ref):
+        await file_processing.extract_file(runtime, ref)
+    assert await search_titles(owner, "indemnity") == []
+    assert await search_titles(owner, "warranty") == ["a.txt"]
+
+
+async def test_unreadable_file_is_found_by_its_name(owner, run_jobs):
+    await attach_file(owner, "tender.pdf", b"not a PDF")
+    await run_jobs()
+    assert await search_titles(owner, "tender") == ["Upload"]

@@ -22,6 +22,7 @@ MAX_LONG_SIDE = 2_800
 LAYOUT_WITH_ORIENTATION_MODE = "1"
 SPARSE_TEXT_MODE = "11"
 MIN_LAYOUT_WORD_COUNT = 3
+MIN_WHITE_LEVEL = 225
 MIN_CONFIDENCE = 30
 MIN_RELIABLE_CONFIDENCE = 70
 # Sauvola's local thresholding reads the shaded part of a photographed page; the default drops it.
@@ -77,15 +78,22 @@ def is_reliable(word: Word) -> bool:
     return is_confident and RELIABLE_WORD_PATTERN.search(word.text) is not None
 
 
+def count_letters(words: list[Word]) -> int:
+    return sum(len(word.text) for word in words)
+
+
 def recognize_sparse_words(image: Image.Image, languages: str) -> list[Word]:
     """Finds dark and light lettering in a photo, which layout analysis takes for one picture."""
+    white_lettering = image.point(lambda level: 0 if level >= MIN_WHITE_LEVEL else 255)
     results = (
         list(filter(is_reliable, recognize_words(bitmap, languages, SPARSE_TEXT_MODE)))
-        for bitmap in (image, ImageOps.invert(image))
+        for bitmap in (image, ImageOps.invert(image), white_lettering)
     )
-    other_words, main_words = sorted(results, key=len)
-    areas = [word.rectangle for word in main_words]
-    return main_words + [word for word in other_words if not is_inside_any(word.rectangle, areas)]
+    words: list[Word] = []
+    for result in sorted(results, key=count_letters, reverse=True):
+        areas = [word.rectangle for word in words]
+        words += [word for word in result if not is_inside_any(word.rectangle, areas)]
+    return words
 
 
 def join_words(words: list[Word]) -> RecognizedText:
@@ -116,5 +124,5 @@ def recognize_page(path: Path, page_number: int, languages: str) -> RecognizedTe
     words = recognize_words(image, languages, LAYOUT_WITH_ORIENTATION_MODE)
     reliable_words = list(filter(is_reliable, words))
     if len(reliable_words) < MIN_LAYOUT_WORD_COUNT:
-        words = max(reliable_words, recognize_sparse_words(image, languages), key=len)
+        words = max(reliable_words, recognize_sparse_words(image, languages), key=count_letters)
     return join_words([word for word in words if not is_inside_any(word.rectangle, text_areas)])
