@@ -70,8 +70,8 @@ class Deployment:
         self.worker_processes: list[ServerProcess] = []
         self.client = httpx.AsyncClient(base_url=settings.public_url, timeout=120)
 
-    async def start_api(self, port: int) -> None:
-        arguments = ["-m", "uvicorn", "sheaf.main:app", f"--port={port}", "--log-level=warning"]
+    async def start_api(self, port: int, application: str) -> None:
+        arguments = ["-m", "uvicorn", application, f"--port={port}", "--log-level=warning"]
         self.api_processes.append(
             ServerProcess(arguments, self.environment, f"http://127.0.0.1:{port}")
         )
@@ -104,6 +104,7 @@ async def open_deployment(
     worker_count: int = 0,
     database_url: str | None = None,
     storage_directory: Path | None = None,
+    application: str = "sheaf.main:app",
 ) -> AsyncIterator[Deployment]:
     """The database and the storage directory are throwaway unless they are given."""
     async with contextlib.AsyncExitStack() as stack:
@@ -125,5 +126,5 @@ async def open_deployment(
         stack.push_async_callback(deployment.stop)
         for _ in range(worker_count):
             await deployment.start_worker()
-        await asyncio.gather(*(deployment.start_api(port) for port in ports))
+        await asyncio.gather(*(deployment.start_api(port, application) for port in ports))
         yield deployment

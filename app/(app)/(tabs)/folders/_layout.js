@@ -1,0 +1,3 @@
+export { StackLayout as default } from '../../../../src/navigation/StackLayout';
+
+export const unstable_settings = { anchor: 'index' };

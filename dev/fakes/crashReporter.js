@@ -1,0 +1,3 @@
+export const crashReporter = {
+  reportCrash: (error) => console.error('Crash report:', error),
+};

@@ -1,0 +1,27 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+let pendingOperation;
+
+/** One connection has one transaction, so operations run strictly one after another. */
+function enqueueOperation(operation) {
+  pendingOperation ??= openDatabaseAsync('sheaf.db');
+  const previousOperation = pendingOperation;
+  const result = previousOperation.then(operation);
+  const getConnection = () => previousOperation;
+  pendingOperation = result.then(getConnection, getConnection);
+  return result;
+}
+
+export const database = {
+  /** @returns {Promise<object[]>} */
+  selectRows: (sql, parameters = []) =>
+    enqueueOperation((connection) => connection.getAllAsync(sql, parameters)),
+
+  /** Runs `[sql, parameters]` pairs in one transaction. */
+  runStatements: (statements) =>
+    enqueueOperation((connection) =>
+      connection.withTransactionAsync(async () => {
+        for (const [sql, parameters = []] of statements) await connection.runAsync(sql, parameters);
+      }),
+    ),
+};

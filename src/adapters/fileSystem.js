@@ -1,0 +1,58 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+/** Every `path` is relative to the app's private directory, with "/" between its segments. */
+const getDirectory = (path) => new Directory(Paths.document, 'sheaf', ...splitPath(path));
+const getFile = (path) => new File(Paths.document, 'sheaf', ...splitPath(path));
+const splitPath = (path) => path.split('/').filter(Boolean);
+
+function prepareFile(path) {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  if (file.exists) file.delete();
+  return file;
+}
+
+export const fileSystem = {
+  /** React Native's FormData streams a file from its URI. */
+  createUploadPart: async ({ uri, mimeType }) => ({
+    uri,
+    name: 'upload',
+    type: mimeType ?? 'application/octet-stream',
+  }),
+
+  /** @returns {Promise<{ uri: string, size: number } | null>} */
+  async findFile(path) {
+    const file = getFile(path);
+    return file.exists ? { uri: file.uri, size: file.size } : null;
+  },
+
+  async downloadFile(url, path, { headers, signal } = {}) {
+    // Android writes straight to the destination, so a failed download would leave half a file.
+    const file = prepareFile(`${path}.partial`);
+    await File.downloadFileAsync(url, file, { headers, signal, idempotent: true });
+    await file.move(prepareFile(path));
+    return fileSystem.findFile(path);
+  },
+
+  async copyFile(sourceUri, path) {
+    await new File(sourceUri).copy(prepareFile(path));
+    return fileSystem.findFile(path);
+  },
+
+  async writeTextFile(path, text) {
+    const file = prepareFile(path);
+    file.create();
+    file.write(text);
+    return fileSystem.findFile(path);
+  },
+
+  async getDirectorySize(path) {
+    const directory = getDirectory(path);
+    return directory.exists ? (directory.size ?? 0) : 0;
+  },
+
+  async deleteDirectory(path) {
+    const directory = getDirectory(path);
+    if (directory.exists) directory.delete();
+  },
+};

@@ -1,0 +1,98 @@
+import { createContext, use, useEffect, useEffectEvent } from 'react';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useOverlays } from '../../stores/overlays';
+import { createStyles, durations } from '../../theme';
+
+const OverlayContext = createContext(null);
+
+/** Renders the sheets and dialogs opened with `showOverlay`, above `children`. */
+export function OverlayHost({ children }) {
+  const styles = useStyles();
+  const overlays = useOverlays((state) => state.overlays);
+  const topOverlay = overlays.findLast((overlay) => !overlay.isClosing);
+  return (
+    <>
+      <View aria-hidden={Boolean(topOverlay)} style={styles.fill}>
+        {children}
+      </View>
+      {overlays.map((overlay) => (
+        <View
+          aria-hidden={overlay !== topOverlay}
+          key={overlay.id}
+          style={[StyleSheet.absoluteFill, overlay.isClosing && styles.closing]}
+        >
+          <OverlayContext value={overlay}>
+            <overlay.Component {...overlay.props} onClose={overlay.closeOverlay} />
+          </OverlayContext>
+        </View>
+      ))}
+    </>
+  );
+}
+
+/**
+ * The state of the enclosing overlay. `progress` animates from 0 to 1 on opening, and back on
+ * closing. `dismissOverlay` closes it without a result, if `confirmDismiss` agrees.
+ */
+export function useOverlay(confirmDismiss) {
+  const { isClosing, closeOverlay } = use(OverlayContext);
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    const duration = isClosing ? durations.short : durations.long;
+    progress.set(withTiming(isClosing ? 0 : 1, { duration, easing: Easing.out(Easing.quad) }));
+  }, [isClosing, progress]);
+
+  async function dismissOverlay() {
+    if (confirmDismiss && !(await confirmDismiss())) return;
+    Keyboard.dismiss();
+    closeOverlay();
+  }
+
+  const handleBackPress = useEffectEvent(() => {
+    dismissOverlay();
+    return true;
+  });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return { progress, dismissOverlay };
+}
+
+/** The backdrop of an overlay, and the area above the keyboard in which `children` are laid out. */
+export function OverlayFrame({ overlay, style, children }) {
+  const styles = useStyles();
+  const { progress, dismissOverlay } = overlay;
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  return (
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.fill, style]}>
+          <Pressable
+            accessible={false}
+            aria-hidden
+            onPress={dismissOverlay}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  fill: { flex: 1 },
+  closing: { pointerEvents: 'none' },
+  backdrop: { backgroundColor: colors.backdrop },
+}));

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+
+import { createStyles, radii, spacing } from '../../theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** `action` holds the props of a `Button`. */
+export function EmptyState({ icon, title, message, action, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.disc}>
+        <Icon color="accent" name={icon} size={48} />
+      </View>
+      <Text style={styles.centered} variant="heading">
+        {title}
+      </Text>
+      <Text color="textSecondary" style={styles.centered}>
+        {message}
+      </Text>
+      {action ? <Button style={styles.action} {...action} /> : null}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: spacing.gap,
+    justifyContent: 'center',
+    padding: spacing.wide,
+  },
+  disc: {
+    alignItems: 'center',
+    backgroundColor: colors.accentSoft,
+    borderRadius: radii.round,
+    height: 104,
+    justifyContent: 'center',
+    marginBottom: spacing.tight,
+    width: 104,
+  },
+  centered: { textAlign: 'center' },
+  action: { marginTop: spacing.gutter, paddingHorizontal: spacing.wide },
+}));

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+
+import { createStyles, radii, sizes, spacing } from '../../theme';
+import { playSelectionHaptic } from './haptics';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** @param {{ options: { value: string, label: string }[] }} props */
+export function SegmentedControl({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <View aria-label={label} role="radiogroup" style={styles.control}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            aria-checked={isSelected}
+            aria-label={option.label}
+            key={option.value}
+            onPress={() => {
+              playSelectionHaptic();
+              onChange(option.value);
+            }}
+            role="radio"
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text
+              color={isSelected ? 'text' : 'textSecondary'}
+              isBold
+              style={styles.label}
+              variant="caption"
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  control: {
+    backgroundColor: colors.surfaceInset,
+    borderRadius: radii.control,
+    flexDirection: 'row',
+  },
+  segment: {
+    borderColor: colors.surfaceInset,
+    borderRadius: radii.control,
+    borderWidth: 3,
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    padding: spacing.tight,
+  },
+  selected: { backgroundColor: colors.surface },
+  label: { textAlign: 'center' },
+}));

@@ -1,0 +1,31 @@
+import { createContext, use } from 'react';
+import { Text as NativeText } from 'react-native';
+
+import { typography, useColors } from '../../theme';
+
+const HEADING_VARIANTS = ['title', 'heading', 'subheading'];
+const NestingContext = createContext(false);
+
+/**
+ * `variant` is a key of `typography`, and `color` a color name. Text inside other text inherits
+ * both unless it sets them.
+ */
+export function Text({ variant, color, isBold, style, children, ...props }) {
+  const colors = useColors();
+  const isNested = use(NestingContext);
+  const colorName = color ?? (isNested ? null : 'text');
+  return (
+    <NativeText
+      role={HEADING_VARIANTS.includes(variant) && !isNested ? 'heading' : undefined}
+      style={[
+        typography[variant ?? (isNested ? null : 'row')],
+        colorName && { color: colors[colorName] },
+        isBold && { fontWeight: '600' },
+        style,
+      ]}
+      {...props}
+    >
+      <NestingContext value>{children}</NestingContext>
+    </NativeText>
+  );
+}

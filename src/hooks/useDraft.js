@@ -1,0 +1,55 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { readLocalValue, writeLocalValue } from '../offline/localValues';
+import { useMembership } from '../stores/session';
+import { showSnackbar } from '../stores/snackbar';
+
+const SAVE_DELAY_MS = 350;
+
+/**
+ * Unsent input that survives a restart. `draft` is undefined while it loads and null when there is
+ * none. It is stored shortly after each change, on backgrounding and on leaving the screen.
+ */
+export function useDraft(name) {
+  const scope = useMembership().memberId;
+  const key = `draft:${name}`;
+  const [loaded, setLoaded] = useState(null);
+  const pendingRef = useRef(null);
+
+  const flushDraft = useCallback(async () => {
+    const pending = pendingRef.current;
+    if (!pending) return;
+    pendingRef.current = null;
+    clearTimeout(pending.timer);
+    await writeLocalValue(scope, key, pending.value).catch(() =>
+      showSnackbar("Your draft couldn't be saved on this phone."),
+    );
+  }, [scope, key]);
+
+  useEffect(() => {
+    let isCurrent = true;
+    readLocalValue(scope, key).then((value) => {
+      if (isCurrent) setLoaded((state) => (state?.key === key ? state : { key, value }));
+    });
+    const subscription = AppState.addEventListener('change', flushDraft);
+    return () => {
+      isCurrent = false;
+      subscription.remove();
+      flushDraft();
+    };
+  }, [scope, key, flushDraft]);
+
+  function setDraft(value) {
+    clearTimeout(pendingRef.current?.timer);
+    pendingRef.current = { value, timer: setTimeout(flushDraft, SAVE_DELAY_MS) };
+    setLoaded({ key, value });
+  }
+
+  function discardDraft() {
+    setDraft(null);
+    return flushDraft();
+  }
+
+  return { draft: loaded?.key === key ? loaded.value : undefined, setDraft, discardDraft };
+}

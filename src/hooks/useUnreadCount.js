@@ -1,0 +1,3 @@
+export function useUnreadCount() {
+  return 0;
+}

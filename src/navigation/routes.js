@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+
+function buildHref(path, params = {}) {
+  const query = Object.entries(params)
+    .filter(([, value]) => value !== undefined && value !== null)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+  return query.length > 0 ? `${path}?${query.join('&')}` : path;
+}
+
+/** The href of every screen that another feature links to, by screen name. */
+export const routes = {
+  home: () => '/',
+  documents: () => '/folders',
+  folder: (id) => `/folders/${id}`,
+  trash: () => '/trash',
+  /** `type` is "folder" or "document". */
+  permissions: (type, id) => `/permissions/${type}/${id}`,
+  partners: (folderId) => `/partners/${folderId}`,
+  /** params: folderId, folderName, savedSearchId */
+  search: (params) => buildHref('/search', params),
+  /** params: query (opens at its first match), page, version */
+  document: (id, params) => buildHref(`/documents/${id}`, params),
+  newDocument: (folderId) => buildHref('/documents/new', { folderId }),
+  linkDocuments: (folderId) => buildHref('/documents/link', { folderId }),
+  /** params: from, to */
+  compare: (id, params) => buildHref(`/documents/${id}/compare`, params),
+  /** params: commentId, or quote and intent ("comment" or "suggest") */
+  comments: (id, params) => buildHref(`/documents/${id}/comments`, params),
+  approval: (documentId) => `/documents/${documentId}/approval`,
+  documentShares: (documentId) => `/documents/${documentId}/shares`,
+  newShare: (documentId) => buildHref('/shares/new', { documentId }),
+  shares: () => '/shares',
+  share: (id) => `/shares/${id}`,
+  run: (id) => `/runs/${id}`,
+  workRecord: (memberId) => `/records/${memberId}`,
+  team: () => '/team',
+  profile: () => '/profile',
+  company: () => '/company',
+  inviteStaff: () => '/company/invite',
+  notificationSettings: () => '/notification-settings',
+  offlineStorage: () => '/offline-storage',
+  welcome: () => '/welcome',
+};
+
+/** A screen opened by a deep link has nothing to go back to. */
+export function goBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace(routes.home());
+}

@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { installAdapters } from './adapters/registry';
+import { defineBackgroundSync } from './notifications/backgroundSync';
+
+const routeContext = require.context('../app');
+
+function App() {
+  return <ExpoRoot context={routeContext} />;
+}
+
+export function registerApp(adapters) {
+  installAdapters(adapters);
+  defineBackgroundSync();
+  preventAutoHideAsync();
+  registerRootComponent(App);
+}

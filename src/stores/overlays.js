@@ -1,0 +1,34 @@
+import { create } from 'zustand';
+
+import { durations } from '../theme/tokens';
+
+export const useOverlays = create(() => ({ overlays: [] }));
+
+let nextOverlayId = 1;
+
+function updateOverlays(update) {
+  useOverlays.setState(({ overlays }) => ({ overlays: update(overlays) }));
+}
+
+/**
+ * Renders `Component`, which returns a `Sheet` or a `Dialog`, above the app. It receives `props`
+ * and `onClose`. Resolves to the value passed to `onClose`, or undefined if the user dismisses it.
+ */
+export function showOverlay(Component, props) {
+  return new Promise((resolve) => {
+    const id = nextOverlayId++;
+    function closeOverlay(result) {
+      updateOverlays((overlays) =>
+        overlays.map((overlay) => (overlay.id === id ? { ...overlay, isClosing: true } : overlay)),
+      );
+      const removeOverlay = (overlays) => overlays.filter((overlay) => overlay.id !== id);
+      setTimeout(() => updateOverlays(removeOverlay), durations.short);
+      resolve(result);
+    }
+    updateOverlays((overlays) => [...overlays, { id, Component, props, closeOverlay }]);
+  });
+}
+
+export function closeAllOverlays() {
+  for (const overlay of useOverlays.getState().overlays) overlay.closeOverlay();
+}
