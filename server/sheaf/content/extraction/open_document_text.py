@@ -14,7 +14,7 @@ from sheaf.content.tracked_changes import accept_open_document_changes
 CHARACTERS_BY_ELEMENT = {"s": " ", "tab": "\t", "line-break": "\n"}
 PARAGRAPH_ELEMENTS = ("p", "h")
 # Elements inside a paragraph whose own paragraphs are separate lines.
-NESTED_CONTAINERS = ("note", "annotation", "frame", *PARAGRAPH_ELEMENTS)
+NESTED_CONTAINERS = ("note", "annotation", "frame", "custom-shape", "g", *PARAGRAPH_ELEMENTS)
 IGNORED_ELEMENTS = ("binary-data", "ruby-text", "page-number", "page-count", "sheet-name")
 
 

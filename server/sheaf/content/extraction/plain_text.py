@@ -12,7 +12,8 @@ from lxml import etree
 from sheaf.content.extraction.cleaning import clean_text
 from sheaf.content.file_limits import UnreadableFileError
 
-UNICODE_ENCODINGS = ("utf_8", "utf_16", "utf_32")
+# Unless "ascii" is a candidate, charset-normalizer does not stop at valid UTF-8.
+UNICODE_ENCODINGS = ("ascii", "utf_8", "utf_16", "utf_32")
 INVISIBLE_TAGS = ("script", "style", "template", "xml")
 BLOCK_TAGS = (
     *("address", "article", "aside", "blockquote", "br", "button", "caption", "dd", "details"),
@@ -62,6 +63,7 @@ def read_message(message: MIMEPart) -> Iterator[str]:
     yield "\n".join(f"{name}: {message[name]}" for name in EMAIL_HEADERS if message[name])
     body = message.get_body(("plain", "html"))
     if body is not None:
+        body.set_param("charset", body.get_content_charset("utf-8"))
         text = clean_text(body.get_content())
         yield convert_html_to_text(text) if body.get_content_subtype() == "html" else text.strip()
     for attachment in message.iter_attachments():

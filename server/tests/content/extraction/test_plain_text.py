@@ -9,6 +9,7 @@ from tests.support.sample_files import extract_file_text
     ("text", "encoding"),
     [
         ("Prüfbericht 合同 👍", "utf-8"),
+        ("Name,City\nFoë Bägä-Moçtösô,Köln\nJosé,São Paulo\nZoë,Besançon,7.25,2024-03-09", "utf-8"),
         ("Prüfbericht", "utf-8-sig"),
         ("Prüfbericht 合同", "utf-16"),
         ("La señora compró piñas. L'été était très chaud.", "cp1252"),
@@ -47,6 +48,10 @@ async def test_email_has_decoded_subject_and_body():
     message["Subject"] = "Prüfbericht"
     message.set_content("<p>Grüße</p>", subtype="html", charset="iso-8859-1", cte="base64")
     assert await extract_file_text("a.eml", bytes(message)) == "Subject: Prüfbericht\n\nGrüße"
+
+
+async def test_email_without_a_charset_is_utf8():
+    assert await extract_file_text("a.eml", "X-Id: 1\n\nGrüße".encode()) == "Grüße"
 
 
 async def test_email_omits_blind_copies():
