@@ -1,0 +1,1 @@
+"""The reading side of events: the Home feed, timelines, notifications and emails."""

@@ -1,0 +1,124 @@
+"""Turns a row of `statements.add_entry_columns` into the fields of an `ActivityEntry`."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sheaf.models.companies import Member
+from sheaf.schemas.activity import Destination, Progress, Screen, Target, VersionChange
+from sheaf.schemas.common import Person
+from sheaf.services.activity.sentences import build_sentence
+from sheaf.services.activity.statements import MAX_QUOTE_LENGTH
+
+CANCELLATION_DETAILS = {
+    "new_version": "A new version was saved",
+    "approver_lost_access": "An approver lost access",
+}
+
+
+async def load_actors(session: AsyncSession, rows: Sequence[Any]) -> dict[UUID, Person]:
+    actor_ids = {actor_id for row in rows for actor_id in row.actor_ids}
+    if not actor_ids:
+        return {}
+    statement = select(Member.id, Member.display_name).where(Member.id.in_(actor_ids))
+    return {row.id: Person.model_validate(row) for row in await session.execute(statement)}
+
+
+def build_target(row: Any) -> Target:
+    if row.document_id:
+        return Target(
+            type="document", id=row.document_id, title=row.title, document_type=row.document_type
+        )
+    if row.run_id:
+        return Target(type="run", id=row.run_id, title=row.title)
+    return Target(type="folder", id=row.folder_id, title=row.title)
+
+
+def _get_screen(row: Any) -> Screen:
+    if row.type in ("comment", "mention", "reply"):
+        return "comment"
+    if row.type == "access_requested":
+        return "access"
+    if row.from_version:
+        return "compare"
+    return get_target_screen(row)
+
+
+def get_target_screen(source: Any) -> Screen:
+    """The screen of the most specific id that an event or a reminder has."""
+    if source.share_id:
+        return "share"
+    if source.approval_id:
+        return "approval"
+    if source.run_id:
+        return "run"
+    return "document" if source.document_id else "folder"
+
+
+def _build_version_change(row: Any) -> VersionChange | None:
+    if not row.from_version:
+        return None
+    return VersionChange(
+        from_version=row.from_version,
+        to_version=row.payload["version_number"],
+        added_word_count=row.added_word_count or 0,
+        removed_word_count=row.removed_word_count or 0,
+    )
+
+
+def _build_quote(row: Any) -> str | None:
+    quote = " ".join((row.quote or row.reminder_note or "").split())
+    if len(row.quote or "") > MAX_QUOTE_LENGTH:
+        return quote[:MAX_QUOTE_LENGTH] + "…"
+    return quote or None
+
+
+def _build_detail(row: Any) -> str | None:
+    if row.type == "approval_cancelled":
+        return CANCELLATION_DETAILS.get(row.payload.get("reason"))
+    if row.type == "approval_result" and row.payload.get("status") == "pending":
+        return "Waiting for other approvers"
+    detail: str | None = row.payload.get("device_label") or row.payload.get("step_title")
+    return detail
+
+
+def _build_progress(row: Any) -> Progress | None:
+    if row.type != "step_done":
+        return None
+    order = row.payload["order"]
+    label = f"{order} of {row.step_count}"
+    return Progress(kind="run", label=label, completed=order, total=row.step_count)
+
+
+def build_entry_fields(row: Any, actors_by_id: dict[UUID, Person]) -> dict[str, Any]:
+    actors = [actors_by_id[actor_id] for actor_id in row.actor_ids]
+    text_parts = build_sentence(row, actors)
+    version_change = _build_version_change(row)
+    return {
+        "id": row.id,
+        "type": row.type,
+        "at": row.at,
+        "event_count": row.event_count,
+        "text": "".join(part.text for part in text_parts),
+        "text_parts": text_parts,
+        "actors": actors,
+        "target": build_target(row),
+        "destination": Destination(
+            screen=_get_screen(row),
+            document_id=row.document_id,
+            folder_id=row.folder_id,
+            comment_id=row.comment_id,
+            approval_id=row.approval_id,
+            share_id=row.share_id,
+            run_id=row.run_id,
+            from_version=version_change.from_version if version_change else None,
+            to_version=version_change.to_version if version_change else None,
+        ),
+        "version_change": version_change,
+        "quote": _build_quote(row),
+        "detail": _build_detail(row),
+        "progress": _build_progress(row),
+    }

@@ -1,0 +1,157 @@
+"""The Home feed and its read state."""
+
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, and_, func, select, true, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sheaf.clock import get_current_time
+from sheaf.errors import InvalidInputError, NoAccessError
+from sheaf.models.activity import ActivityItem, ActivityType
+from sheaf.models.companies import Member
+from sheaf.schemas.activity import ActivityFilter, Feed, FeedItemUpdate
+from sheaf.schemas.common import Timestamp
+from sheaf.services.activity.items import load_items
+from sheaf.services.activity.statements import is_item_visible, select_item_rows
+from sheaf.services.events.messages import (
+    SnoozeEndedMessage,
+    publish_message,
+    publish_personal_change,
+)
+from sheaf.services.events.read_state import IS_UNREAD, mark_items_read
+from sheaf.services.pagination import decode_cursor, encode_cursor
+
+# Each counted item needs an access check, so the count is bounded. Badges show "99+".
+MAX_UNREAD_COUNT = 100
+WAKE_BATCH_SIZE = 500
+FEED_CURSOR = TypeAdapter(tuple[Timestamp, UUID])
+NEWEST_FIRST = (ActivityItem.at.desc(), ActivityItem.id.desc())
+IS_AWAKE = ActivityItem.snoozed_until.is_(None)
+
+TYPES_BY_FILTER: dict[ActivityFilter, tuple[ActivityType, ...]] = {
+    "documents": (
+        "new_version",
+        "comment",
+        "mention",
+        "reply",
+        "approval_requested",
+        "approval_result",
+        "approval_cancelled",
+        "access_granted",
+        "access_requested",
+        "search_match",
+    ),
+    "shares": ("share_opened", "share_confirmed", "share_refused", "share_expiring"),
+    "team": ("step_done",),
+    "mentions": ("mention", "reply"),
+}
+
+
+def _build_filter_condition(activity_filter: ActivityFilter) -> ColumnElement[bool]:
+    if activity_filter == "snoozed":
+        return ~IS_AWAKE
+    if activity_filter == "unread":
+        return and_(IS_AWAKE, IS_UNREAD)
+    types = TYPES_BY_FILTER.get(activity_filter)
+    return and_(IS_AWAKE, ActivityItem.type.in_(types) if types else true())
+
+
+async def count_unread_items(session: AsyncSession, member: Member) -> int:
+    """Counting stops at `MAX_UNREAD_COUNT`. `member.company` must be loaded."""
+    unread_items = (
+        select(ActivityItem.id)
+        .where(ActivityItem.member_id == member.id, IS_UNREAD, IS_AWAKE, is_item_visible(member))
+        .order_by(*NEWEST_FIRST)
+        .limit(MAX_UNREAD_COUNT)
+        .subquery()
+    )
+    return (await session.execute(select(func.count()).select_from(unread_items))).scalar_one()
+
+
+async def get_feed(
+    session: AsyncSession,
+    member: Member,
+    activity_filter: ActivityFilter,
+    cursor: str | None,
+    limit: int,
+) -> Feed:
+    page_ids = (
+        select(ActivityItem.id)
+        .where(
+            ActivityItem.member_id == member.id,
+            _build_filter_condition(activity_filter),
+            is_item_visible(member),
+        )
+        .order_by(*NEWEST_FIRST)
+        .limit(limit + 1)
+        .correlate(None)
+    )
+    if cursor:
+        key = tuple_(ActivityItem.at, ActivityItem.id)
+        page_ids = page_ids.where(key < decode_cursor(cursor, FEED_CURSOR))
+    statement = select_item_rows(member).where(ActivityItem.id.in_(page_ids))
+    items = [loaded.item for loaded in await load_items(session, statement.order_by(*NEWEST_FIRST))]
+    last_item = items[limit - 1] if len(items) > limit else None
+    return Feed(
+        items=items[:limit],
+        next_cursor=encode_cursor(last_item.at, last_item.id) if last_item else None,
+        unread_count=await count_unread_items(session, member),
+    )
+
+
+def _mark_unread(item: ActivityItem) -> None:
+    item.read_sequence = min(item.read_sequence, item.last_sequence - item.event_count)
+    # The member has seen these events, so no email reports them.
+    item.emailed_sequence = item.last_sequence
+
+
+async def update_item(
+    session: AsyncSession, member: Member, item_id: UUID, body: FeedItemUpdate
+) -> None:
+    item = await session.scalar(
+        select(ActivityItem)
+        .where(ActivityItem.id == item_id, ActivityItem.member_id == member.id)
+        .with_for_update(key_share=True)
+    )
+    if item is None:
+        raise NoAccessError
+    if body.snoozed_until is not None and body.snoozed_until <= get_current_time():
+        raise InvalidInputError("time_in_past", "Choose a time in the future.")
+    if body.read is False:
+        _mark_unread(item)
+    elif body.read and (body.sequence or item.last_sequence) >= item.last_sequence:
+        item.read_sequence = item.last_sequence
+    if "snoozed_until" in body.model_fields_set:
+        item.snoozed_until = body.snoozed_until
+    await publish_personal_change(session, "activity", [member.id])
+
+
+async def mark_all_read(session: AsyncSession, member: Member) -> None:
+    # An item that is locked is receiving a new event. Waiting for it could deadlock with a
+    # transaction that publishes two events.
+    unlocked_ids = (
+        select(ActivityItem.id)
+        .where(ActivityItem.member_id == member.id, IS_UNREAD, IS_AWAKE)
+        .with_for_update(skip_locked=True, key_share=True)
+        .correlate(None)
+    )
+    await mark_items_read(session, ActivityItem.id.in_(unlocked_ids))
+
+
+async def wake_snoozed_items(session: AsyncSession) -> None:
+    """Return each item whose snooze has ended to the top of the feed, unread."""
+    now = get_current_time()
+    items = await session.scalars(
+        select(ActivityItem)
+        .where(ActivityItem.snoozed_until <= now)
+        .limit(WAKE_BATCH_SIZE)
+        .with_for_update(skip_locked=True, key_share=True)
+    )
+    for item in items.all():
+        if item.read_sequence == item.last_sequence:
+            _mark_unread(item)
+        item.snoozed_until = None
+        item.at = item.alerted_at = item.email_pending_since = now
+        message = SnoozeEndedMessage(member_id=item.member_id, item_id=item.id)
+        await publish_message(session, message)

@@ -1,0 +1,72 @@
+"""The events on a followed target, one per row, whether or not they were delivered."""
+
+from typing import Annotated
+
+from pydantic import Field, TypeAdapter
+from sqlalchemy import ColumnElement, and_, case, func, or_, select
+from sqlalchemy.dialects.postgresql import array
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.sql import literal
+
+from sheaf.models.comments import Comment
+from sheaf.models.companies import Member
+from sheaf.models.documents import Document
+from sheaf.models.events import Event, EventType
+from sheaf.models.folders import FolderAncestor
+from sheaf.models.follow_rules import FollowRule
+from sheaf.schemas.activity import TimelineEntry
+from sheaf.schemas.common import Page
+from sheaf.services.activity.entries import build_entry_fields, load_actors
+from sheaf.services.activity.statements import TO_VERSION, add_entry_columns, can_see_event
+from sheaf.services.pagination import decode_cursor, encode_cursor
+
+TIMELINE_CURSOR = TypeAdapter(tuple[Annotated[int, Field(ge=0, lt=2**63)]])
+# The types whose sentences address nobody in particular.
+DOCUMENT_EVENT_TYPES: tuple[EventType, ...] = (
+    "new_version",
+    "comment",
+    "approval_result",
+    "approval_cancelled",
+    "share_opened",
+    "share_confirmed",
+)
+
+
+def _is_on_target(rule: FollowRule) -> ColumnElement[bool]:
+    if rule.target_type == "member":
+        is_step = and_(Event.run_id.is_not(None), Event.type == "step_done")
+        return and_(Event.actor_id == rule.target_id, is_step)
+    if rule.target_type == "search":
+        return Event.saved_search_id == rule.target_id
+    is_inside = Event.document_id == rule.target_id
+    if rule.target_type == "folder":
+        is_inside = Document.folder_id.in_(
+            select(FolderAncestor.folder_id).where(FolderAncestor.ancestor_id == rule.target_id)
+        )
+    is_not_deleted = or_(Event.type != "comment", Comment.deleted_at.is_(None))
+    return and_(is_inside, Event.type.in_(DOCUMENT_EVENT_TYPES), is_not_deleted)
+
+
+async def get_timeline(
+    session: AsyncSession, member: Member, rule: FollowRule, cursor: str | None, limit: int
+) -> Page[TimelineEntry]:
+    statement = (
+        add_entry_columns(
+            select(Event.id, Event.at).select_from(Event),
+            entry_type=Event.type,
+            event_count=literal(1),
+            actor_ids=func.array_remove(array([Event.actor_id]), None),
+            from_version=case((Event.type == "new_version", TO_VERSION - 1)),
+        )
+        .where(Event.company_id == member.company_id, _is_on_target(rule), can_see_event(member))
+        .order_by(Event.id.desc())
+        .limit(limit + 1)
+    )
+    if cursor:
+        statement = statement.where(Event.id < decode_cursor(cursor, TIMELINE_CURSOR)[0])
+    rows = (await session.execute(statement)).all()
+    actors_by_id = await load_actors(session, rows)
+    return Page(
+        items=[TimelineEntry(**build_entry_fields(row, actors_by_id)) for row in rows[:limit]],
+        next_cursor=encode_cursor(rows[limit - 1].id) if len(rows) > limit else None,
+    )

@@ -1,0 +1,160 @@
+"""Who hears of an event, as one SELECT with a row per member.
+
+The statements take the event as bound parameters, so each is built once per kind of event.
+"""
+
+from typing import Any, Literal, get_args
+
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Subquery,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    case,
+    cast,
+    exists,
+    func,
+    literal,
+    literal_column,
+    null,
+    or_,
+    select,
+    union_all,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, distinct_on
+from sqlalchemy.orm import aliased
+
+from sheaf.models.companies import Company, Member
+from sheaf.models.documents import Document
+from sheaf.models.events import EventType
+from sheaf.models.folders import Folder, FolderAncestor
+from sheaf.models.follow_rules import FollowRule, Trigger, delivery_mode_type
+from sheaf.models.shares import ExternalShare
+from sheaf.models.work import Run
+from sheaf.services.access import (
+    can_open_folder,
+    can_track_share,
+    is_document_available,
+    select_document_role,
+    select_folder_role,
+    select_superior_ids,
+)
+
+# What a recipient must be able to open.
+Scope = Literal["share", "document", "folder", "run"]
+AnySelect = Select[*tuple[Any, ...]]
+
+COMPANY_ID = bindparam("event_company_id", type_=Uuid)
+ACTOR_ID = bindparam("event_actor_id", type_=Uuid)
+DOCUMENT_ID = bindparam("event_document_id", type_=Uuid)
+FOLDER_ID = bindparam("event_folder_id", type_=Uuid)
+SHARE_ID = bindparam("event_share_id", type_=Uuid)
+RUN_ID = bindparam("event_run_id", type_=Uuid)
+SAVED_SEARCH_ID = bindparam("event_saved_search_id", type_=Uuid)
+DIRECT_MEMBER_IDS = bindparam("direct_member_ids", type_=ARRAY(Uuid))
+
+# A rule's distance is that of its folder above the document's own folder.
+TARGET_ITSELF_DISTANCE = -1
+DIRECT_DISTANCE = -2
+
+
+def can_member_read_record(subject_id: Any) -> ColumnElement[bool]:
+    """`access.can_read_record` for the question "which members?"."""
+    owner_id = select(Company.owner_id).where(Company.id == Member.company_id).scalar_subquery()
+    return or_(
+        Member.id == subject_id,
+        Member.id.in_(select_superior_ids(subject_id)),
+        Member.id == owner_id,
+    )
+
+
+def _select_direct_candidates() -> AnySelect:
+    return select(
+        func.unnest(DIRECT_MEMBER_IDS).label("member_id"),
+        cast(null(), Uuid).label("rule_target_id"),
+        cast(literal_column("'immediate'"), delivery_mode_type).label("delivery_mode"),
+        literal(DIRECT_DISTANCE).label("distance"),
+    )
+
+
+def _select_rules(trigger: str, target_id: Any, distance: Any) -> AnySelect:
+    return select(
+        FollowRule.member_id, FollowRule.target_id, FollowRule.delivery_mode, distance
+    ).where(
+        FollowRule.target_id == target_id,
+        FollowRule.enabled,
+        ~FollowRule.muted,
+        literal(trigger) == any_(FollowRule.triggers),
+    )
+
+
+def _select_document_rules(trigger: str) -> AnySelect:
+    """The rules on the document and the folders above it, unless a nearer target is muted."""
+    targets = union_all(
+        select(DOCUMENT_ID.label("id"), literal(TARGET_ITSELF_DISTANCE).label("distance")),
+        select(FolderAncestor.ancestor_id, FolderAncestor.distance)
+        .join(Document, Document.folder_id == FolderAncestor.folder_id)
+        .where(Document.id == DOCUMENT_ID),
+    ).cte("rule_target")
+    mute, muted_target = aliased(FollowRule, name="mute"), targets.alias("muted_target")
+    is_silenced = exists().where(
+        mute.muted,
+        mute.member_id == FollowRule.member_id,
+        mute.target_id == muted_target.c.id,
+        muted_target.c.distance < targets.c.distance,
+    )
+    return _select_rules(trigger, targets.c.id, targets.c.distance).where(~is_silenced)
+
+
+def _select_candidates(event_type: EventType) -> Subquery:
+    direct = _select_direct_candidates()
+    if event_type not in get_args(Trigger):
+        return direct.subquery("candidate")
+    if event_type == "step_done":
+        rules = _select_rules(event_type, ACTOR_ID, literal(TARGET_ITSELF_DISTANCE))
+    elif event_type == "search_match":
+        rules = _select_rules(event_type, SAVED_SEARCH_ID, literal(TARGET_ITSELF_DISTANCE))
+    else:
+        rules = _select_document_rules(event_type)
+    return union_all(direct, rules).subquery("candidate")
+
+
+def _require_access(statement: AnySelect, candidate: Subquery, scope: Scope) -> AnySelect:
+    if scope == "folder":
+        return statement.join(Folder, Folder.id == FOLDER_ID).where(can_open_folder(Member))
+    if scope == "run":
+        runner_id = select(Run.member_id).where(Run.id == RUN_ID).scalar_subquery()
+        return statement.where(can_member_read_record(runner_id))
+
+    # A rule on a folder needs a role on that folder, which implies one on the document.
+    role = case(
+        (candidate.c.distance >= 0, select_folder_role(Member, candidate.c.rule_target_id)),
+        else_=select_document_role(Member),
+    )
+    statement = (
+        statement.join(Document, Document.id == DOCUMENT_ID)
+        .join(Folder, Folder.id == Document.folder_id)
+        .where(is_document_available(Member), role.is_not(None))
+    )
+    if scope == "share":
+        return statement.join(ExternalShare, ExternalShare.id == SHARE_ID).where(
+            can_track_share(Member)
+        )
+    return statement
+
+
+def select_recipients(event_type: EventType, scope: Scope) -> Subquery:
+    """Of a member's matches, a direct one wins, then the most urgent rule, then the nearest."""
+    candidate = _select_candidates(event_type)
+    is_other_member = and_(Member.status != "removed", Member.id.is_distinct_from(ACTOR_ID))
+    statement = (
+        select(candidate.c.member_id, candidate.c.rule_target_id, candidate.c.delivery_mode)
+        .join_from(candidate, Member, Member.id == candidate.c.member_id)
+        .where(Member.company_id == COMPANY_ID, is_other_member)
+        .ext(distinct_on(candidate.c.member_id))
+        .order_by(candidate.c.member_id, candidate.c.delivery_mode, candidate.c.distance)
+    )
+    return _require_access(statement, candidate, scope).subquery("recipient")
