@@ -9,11 +9,13 @@ from sheaf.api.request_limits import RequestLimitMiddleware
 from sheaf.discovery import collect_attributes
 from sheaf.runtime import Runtime
 from sheaf.schemas.common import ErrorResponse
+from sheaf.services.realtime.listener import open_listener
 
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with open_listener(app.state.runtime) as app.state.listener:
+        yield
     await app.state.runtime.engine.dispose()
 
 

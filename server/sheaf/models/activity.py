@@ -15,7 +15,8 @@ ActivityType = Literal[EventType, "mention", "reply"]
 
 UNREAD_SQL = "read_sequence < last_sequence"
 EMAIL_PENDING_SQL = (
-    f"{UNREAD_SQL} AND emailed_sequence < last_sequence AND delivery_mode <> 'home_only'"
+    f"{UNREAD_SQL} AND emailed_sequence < last_sequence"
+    " AND activity_item.delivery_mode <> 'home_only'"
 )
 
 

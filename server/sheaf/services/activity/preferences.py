@@ -5,8 +5,8 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Uuid, any_, delete, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.models.companies import Member
@@ -23,7 +23,7 @@ async def load_preferences(
     rows = await session.execute(
         select(Member.id, Member.time_zone, NotificationSettings)
         .outerjoin(NotificationSettings, NotificationSettings.member_id == Member.id)
-        .where(Member.id.in_(member_ids))
+        .where(Member.id == any_(literal(list(member_ids), ARRAY(Uuid))))
     )
     return {
         member_id: Preferences(

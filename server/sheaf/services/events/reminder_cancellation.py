@@ -28,7 +28,9 @@ def _is_on_share(event: Event) -> ColumnElement[bool]:
     )
     return and_(
         Reminder.document_id == event.document_id,
-        or_(Reminder.share_id == event.share_id, and_(Reminder.target_type == "document", can_track)),
+        or_(
+            Reminder.share_id == event.share_id, and_(Reminder.target_type == "document", can_track)
+        ),
     )
 
 

@@ -1,0 +1,1 @@
+"""Follow rules: their targets, their progress lines, and the changes that members make."""
