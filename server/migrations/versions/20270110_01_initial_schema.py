@@ -176,7 +176,7 @@ def upgrade() -> None:
         ["member_id"],
         unique=False,
         postgresql_where=sa.text(
-            "read_sequence < last_sequence AND emailed_sequence < last_sequence AND delivery_mode <> 'home_only'"
+            "read_sequence < last_sequence AND emailed_sequence < last_sequence AND activity_item.delivery_mode <> 'home_only'"
         ),
     )
     op.create_index(

@@ -71,7 +71,8 @@ async def _serve(websocket: WebSocket, listener: Listener, connection: Connectio
     try:
         await asyncio.wait_for(listener.is_listening.wait(), HANDSHAKE_TIMEOUT_SECONDS)
     except TimeoutError:
-        return await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+        return
     connection.send_frame({"type": "ready"})
     with listener.registry.register(connection):
         # A sign-out between the authentication and the registration had no connection to close.
@@ -92,5 +93,6 @@ async def open_websocket(websocket: WebSocket, runtime: RuntimeDependency) -> No
             connection = await _authenticate(websocket, runtime)
         except ProductError as error:
             status_code = APPLICATION_CLOSE_CODE_BASE + error.status_code
-            return await _close(websocket, Closure(status_code, error.code))
-        await _serve(websocket, websocket.app.state.listener, connection)
+            await _close(websocket, Closure(status_code, error.code))
+        else:
+            await _serve(websocket, websocket.app.state.listener, connection)

@@ -14,6 +14,8 @@ from sheaf.services.activity.sentences import build_sentence
 from sheaf.services.activity.statements import MAX_QUOTE_LENGTH
 
 CANCELLATION_DETAILS = {
+    "withdrawn": "The request was withdrawn",
+    "trashed": "The document was moved to the trash",
     "new_version": "A new version was saved",
     "approver_lost_access": "An approver lost access",
 }

@@ -179,6 +179,8 @@ async def deliver_event(
         "event_run_id": event.run_id,
         "event_saved_search_id": event.saved_search_id,
         "event_version_number": event.payload.get("version_number"),
+        # A decision with a comment is one event, which also reaches the followers of comments.
+        "event_triggers": [event.type, *(["comment"] if event.comment_id else [])],
         "direct_member_ids": list(direct_member_ids),
         "mentioned_member_ids": [UUID(member_id) for member_id in mentioned_ids],
     }

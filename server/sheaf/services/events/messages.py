@@ -15,9 +15,9 @@ CHANNEL_NAME = "sheaf"
 # A NOTIFY payload is limited to 8,000 bytes.
 MAX_IDS_PER_MESSAGE = 150
 
-# The id of a `comments` or `approval` change is that of the document.
+# A `document` change also covers its comments and approvals.
 ChangeTopic = Literal[
-    "access", "members", "templates", "folder", "document", "comments", "approval", "share", "run"
+    "access", "members", "templates", "folder", "document", "share", "run"
 ]
 PersonalTopic = Literal["activity", "reminders", "follow_rules"]
 

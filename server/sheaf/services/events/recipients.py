@@ -9,9 +9,9 @@ from sqlalchemy import (
     ColumnElement,
     Select,
     Subquery,
+    Text,
     Uuid,
     and_,
-    any_,
     bindparam,
     case,
     cast,
@@ -54,6 +54,7 @@ FOLDER_ID = bindparam("event_folder_id", type_=Uuid)
 SHARE_ID = bindparam("event_share_id", type_=Uuid)
 RUN_ID = bindparam("event_run_id", type_=Uuid)
 SAVED_SEARCH_ID = bindparam("event_saved_search_id", type_=Uuid)
+TRIGGERS = bindparam("event_triggers", type_=ARRAY(Text))
 DIRECT_MEMBER_IDS = bindparam("direct_member_ids", type_=ARRAY(Uuid))
 
 # A rule's distance is that of its folder above the document's own folder.
@@ -80,18 +81,18 @@ def _select_direct_candidates() -> AnySelect:
     )
 
 
-def _select_rules(trigger: str, target_id: Any, distance: Any) -> AnySelect:
+def _select_rules(target_id: Any, distance: Any) -> AnySelect:
     return select(
         FollowRule.member_id, FollowRule.target_id, FollowRule.delivery_mode, distance
     ).where(
         FollowRule.target_id == target_id,
         FollowRule.enabled,
         ~FollowRule.muted,
-        literal(trigger) == any_(FollowRule.triggers),
+        FollowRule.triggers.overlap(TRIGGERS),
     )
 
 
-def _select_document_rules(trigger: str) -> AnySelect:
+def _select_document_rules() -> AnySelect:
     """The rules on the document and the folders above it, unless a nearer target is muted."""
     targets = union_all(
         select(DOCUMENT_ID.label("id"), literal(TARGET_ITSELF_DISTANCE).label("distance")),
@@ -106,7 +107,7 @@ def _select_document_rules(trigger: str) -> AnySelect:
         mute.target_id == muted_target.c.id,
         muted_target.c.distance < targets.c.distance,
     )
-    return _select_rules(trigger, targets.c.id, targets.c.distance).where(~is_silenced)
+    return _select_rules(targets.c.id, targets.c.distance).where(~is_silenced)
 
 
 def _select_candidates(event_type: EventType) -> Subquery:
@@ -114,11 +115,11 @@ def _select_candidates(event_type: EventType) -> Subquery:
     if event_type not in get_args(Trigger):
         return direct.subquery("candidate")
     if event_type == "step_done":
-        rules = _select_rules(event_type, ACTOR_ID, literal(TARGET_ITSELF_DISTANCE))
+        rules = _select_rules(ACTOR_ID, literal(TARGET_ITSELF_DISTANCE))
     elif event_type == "search_match":
-        rules = _select_rules(event_type, SAVED_SEARCH_ID, literal(TARGET_ITSELF_DISTANCE))
+        rules = _select_rules(SAVED_SEARCH_ID, literal(TARGET_ITSELF_DISTANCE))
     else:
-        rules = _select_document_rules(event_type)
+        rules = _select_document_rules()
     return union_all(direct, rules).subquery("candidate")
 
 
