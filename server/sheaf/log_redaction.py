@@ -4,7 +4,9 @@ import logging
 import re
 
 # A share's id is a UUID and no secret, but its token stands in the same place before `/events`.
-TOKEN_IN_PATH = re.compile(r"(?<=/s/)[^/?\s]+|(?<=/shares/)[^/?\s]+(?=/events)")
+TOKEN_IN_PATH = re.compile(
+    r"(?<=/s/)[^/?\s]+|(?<=/shares/)[^/?\s]+(?=/events)|(?<=/unsubscribe/)[^/?\s]+"
+)
 SERVER_LOGGER_NAMES = ("uvicorn.access", "uvicorn.error")
 
 

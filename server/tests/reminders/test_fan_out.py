@@ -139,7 +139,10 @@ async def test_decision_with_comment_reaches_followers_of_comments(owner, follow
     approval = await request_approval(owner, policy, editor)
     await decide_approval(editor, approval, "changes", comment="Too vague")
     item = await get_only_item(follower)
-    assert (item["text"], item["quote"]) == ("Priya requested changes to Travel policy", "Too vague")
+    assert (item["text"], item["quote"]) == (
+        "Priya requested changes to Travel policy",
+        "Too vague",
+    )
 
 
 async def test_share_opened_reaches_only_followers_who_can_track_it(

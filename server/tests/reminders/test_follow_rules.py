@@ -46,7 +46,11 @@ async def test_one_tap_follow_uses_default_triggers(follower, policy):
 async def test_one_tap_follow_switches_on_an_existing_rule(follower, policy):
     await follow_item(follower, policy, ["comment"], enabled=False, deliveryMode="digest")
     rule = await follower.post_json("/follow-rules", **get_target(policy))
-    assert (rule["enabled"], rule["triggers"], rule["deliveryMode"]) == (True, ["comment"], "digest")
+    assert (rule["enabled"], rule["triggers"], rule["deliveryMode"]) == (
+        True,
+        ["comment"],
+        "digest",
+    )
 
 
 async def test_second_put_replaces_the_rule(follower, policy):
@@ -202,7 +206,10 @@ async def test_cleanup_deletes_rules_and_items_of_a_purged_document(
     await owner.post_json(f"/documents/{policy['id']}/purge")
     await delete_orphans(runtime)
     # The rule on the folder and the item of its grant remain.
-    assert (await count_rows(runtime, FollowRule), await count_rows(runtime, ActivityItem)) == (1, 1)
+    assert (await count_rows(runtime, FollowRule), await count_rows(runtime, ActivityItem)) == (
+        1,
+        1,
+    )
 
 
 async def test_cleanup_deletes_rules_of_and_on_a_removed_member(runtime, owner, follower, policies):

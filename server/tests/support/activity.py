@@ -86,7 +86,9 @@ async def send_share_event(client, share, event_type):
 
 async def request_approval(member, document, *approvers):
     approver_ids = [approver.id for approver in approvers]
-    return await member.post_json(f"/documents/{document['id']}/approvals", approverIds=approver_ids)
+    return await member.post_json(
+        f"/documents/{document['id']}/approvals", approverIds=approver_ids
+    )
 
 
 async def decide_approval(member, approval, decision="approve", **fields):
@@ -94,7 +96,9 @@ async def decide_approval(member, approval, decision="approve", **fields):
 
 
 async def start_run(author, runner, step_count=2):
-    steps = [{"title": f"Step {order + 1}", "needsAttachment": False} for order in range(step_count)]
+    steps = [
+        {"title": f"Step {order + 1}", "needsAttachment": False} for order in range(step_count)
+    ]
     template = await author.post_json("/templates", name="Onboarding", steps=steps)
     return await runner.post_json("/runs", templateId=template["id"])
 

@@ -16,9 +16,7 @@ CHANNEL_NAME = "sheaf"
 MAX_IDS_PER_MESSAGE = 150
 
 # A `document` change also covers its comments and approvals.
-ChangeTopic = Literal[
-    "access", "members", "templates", "folder", "document", "share", "run"
-]
+ChangeTopic = Literal["access", "members", "templates", "folder", "document", "share", "run"]
 PersonalTopic = Literal["activity", "reminders", "follow_rules"]
 
 

@@ -116,7 +116,11 @@ async def save_rule(
 ) -> FollowRuleItem:
     await get_target(session, member, body.target_type, body.target_id)
     _validate_rule(member, body)
-    values = body.model_dump(exclude_none=True) | {"triggers": list(dict.fromkeys(body.triggers))}
+    values = body.model_dump(exclude_none=True) | {
+        "triggers": list(dict.fromkeys(body.triggers)),
+        # A mute has no off state: it ends when `muted` is cleared or the rule is deleted.
+        "enabled": body.enabled or body.muted,
+    }
     result = await session.execute(
         insert(FollowRule)
         .values(company_id=member.company_id, member_id=member.id, **values)
