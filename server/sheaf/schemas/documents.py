@@ -10,6 +10,7 @@ from sheaf.models.files import ProcessingStatus
 from sheaf.models.grants import Action, Role
 from sheaf.schemas.common import PathSegment, Person, PositiveInteger, RequestSchema, Schema, Title
 from sheaf.schemas.files import FileSummary
+from sheaf.schemas.review_summary import ReviewSummary
 
 ChangeNote = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200)]
 
@@ -41,11 +42,6 @@ class ReadMarkUpdate(RequestSchema):
     version_number: PositiveInteger
 
 
-class ApprovalProgress(Schema):
-    approved_count: int
-    approver_count: int
-
-
 class DocumentDetail(Schema):
     id: UUID
     slug: str
@@ -57,8 +53,8 @@ class DocumentDetail(Schema):
     current_version: int
     last_viewed_version: int | None
     approval_status: DocumentApprovalStatus
-    # Set only while an approval is pending.
-    approval_progress: ApprovalProgress | None
+    review: ReviewSummary
+    is_following: bool
     role: Role
     allowed_actions: list[Action]
     grantable_roles: list[Role]

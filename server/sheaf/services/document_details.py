@@ -1,48 +1,45 @@
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import and_
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
-from sheaf.models.approvals import ApprovalRequest, Approver
+from sheaf.errors import NoAccessError
 from sheaf.models.companies import Member
-from sheaf.models.documents import Document, ReadMark, Version
+from sheaf.models.documents import Document, Version
 from sheaf.models.files import StoredFile
 from sheaf.schemas.common import Person
-from sheaf.schemas.documents import ApprovalProgress, DocumentDetail
+from sheaf.schemas.documents import DocumentDetail
 from sheaf.schemas.files import FileSummary
-from sheaf.services.access import get_document_access, get_grantable_roles, get_visible_paths
+from sheaf.services.access import get_document_actions, get_grantable_roles, get_visible_paths
+from sheaf.services.item_rows import select_document_rows
+from sheaf.services.review_summary import get_review_summary
 from sheaf.settings import Settings
 
-
-async def _get_approval_progress(
-    session: AsyncSession, document: Document
-) -> ApprovalProgress | None:
-    if document.approval_status != "pending":
-        return None
-    statement = (
-        select(func.count().filter(Approver.decision == "approve"), func.count())
-        .join_from(Approver, ApprovalRequest, ApprovalRequest.id == Approver.approval_id)
-        .where(ApprovalRequest.document_id == document.id, ApprovalRequest.status == "pending")
-    )
-    approved_count, approver_count = (await session.execute(statement)).one()
-    return ApprovalProgress(approved_count=approved_count, approver_count=approver_count)
+# Aliases keep the subqueries of `select_document_rows` from correlating with these joins.
+_version = aliased(Version, name="current_version_row")
+_author = aliased(Member, name="author")
+_file = aliased(StoredFile, name="current_file")
 
 
 async def get_document(
     session: AsyncSession, settings: Settings, member: Member, document_id: UUID
 ) -> DocumentDetail:
-    access = await get_document_access(session, member, document_id)
-    document = access.document
     statement = (
-        select(Version.content_html, Member, StoredFile, ReadMark.last_viewed_version)
-        .join_from(Version, Member, Member.id == Version.author_id)
-        .outerjoin(StoredFile, StoredFile.id == Version.file_ref)
-        .outerjoin(
-            ReadMark, and_(ReadMark.document_id == document.id, ReadMark.member_id == member.id)
+        select_document_rows(member)
+        .add_columns(_version.content_html, _author, _file)
+        .join(
+            _version,
+            and_(_version.document_id == Document.id, _version.number == Document.current_version),
         )
-        .where(Version.document_id == document.id, Version.number == document.current_version)
+        .join(_author, _author.id == _version.author_id)
+        .outerjoin(_file, _file.id == _version.file_ref)
+        .where(Document.id == document_id)
     )
-    content_html, author, file, last_viewed_version = (await session.execute(statement)).one()
+    row = (await session.execute(statement)).one_or_none()
+    if row is None:
+        raise NoAccessError
+    document, file = row.Document, row.current_file
     paths = await get_visible_paths(session, member, [document.folder_id])
     return DocumentDetail(
         id=document.id,
@@ -53,16 +50,17 @@ async def get_document(
         document_type=document.type,
         path=paths[document.folder_id],
         current_version=document.current_version,
-        last_viewed_version=last_viewed_version,
+        last_viewed_version=row.last_viewed_version,
         approval_status=document.approval_status,
-        approval_progress=await _get_approval_progress(session, document),
-        role=access.role,
-        allowed_actions=access.actions,
-        grantable_roles=get_grantable_roles(member, access.role),
+        review=await get_review_summary(session, member, document),
+        is_following=row.is_following,
+        role=row.role,
+        allowed_actions=get_document_actions(member, document, row.role),
+        grantable_roles=get_grantable_roles(member, row.role),
         created_by_id=document.created_by_id,
-        updated_by=Person.model_validate(author),
+        updated_by=Person.model_validate(row.author),
         updated_at=document.updated_at,
-        content_html=content_html,
+        content_html=row.content_html,
         file=FileSummary.from_file(file) if file else None,
         processing_status=file.processing_status if file else "done",
     )

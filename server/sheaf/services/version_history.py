@@ -5,22 +5,21 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Row, Select, func, select
+from sqlalchemy import Row, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sheaf.clock import get_current_time
 from sheaf.content.file_types import get_document_type
 from sheaf.errors import ProductError
 from sheaf.models.approvals import ApprovalRequest
 from sheaf.models.companies import Member
 from sheaf.models.documents import Version
 from sheaf.models.files import StoredFile
-from sheaf.models.shares import ExternalShare
 from sheaf.schemas.common import Page, Person, PositiveInteger
 from sheaf.schemas.files import FileSummary
 from sheaf.schemas.version_history import SaveImpact, VersionDetail, VersionSummary
 from sheaf.services.access import get_document_access
 from sheaf.services.pagination import decode_cursor, encode_cursor
+from sheaf.services.shares import count_live_shares
 
 VersionRow = Row[*tuple[Any, ...]]
 
@@ -106,14 +105,8 @@ async def get_version(
 
 async def get_save_impact(session: AsyncSession, member: Member, document_id: UUID) -> SaveImpact:
     document = (await get_document_access(session, member, document_id, "edit")).document
-    # An exhausted share counts, since its admitted devices can still return.
-    count_statement = select(func.count()).where(
-        ExternalShare.document_id == document_id,
-        ExternalShare.revoked_at.is_(None),
-        ExternalShare.expires_at > get_current_time(),
-    )
     return SaveImpact(
         current_version=document.current_version,
-        outside_link_count=(await session.execute(count_statement)).scalar_one(),
+        outside_link_count=await count_live_shares(session, document_id),
         cancels_approval=document.approval_status == "pending",
     )

@@ -1,4 +1,5 @@
 import asyncio
+from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import pytest
@@ -121,3 +122,36 @@ async def test_deeply_nested_rich_text_is_refused(owner, path):
     response = await owner.post(f"{path}/versions", baseVersion=1, contentHtml="<div>" * 50_000)
 
     assert (response.status_code, response.json()["code"]) == (422, "rich_text_too_deep")
+
+
+async def request_approval(owner, approver, document):
+    await owner.grant_role(approver, "view", document)
+    return await owner.post_json(
+        f"/documents/{document['id']}/approvals", approverIds=[approver.id]
+    )
+
+
+async def test_list_keeps_the_approval_mark_after_a_new_version(owner, liam, document, path):
+    approval = await request_approval(owner, liam, document)
+    await liam.post_json(f"/approvals/{approval['id']}/decisions", decision="approve")
+    await owner.save_version(document, "<p>Edit</p>")
+
+    items = (await owner.get_json(f"{path}/versions"))["items"]
+
+    assert [item["approvalStatus"] for item in items] == [None, "approved"]
+
+
+async def test_save_impact_reports_a_pending_approval(owner, liam, document, path):
+    await request_approval(owner, liam, document)
+
+    assert (await owner.get_json(f"{path}/save-impact"))["cancelsApproval"] is True
+
+
+async def test_save_impact_counts_links_that_are_not_revoked(owner, document, path):
+    expires_at = (datetime.now(UTC) + timedelta(days=1)).isoformat()
+    body = {"documentId": document["id"], "maxOpeners": 1, "expiresAt": expires_at}
+    await owner.post_json("/shares", recipientLabel="Harbor", requireConfirm=False, **body)
+    share = await owner.post_json("/shares", recipientLabel="Other", requireConfirm=False, **body)
+    await owner.post_json(f"/shares/{share['id']}/revoke")
+
+    assert (await owner.get_json(f"{path}/save-impact"))["outsideLinkCount"] == 1
