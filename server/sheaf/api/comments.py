@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from sheaf.api.dependencies import CurrentMember, Paging, Session
 from sheaf.schemas.comments import (
@@ -33,11 +34,15 @@ async def create_comment(
 
 @router.get("/documents/{document_id}/members")
 async def list_document_members(
-    document_id: UUID, session: Session, member: CurrentMember, paging: Paging
+    document_id: UUID,
+    session: Session,
+    member: CurrentMember,
+    paging: Paging,
+    q: Annotated[str, Query(max_length=100)] = "",
 ) -> Page[DocumentMember]:
     """The other members who can be mentioned or asked for approval."""
     return await document_members.list_document_members(
-        session, member, document_id, paging.cursor, paging.limit
+        session, member, document_id, q.strip(), paging.cursor, paging.limit
     )
 
 

@@ -40,15 +40,20 @@ async def are_document_members(
 
 
 async def list_document_members(
-    session: AsyncSession, viewer: Member, document_id: UUID, cursor: str | None, limit: int
+    session: AsyncSession,
+    viewer: Member,
+    document_id: UUID,
+    query: str,
+    cursor: str | None,
+    limit: int,
 ) -> Page[DocumentMember]:
-    """Everyone but `viewer`, by name."""
+    """Everyone but `viewer` whose name contains `query`, by name."""
     await get_document_access(session, viewer, document_id)
     sort_name = func.lower(Member.display_name)
     statement = (
         _select_document_members(viewer, document_id)
         .add_columns(sort_name)
-        .where(Member.id != viewer.id)
+        .where(Member.id != viewer.id, Member.display_name.icontains(query, autoescape=True))
     )
     if cursor:
         last_key = decode_cursor(cursor, NAME_CURSOR)

@@ -8,6 +8,10 @@ async def test_members_are_the_others_who_can_open_document(owner, liam, documen
     assert await list_member_names(liam, document) == ["Maya Chen", "Priya Shah"]
 
 
+async def test_members_are_filtered_by_name(liam, document):
+    assert await list_member_names(liam, document, q="SHA") == ["Priya Shah"]
+
+
 async def test_members_continue_after_cursor(liam, document, document_path):
     first_page = await liam.get_json(f"{document_path}/members", limit=1)
     assert await list_member_names(liam, document, cursor=first_page["nextCursor"]) == [
