@@ -24,9 +24,11 @@ export const routes = {
   linkDocuments: (folderId) => buildHref('/documents/link', { folderId }),
   /** params: from, to */
   compare: (id, params) => buildHref(`/documents/${id}/compare`, params),
-  /** params: commentId, or quote and intent ("comment" or "suggest") */
+  /** params: commentId, or quote, prefix, suffix, version and intent ("comment" or "suggest") */
   comments: (id, params) => buildHref(`/documents/${id}/comments`, params),
   approval: (documentId) => `/documents/${documentId}/approval`,
+  requestApproval: (documentId) => `/documents/${documentId}/request-approval`,
+  approvalRounds: (documentId) => `/documents/${documentId}/approval-rounds`,
   documentShares: (documentId) => `/documents/${documentId}/shares`,
   newShare: (documentId) => buildHref('/shares/new', { documentId }),
   shares: () => '/shares',

@@ -13,6 +13,7 @@ export const router = {
 const navigation = { addListener: () => () => {}, dispatch: jest.fn(), setOptions: jest.fn() };
 
 export const useLocalSearchParams = jest.fn(() => ({}));
+export const useRoute = () => ({ params: useLocalSearchParams() });
 export const useIsFocused = () => true;
 export const useNavigation = () => navigation;
 export const useFocusEffect = (effect) => useEffect(effect, [effect]);
