@@ -6,7 +6,7 @@ from dev.api_user import ApiUser, Json, parse_response
 from dev.demo.state import Demo
 
 # Each step is (title, guidance, the note that its logs get, the name of a required attachment).
-STEPS_BY_TEMPLATE = {
+STEPS_BY_TEMPLATE: dict[str, list[tuple[str, str, str, str | None]]] = {
     "Supplier onboarding": [
         (
             "Check the company register",
