@@ -1,0 +1,1 @@
+export { WorkRecordScreen as default } from '../../../src/screens/records/WorkRecordScreen';

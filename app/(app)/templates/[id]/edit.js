@@ -1,0 +1,1 @@
+export { TemplateBuilderScreen as default } from '../../../../src/screens/templates/TemplateBuilderScreen';

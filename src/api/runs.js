@@ -1,0 +1,18 @@
+/** @import { components } from './schema' */
+import { api } from './client';
+
+export const getOpenRunsResource = () => ({ path: '/runs', params: { limit: 100 } });
+
+export const getRunResource = (id) => ({ path: `/runs/${id}` });
+
+/** @param {components['schemas']['RunCreate']} run */
+export const startRun = (run) => api.post('/runs', run);
+
+/**
+ * @param {components['schemas']['StepLogCreate']} stepLog
+ * @returns {Promise<components['schemas']['StepLogEntry']>}
+ */
+export const completeStep = (runId, stepLog) => api.post(`/runs/${runId}/steps`, stepLog);
+
+/** @returns {Promise<components['schemas']['RunDetail']>} */
+export const abandonRun = (runId, reason) => api.post(`/runs/${runId}/abandon`, { reason });
