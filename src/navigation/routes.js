@@ -33,6 +33,10 @@ export const routes = {
   newShare: (documentId) => buildHref('/shares/new', { documentId }),
   shares: () => '/shares',
   share: (id) => `/shares/${id}`,
+  template: (id) => `/templates/${id}`,
+  /** params: copyOf */
+  newTemplate: (params) => buildHref('/templates/new', params),
+  editTemplate: (id) => `/templates/${id}/edit`,
   run: (id) => `/runs/${id}`,
   workRecord: (memberId) => `/records/${memberId}`,
   team: () => '/team',

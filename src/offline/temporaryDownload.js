@@ -23,7 +23,7 @@ export async function downloadTemporaryFile(path, { name, mimeType }) {
   if (!useConnection.getState().isOnline) {
     throw new ApiError('offline', "You're offline. Connect to download this file.");
   }
-  const directory = `${useSession.getState().membership.memberId}/temporary`;
+  const directory = `${useSession.getState().membership.memberId}/cache/temporary`;
   const fileName = getSafeFileName(name);
   const { uri: url, headers } = getAuthorizedSource(path);
   await adapters.fileSystem.deleteDirectory(directory);

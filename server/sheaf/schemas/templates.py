@@ -54,3 +54,4 @@ class TemplateDetail(Schema):
 
 class TemplateList(Page[TemplateDetail]):
     can_create: bool
+    has_team: bool

@@ -8,6 +8,7 @@ from sheaf.schemas.runs import RecordedRun, RunSummary
 class WorkRecord(Page[RecordedRun]):
     member: Person
     can_follow: bool
+    is_following: bool
 
 
 class WeekSummary(Schema):

@@ -129,9 +129,14 @@ async def test_pages_list_active_templates_by_name_then_inactive_ones(owner):
     ]
 
 
+async def test_only_superior_is_offered_team_view(owner, liam):
+    pages = [await member.get_json("/templates") for member in (owner, liam)]
+    assert [page["hasTeam"] for page in pages] == [True, False]
+
+
 async def test_template_list_statement_count(owner, manager, record_statements):
     for author in [owner, manager, owner]:
         await create_template(author)
     with record_statements() as statements:
         await owner.get_json("/templates")
-    assert len(statements) == 4
+    assert len(statements) == 5

@@ -112,7 +112,9 @@ export function WorkRecordScreen() {
         {({ items }) => (
           <CardList
             empty={<NoRuns onShowAll={() => setPeriod(ALL_TIME)} period={period} />}
-            header={items.length > 0 && summary.data && <RecordSummaryCard summary={summary.data} />}
+            header={
+              items.length > 0 && summary.data && <RecordSummaryCard summary={summary.data} />
+            }
             renderItem={(run) => (
               <RecordedRunRow
                 isExpanded={run.id === expandedRunId}

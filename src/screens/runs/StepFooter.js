@@ -16,7 +16,9 @@ export function StepFooter({ form }) {
     ? getBlockingReason(form.step, form)
     : `${OFFLINE_MESSAGE}. ${DRAFT_KEPT_MESSAGE}`;
   const hasFailed = form.error && !blockingReason;
-  const message = hasFailed ? `${getErrorMessage(form.error)} ${DRAFT_KEPT_MESSAGE}` : blockingReason;
+  const message = hasFailed
+    ? `${getErrorMessage(form.error)} ${DRAFT_KEPT_MESSAGE}`
+    : blockingReason;
 
   return (
     <Footer>

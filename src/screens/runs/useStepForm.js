@@ -4,11 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ApiError } from '../../api/errors';
 import { assertUploadSize, uploadFile } from '../../api/files';
 import { completeStep, getRunResource } from '../../api/runs';
-import {
-  deleteDraftFile,
-  findDraftFileUri,
-  saveDraftFile,
-} from '../../components/runs/draftFiles';
+import { deleteDraftFile, findDraftFileUri, saveDraftFile } from '../../components/runs/draftFiles';
 import { playErrorHaptic, playSuccessHaptic } from '../../components/ui/haptics';
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sheaf.clock import get_current_time
 from sheaf.errors import NoAccessError
 from sheaf.models.companies import Member
+from sheaf.models.follow_rules import FollowRule
 from sheaf.models.work import Run
 from sheaf.schemas.common import Person
 from sheaf.schemas.work_records import RecordSummary, WeekSummary, WorkRecord
@@ -58,11 +59,17 @@ async def get_record(
     subject = await get_record_subject(session, viewer, member_id)
     statement = select_recorded_runs(subject.id, date_range)
     runs, next_cursor = await load_run_page(session, statement, cursor, limit)
+    is_following = await session.scalar(
+        select(FollowRule.enabled & ~FollowRule.muted).where(
+            FollowRule.member_id == viewer.id, FollowRule.target_id == subject.id
+        )
+    )
     return WorkRecord(
         items=await add_step_logs(session, runs),
         next_cursor=next_cursor,
         member=Person.model_validate(subject),
         can_follow=subject.id != viewer.id and subject.status == "active",
+        is_following=bool(is_following),
     )
 
 

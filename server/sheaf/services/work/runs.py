@@ -13,7 +13,7 @@ from sheaf.models.files import StoredFile
 from sheaf.models.work import Run, StepLog, Template
 from sheaf.schemas.runs import RunCreate, RunDetail, StepLogCreate, StepLogEntry
 from sheaf.services.access import require_staff
-from sheaf.services.events import publish_event
+from sheaf.services.events import publish_change, publish_event
 from sheaf.services.files import get_attachable_file
 from sheaf.services.locks import lock_client_id
 from sheaf.services.work.run_details import describe_step_log, get_run, load_readable_run
@@ -53,6 +53,7 @@ async def start_run(session: AsyncSession, member: Member, body: RunCreate) -> R
     )
     session.add(run)
     await session.flush()
+    await publish_change(session, run.company_id, "run", run.id)
     return await get_run(session, member, run.id)
 
 
@@ -128,14 +129,16 @@ async def complete_step(
             "is_run_done": run.status == "done",
         },
     )
+    await publish_change(session, run.company_id, "run", run.id)
     await publish_event(session, event, [member.superior_id] if member.superior_id else [])
     return entry
 
 
-def _mark_abandoned(run: Run, reason: str) -> None:
+async def _mark_abandoned(session: AsyncSession, run: Run, reason: str) -> None:
     run.status = "abandoned"
     run.abandon_reason = reason
     run.done_at = run.updated_at = get_current_time()
+    await publish_change(session, run.company_id, "run", run.id)
 
 
 async def abandon_run(
@@ -143,7 +146,7 @@ async def abandon_run(
 ) -> RunDetail:
     run = await _lock_own_run(session, member, run_id)
     _require_in_progress(run)
-    _mark_abandoned(run, reason)
+    await _mark_abandoned(session, run, reason)
     return await get_run(session, member, run.id)
 
 
@@ -158,4 +161,4 @@ async def abandon_open_runs(session: AsyncSession, member_id: UUID, reason: str)
         .with_for_update(key_share=True)
     )
     for run in runs:
-        _mark_abandoned(run, reason)
+        await _mark_abandoned(session, run, reason)

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import Select, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -17,6 +17,17 @@ from sheaf.services.pagination import decode_cursor, encode_cursor
 from sheaf.services.work.records import select_record_subjects
 
 TEAM_CURSOR = TypeAdapter(tuple[bool, str, UUID])
+
+
+def _select_team(viewer: Member) -> Select[Member]:
+    has_record = select(Run.id).where(Run.member_id == Member.id).exists()
+    return select_record_subjects(viewer).where(
+        Member.id != viewer.id, (Member.status == "active") | has_record
+    )
+
+
+async def has_team(session: AsyncSession, viewer: Member) -> bool:
+    return bool(await session.scalar(select(_select_team(viewer).exists())))
 
 
 async def _load_open_runs(session: AsyncSession, member_ids: list[UUID]) -> dict[UUID, list[Run]]:
@@ -51,12 +62,10 @@ async def list_team(
     superior = aliased(Member)
     sort_name = func.lower(Member.display_name)
     sort_key = (Member.status == "removed", sort_name, Member.id)
-    has_record = select(Run.id).where(Run.member_id == Member.id).exists()
     statement = (
-        select_record_subjects(viewer)
+        _select_team(viewer)
         .add_columns(superior, sort_name)
         .outerjoin(superior, superior.id == Member.superior_id)
-        .where(Member.id != viewer.id, (Member.status == "active") | has_record)
     )
     if cursor:
         statement = statement.where(tuple_(*sort_key) > decode_cursor(cursor, TEAM_CURSOR))

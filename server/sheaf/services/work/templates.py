@@ -22,8 +22,10 @@ from sheaf.schemas.templates import (
     TemplateUpdate,
 )
 from sheaf.services.access import is_admin, require_staff
+from sheaf.services.events import publish_change
 from sheaf.services.locks import lock_client_id
 from sheaf.services.pagination import decode_cursor, encode_cursor
+from sheaf.services.work.team import has_team
 
 TEMPLATE_CURSOR = TypeAdapter(tuple[bool, str, UUID])
 
@@ -129,6 +131,7 @@ async def list_templates(
             _describe_template(rights, template, author) for template, author, _ in rows[:limit]
         ],
         can_create=rights.can_create,
+        has_team=await has_team(session, member),
     )
     if len(rows) > limit:
         last_template, _, last_name = rows[limit - 1]
@@ -162,6 +165,7 @@ async def create_template(
     )
     session.add(template)
     await session.flush()
+    await publish_change(session, member.company_id, "templates")
     return _describe_template(rights, template, member)
 
 
@@ -178,6 +182,7 @@ async def update_template(
     if body.active is not None:
         template.active = body.active
     template.updated_at = get_current_time()
+    await publish_change(session, member.company_id, "templates")
     return _describe_template(rights, template, author)
 
 
@@ -186,6 +191,7 @@ async def delete_template(session: AsyncSession, member: Member, template_id: UU
     template, _ = await _load_template(session, rights, template_id)
     _require_editor(rights, template)
     template.deleted_at = get_current_time()
+    await publish_change(session, member.company_id, "templates")
 
 
 async def restore_template(
@@ -196,4 +202,5 @@ async def restore_template(
     if not rights.can_edit(template):
         raise NoAccessError
     template.deleted_at = None
+    await publish_change(session, member.company_id, "templates")
     return _describe_template(rights, template, author)
