@@ -35,6 +35,8 @@ module.exports = {
     package: applicationId,
     // A backup would copy cached company documents to the user's personal account.
     allowBackup: false,
+    // Without it, Android 12 and later can delay a timed reminder's local notification.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

@@ -20,3 +20,5 @@ export function formatMoment(date) {
   const day = formatDay(date);
   return `${day}${day === formatDate(date) ? ',' : ''} ${formatTime(date)}`;
 }
+
+export const getPhoneTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;

@@ -1,1 +1,7 @@
-export function useNotifications() {}
+import { useEffect } from 'react';
+
+import { refreshPermission } from './permission';
+
+export function useNotifications() {
+  useEffect(() => void refreshPermission(), []);
+}

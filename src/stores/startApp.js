@@ -17,7 +17,7 @@ import {
 import { showSnackbar } from './snackbar';
 
 // A failure needs no handling: the stored account stays in use until the next attempt.
-const refreshAccountQuietly = () => refreshAccount().catch(() => {});
+export const refreshAccountQuietly = () => refreshAccount().catch(() => {});
 
 function handleRefusal(error, requestHeaders) {
   // A late answer to a request of an earlier session says nothing about the current one.

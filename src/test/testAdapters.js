@@ -1,5 +1,8 @@
 import { Database } from 'node-sqlite3-wasm';
 
+import { createBackgroundTask } from '../../dev/fakes/backgroundTask';
+import { createNotifications } from '../../dev/fakes/notifications';
+
 let connection;
 
 function createDatabase() {
@@ -38,12 +41,14 @@ export function createTestAdapters() {
   const secrets = new Map();
   return {
     apiUrl: 'https://docs.example.com',
+    backgroundTask: createBackgroundTask(),
     crashReporter: { reportCrash: jest.fn() },
     database: createDatabase(),
     DateTimePicker: 'DateTimePicker',
     filePicker: { pickFiles: jest.fn(), takePhoto: jest.fn() },
     fileSystem: createFileSystem(),
     network: { watchConnection: () => () => {} },
+    notifications: createNotifications(),
     printer: { printToPdf: jest.fn(async () => 'file:/printed.pdf') },
     secureStore: {
       readSecret: async (key) => secrets.get(key) ?? null,
