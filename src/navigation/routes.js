@@ -18,11 +18,14 @@ export const routes = {
   partners: (folderId) => `/partners/${folderId}`,
   /** params: folderId, folderName, savedSearchId */
   search: (params) => buildHref('/search', params),
-  /** params: query (opens at its first match), page, version */
+  /** params: query (opens at its first match), page, version, commentId */
   document: (id, params) => buildHref(`/documents/${id}`, params),
+  editDocument: (id) => `/documents/${id}/edit`,
+  versions: (documentId) => `/documents/${documentId}/versions`,
+  links: (documentId) => `/documents/${documentId}/links`,
   newDocument: (folderId) => buildHref('/documents/new', { folderId }),
   linkDocuments: (folderId) => buildHref('/documents/link', { folderId }),
-  /** params: from, to */
+  /** params: from, to, lastRead */
   compare: (id, params) => buildHref(`/documents/${id}/compare`, params),
   /** params: commentId, or quote, prefix, suffix, version and intent ("comment" or "suggest") */
   comments: (id, params) => buildHref(`/documents/${id}/comments`, params),

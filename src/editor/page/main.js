@@ -4,7 +4,7 @@ import { Placeholder, TrailingNode } from '@tiptap/extensions';
 
 import { listenToApp, postToApp } from './bridge';
 import { getToolbarState, runCommand } from './commands';
-import { createPlainTextContent, getDocumentText } from './documentText';
+import { createPlainTextContent } from './documentText';
 import { schemaExtensions } from './extensions';
 import { highlightMatches, highlightQuotes, Highlights, scrollToQuote } from './highlights';
 import { cleanPastedHtml } from './pastedHtml';
@@ -16,11 +16,13 @@ const CARET_MARGIN_PX = 48;
 
 let editor = null;
 let changeTimer = null;
+// Identifies the `load` message whose content is being edited.
+let loadId = null;
 
 function reportChange() {
   clearTimeout(changeTimer);
   changeTimer = null;
-  postToApp('change', { html: editor.getHTML(), text: getDocumentText(editor.state.doc).text });
+  postToApp('change', { loadId, html: editor.getHTML() });
 }
 
 function getEditingOptions() {
@@ -53,7 +55,8 @@ function getReadingOptions() {
   };
 }
 
-function loadContent({ html, plainText, isEditable }) {
+function loadContent({ id, html, plainText, isEditable }) {
+  loadId = id;
   const { scrollY } = window;
   clearTimeout(changeTimer);
   changeTimer = null;

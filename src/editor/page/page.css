@@ -78,7 +78,7 @@ html {
 }
 
 .match {
-  border-radius: 3px;
+  border-radius: var(--mark-radius);
   background: var(--highlight);
   color: var(--text);
 }

@@ -1,0 +1,1 @@
+export { LinkDocumentsScreen as default } from '../../../src/screens/documents/LinkDocumentsScreen';

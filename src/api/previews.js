@@ -1,0 +1,3 @@
+export const getPreviewResource = (ref) => ({ path: `/files/${ref}/preview` });
+
+export const getFileTextResource = (ref) => ({ path: `/files/${ref}/text` });

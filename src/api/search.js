@@ -1,0 +1,1 @@
+export const getSearchResource = (params) => ({ path: '/search', params, isPersisted: false });

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+
+import { getFileTextResource } from '../../api/previews';
+import { RichTextView } from '../../editor/RichTextView';
+import { useAction } from '../../hooks/useAction';
+import { routes } from '../../navigation/routes';
+import { useResource } from '../../stores/useResource';
+import { createStyles, spacing } from '../../theme';
+import { FileViewer } from '../files/FileViewer';
+import { ResourceView } from '../layout/ResourceView';
+import { TextSkeleton } from '../ui/Skeleton';
+import { exportVersion } from './exportVersion';
+
+function FileText({ file, readerProps }) {
+  const resource = useResource(getFileTextResource(file.ref));
+  if (resource.data) return <RichTextView plainText={resource.data.text} {...readerProps} />;
+  return <ResourceView resource={resource} skeleton={<TextSkeleton />} />;
+}
+
+/** The rich text, the file, or with `isTextView` the file's extracted text, of `version`. */
+export function DocumentContent({
+  document,
+  version,
+  isTextView,
+  find,
+  initialPage,
+  onScrolledChange,
+  ...selectionProps
+}) {
+  const styles = useStyles();
+  const [openFile] = useAction(() => exportVersion(document, version));
+  const sharedProps = { onMatchCountChange: find.setMatchCount, onScrolledChange };
+
+  if (version.file && !isTextView) {
+    return (
+      <FileViewer
+        activeMatchIndex={find.activeIndex}
+        documentType={version.documentType}
+        file={version.file}
+        initialPage={initialPage}
+        key={version.file.ref}
+        onActiveMatchChange={find.setActiveIndex}
+        onOpenFile={openFile}
+        query={find.query}
+        {...sharedProps}
+      />
+    );
+  }
+
+  const { terms, isFromSearch, activeIndex } = find;
+  const readerProps = {
+    find: { terms, isWordStartRequired: isFromSearch, activeIndex },
+    quotes: version.number === document.currentVersion ? document.review.quotes : [],
+    onQuotePress: (commentId) => router.push(routes.comments(document.id, { commentId })),
+    style: styles.reader,
+    ...sharedProps,
+    ...selectionProps,
+  };
+  if (version.file) return <FileText file={version.file} readerProps={readerProps} />;
+  return <RichTextView html={version.contentHtml} {...readerProps} />;
+}
+
+const useStyles = createStyles(() => ({
+  reader: { marginBottom: spacing.gap, marginHorizontal: spacing.gutter },
+}));

@@ -1,0 +1,76 @@
+import * as Clipboard from 'expo-clipboard';
+
+import { RichTextView } from '../../editor/RichTextView';
+import { confirmDiscard } from '../../hooks/useUnsavedGuard';
+import { showOverlay } from '../../stores/overlays';
+import { showSnackbar } from '../../stores/snackbar';
+import { CONFLICT_MESSAGE } from '../documents/SaveSheet';
+import { ButtonRow } from '../layout/Footer';
+import { Dialog } from '../overlays/Dialog';
+import { Sheet } from '../overlays/Sheet';
+import { Button } from '../ui/Button';
+
+/** Copies as rich text, so that pasting into the editor keeps the formatting. */
+export async function copyRichText(html) {
+  await Clipboard.setStringAsync(html, { inputFormat: Clipboard.StringFormat.HTML });
+  showSnackbar('Your text is copied.');
+}
+
+function LeaveDialog({ onClose }) {
+  return (
+    <Dialog
+      message="A draft stays on this phone, and nobody else sees it."
+      title="Leave without saving?"
+    >
+      <Button label="Keep as draft" onPress={() => onClose('keep')} />
+      <Button label="Discard changes" onPress={() => onClose('discard')} variant="danger" />
+      <Button label="Keep editing" onPress={onClose} variant="text" />
+    </Dialog>
+  );
+}
+
+/** Resolves to "keep", "discard", or undefined if the user stays in the editor. */
+export const askHowToLeave = () => showOverlay(LeaveDialog);
+
+function ConflictDialog({ onClose }) {
+  return (
+    <Dialog
+      message="Copy your text and reopen the latest version to add your changes to it. Your text stays as a draft until you discard it."
+      title={CONFLICT_MESSAGE}
+    >
+      <Button label="Copy my text and reopen" onPress={() => onClose(true)} />
+      <Button label="Not now" onPress={onClose} variant="text" />
+    </Dialog>
+  );
+}
+
+export const confirmReopening = () => showOverlay(ConflictDialog);
+
+function ConflictingDraftSheet({ draft, onClose }) {
+  async function copyAndClose() {
+    await copyRichText(draft.html);
+    onClose();
+  }
+  async function discardAndClose() {
+    if (await confirmDiscard()) onClose('discard');
+  }
+  const footer = (
+    <ButtonRow>
+      <Button label="Discard draft" onPress={discardAndClose} variant="danger" />
+      <Button icon="content-copy" label="Copy all" onPress={copyAndClose} />
+    </ButtonRow>
+  );
+  return (
+    <Sheet
+      footer={footer}
+      isFullHeight
+      subtitle={`Your unsaved changes to v${draft.baseVersion}`}
+      title="Your draft"
+    >
+      <RichTextView html={draft.html} />
+    </Sheet>
+  );
+}
+
+/** Resolves to "discard" if the user no longer needs the draft. */
+export const showConflictingDraft = (draft) => showOverlay(ConflictingDraftSheet, { draft });

@@ -1,0 +1,118 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { getDocumentResource } from '../../api/documents';
+import { getDiffResource } from '../../api/versions';
+import { numberChanges } from '../../components/compare/compareRows';
+import { DiffList } from '../../components/compare/DiffList';
+import { FileComparison } from '../../components/compare/FileComparison';
+import { VersionRange } from '../../components/compare/VersionRange';
+import { WordCountPills } from '../../components/documents/VersionRow';
+import { DetailHeader } from '../../components/layout/Headers';
+import { ResourceView } from '../../components/layout/ResourceView';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { PillRow } from '../../components/ui/Pill';
+import { TextSkeleton } from '../../components/ui/Skeleton';
+import { Text } from '../../components/ui/Text';
+import { formatCount } from '../../formatting/text';
+import { useResource } from '../../stores/useResource';
+import { createStyles, spacing } from '../../theme';
+
+function describeEqualText({ fromVersion, toVersion, isIdentical }) {
+  if (fromVersion.number === toVersion.number) {
+    return { title: 'Same version', message: 'Pick another version above to see what changed.' };
+  }
+  if (isIdentical) return { title: 'No changes', message: 'These two versions are the same.' };
+  return {
+    title: 'The words are the same',
+    message: toVersion.file
+      ? 'The files can still differ in pictures, layout or formatting.'
+      : 'Only the layout changed, such as spacing, numbering, dividers or a table’s shape.',
+  };
+}
+
+function Comparison({ diff, rangePicker, includesFileText, onCompareText }) {
+  const styles = useStyles();
+  const { paragraphs, changeCount } = useMemo(() => numberChanges(diff.blocks), [diff.blocks]);
+  const versionCount = Math.abs(diff.toVersion.number - diff.fromVersion.number);
+  const isFile = Boolean(diff.toVersion.file);
+
+  if (changeCount === 0) {
+    const showsMetadata = isFile && versionCount > 0 && !includesFileText;
+    return (
+      <ScreenScrollView>
+        {rangePicker}
+        {showsMetadata ? (
+          <FileComparison diff={diff} onCompareText={onCompareText} />
+        ) : (
+          <EmptyState icon="equal" {...describeEqualText(diff)} />
+        )}
+      </ScreenScrollView>
+    );
+  }
+
+  const hasWordChanges = diff.addedWordCount + diff.removedWordCount > 0;
+  const header = (
+    <View style={styles.header}>
+      {rangePicker}
+      <PillRow style={styles.totals}>
+        <WordCountPills {...diff} />
+        <Text color="textSecondary" variant="caption">
+          {hasWordChanges ? 'in ' : 'Formatting or punctuation changed in '}
+          {formatCount(versionCount, 'version')}
+          {isFile ? ', text only' : ''}
+        </Text>
+      </PillRow>
+    </View>
+  );
+  return <DiffList changeCount={changeCount} header={header} paragraphs={paragraphs} />;
+}
+
+export function CompareScreen() {
+  const params = useLocalSearchParams();
+  const documentResource = useResource(getDocumentResource(params.id));
+  const document = documentResource.data;
+  const to = Number(params.to) || document?.currentVersion;
+  const from = Number(params.from) || Math.max(to - 1, 1);
+  const [includesFileText, setIncludesFileText] = useState(false);
+  const diffResource = useResource(
+    to ? getDiffResource(params.id, { from, to, includeFileText: includesFileText }) : null,
+  );
+
+  function changeRange(changes) {
+    setIncludesFileText(false);
+    router.setParams({ from, to, ...changes });
+  }
+
+  return (
+    <Screen header={<DetailHeader subtitle={document?.title} title="Compare" />}>
+      <ResourceView resource={to ? diffResource : documentResource} skeleton={<TextSkeleton />}>
+        {(diff) => (
+          <Comparison
+            diff={diff}
+            includesFileText={includesFileText}
+            key={`${from}-${to}`}
+            onCompareText={() => setIncludesFileText(true)}
+            rangePicker={
+              <VersionRange
+                currentVersion={document?.currentVersion}
+                diff={diff}
+                documentId={params.id}
+                lastReadVersion={params.lastRead ?? document?.lastViewedVersion}
+                onChange={changeRange}
+              />
+            }
+          />
+        )}
+      </ResourceView>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  header: { gap: spacing.gap, paddingBottom: 10 },
+  totals: { paddingHorizontal: spacing.tight },
+}));

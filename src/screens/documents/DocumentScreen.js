@@ -1,0 +1,150 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef, useState } from 'react';
+
+import { getDocumentResource } from '../../api/documents';
+import { getVersionResource } from '../../api/versions';
+import {
+  DocumentActionBar,
+  OlderVersionActionBar,
+} from '../../components/documents/DocumentActionBar';
+import { DocumentContent } from '../../components/documents/DocumentContent';
+import { DocumentHeader } from '../../components/documents/DocumentHeader';
+import { DocumentHeading } from '../../components/documents/DocumentHeading';
+import { DocumentNotices } from '../../components/documents/DocumentNotices';
+import { FindBar } from '../../components/documents/FindBar';
+import { SelectionBar } from '../../components/documents/SelectionBar';
+import { useFind } from '../../components/documents/useFind';
+import { useReadMark } from '../../components/documents/useReadMark';
+import { DetailHeader } from '../../components/layout/Headers';
+import { ResourceView } from '../../components/layout/ResourceView';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { Notice } from '../../components/ui/Notice';
+import { TextSkeleton } from '../../components/ui/Skeleton';
+import { routes } from '../../navigation/routes';
+import { useResource } from '../../stores/useResource';
+import { createStyles, spacing } from '../../theme';
+
+/** The fields of a document that describe its current version, in the shape of any other version. */
+function getCurrentVersion(document) {
+  const { contentHtml, file, documentType, approvalStatus } = document;
+  return {
+    number: document.currentVersion,
+    author: document.updatedBy,
+    createdAt: document.updatedAt,
+    contentHtml,
+    file,
+    documentType,
+    approvalStatus,
+  };
+}
+
+function DocumentView({ resource, version, params }) {
+  const styles = useStyles();
+  const document = resource.data;
+  const isCurrent = version.number === document.currentVersion;
+  const unreadRange = useReadMark(isCurrent ? document : undefined);
+  const find = useFind(params.query);
+  const readerRef = useRef(null);
+  const [anchor, setAnchor] = useState(null);
+  const [isScrolled, setIsScrolled] = useState(false);
+  // A quote in a file can be shown only in its extracted text.
+  const [isTextView, setIsTextView] = useState(Boolean(params.commentId));
+
+  function changeTextView(isShown) {
+    setIsTextView(isShown);
+    setIsScrolled(false);
+    setAnchor(null);
+  }
+
+  function composeComment(intent) {
+    const { anchorText: quote, anchorPrefix: prefix, anchorSuffix: suffix } = anchor;
+    readerRef.current.clearSelection();
+    setAnchor(null);
+    const commentParams = { quote, prefix, suffix, intent, version: version.number };
+    router.push(routes.comments(document.id, commentParams));
+  }
+
+  function renderFooter() {
+    if (anchor) return <SelectionBar anchorText={anchor.anchorText} onCompose={composeComment} />;
+    if (find.isOpen) return <FindBar find={find} />;
+    if (isCurrent) return <DocumentActionBar document={document} />;
+    return <OlderVersionActionBar document={document} number={version.number} />;
+  }
+
+  // The heading gives its space to the text once the member scrolls or types a query.
+  const isHeadingHidden = isScrolled || (find.isOpen && !find.isFromSearch);
+  const header = (
+    <DocumentHeader
+      document={document}
+      isTextView={isTextView}
+      onFind={find.openFind}
+      onTextViewChange={changeTextView}
+      showsTitle={isHeadingHidden}
+      version={version}
+    />
+  );
+  return (
+    <Screen footer={renderFooter()} header={header}>
+      <ResourceView resource={resource}>
+        {() => (
+          <>
+            <ScreenScrollView
+              contentContainerStyle={styles.summaryContent}
+              resource={resource}
+              style={styles.summary}
+            >
+              {isHeadingHidden ? null : <DocumentHeading document={document} version={version} />}
+              {isHeadingHidden && !params.query ? null : (
+                <DocumentNotices document={document} unreadRange={unreadRange} version={version} />
+              )}
+              {version.file && isTextView ? (
+                <Notice
+                  action={{ label: 'Show the file', onPress: () => changeTextView(false) }}
+                  icon="format-text"
+                  tone="neutral"
+                >
+                  Text only. Select a passage to comment on it.
+                </Notice>
+              ) : null}
+            </ScreenScrollView>
+            <DocumentContent
+              document={document}
+              find={find}
+              focusedCommentId={params.commentId}
+              initialPage={Number(params.page) || undefined}
+              isTextView={isTextView}
+              onScrolledChange={setIsScrolled}
+              onSelectionChange={setAnchor}
+              ref={readerRef}
+              version={version}
+            />
+          </>
+        )}
+      </ResourceView>
+    </Screen>
+  );
+}
+
+export function DocumentScreen() {
+  const params = useLocalSearchParams();
+  const resource = useResource(getDocumentResource(params.id));
+  const versionResource = useResource(
+    params.version ? getVersionResource(params.id, params.version) : null,
+  );
+  const document = resource.data;
+  const version = params.version ? versionResource.data : document && getCurrentVersion(document);
+  if (document && version) {
+    return <DocumentView key={params.id} params={params} resource={resource} version={version} />;
+  }
+  return (
+    <Screen header={<DetailHeader />}>
+      <ResourceView resource={document ? versionResource : resource} skeleton={<TextSkeleton />} />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  summary: { flexGrow: 0, maxHeight: '55%' },
+  summaryContent: { paddingBottom: spacing.gap },
+}));

@@ -1,0 +1,155 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+
+import { getDocumentResource } from '../../api/documents';
+import { saveVersion } from '../../api/versions';
+import { promptToSave } from '../../components/documents/SaveSheet';
+import {
+  askHowToLeave,
+  confirmReopening,
+  copyRichText,
+  showConflictingDraft,
+} from '../../components/editor/draftOverlays';
+import { EditorLayout } from '../../components/editor/EditorLayout';
+import { useEditorDrafts } from '../../components/editor/useEditorDrafts';
+import { DetailHeader } from '../../components/layout/Headers';
+import { ResourceView } from '../../components/layout/ResourceView';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Notice } from '../../components/ui/Notice';
+import { TextSkeleton } from '../../components/ui/Skeleton';
+import { useAction } from '../../hooks/useAction';
+import { confirmDiscard, useUnsavedGuard } from '../../hooks/useUnsavedGuard';
+import { goBack } from '../../navigation/routes';
+import { invalidateResources } from '../../stores/resources';
+import { showSnackbar } from '../../stores/snackbar';
+import { useResource } from '../../stores/useResource';
+
+function DocumentEditor({ document, drafts }) {
+  const { working } = drafts;
+  const latestContent = { html: document.contentHtml, baseVersion: document.currentVersion };
+  // What was last loaded into the page. Without unsaved text, it follows the latest version.
+  const [content, setContent] = useState(working ? { ...working, isDraft: true } : latestContent);
+  if (!working && content.baseVersion !== document.currentVersion) setContent(latestContent);
+
+  // Sheets and dialogs outlive the render that opened them, and the text can change meanwhile.
+  const draftsRef = useRef(drafts);
+  useEffect(() => {
+    draftsRef.current = drafts;
+  });
+
+  const allowLeaving = useUnsavedGuard(Boolean(working), async () => {
+    const choice = await askHowToLeave();
+    if (choice === 'discard') await draftsRef.current.discardWorking();
+    return Boolean(choice);
+  });
+
+  const [resolveConflict] = useAction(async () => {
+    invalidateResources();
+    if (!(await confirmReopening())) return;
+    const { html } = draftsRef.current.working;
+    draftsRef.current.markWorkingConflicting();
+    setContent(latestContent);
+    await copyRichText(html);
+  });
+
+  const [saveDraft] = useAction(async () => {
+    const result = await promptToSave({
+      documentId: document.id,
+      title: `Save as v${content.baseVersion + 1}`,
+      subtitle: document.title,
+      submitLabel: 'Save version',
+      onSave(note) {
+        const { id, html, baseVersion } = draftsRef.current.working;
+        return saveVersion(document.id, { id, baseVersion, note, contentHtml: html });
+      },
+    });
+    if (result?.isStale) await resolveConflict();
+    if (!result?.saved) return;
+    await draftsRef.current.discardWorking();
+    allowLeaving();
+    goBack();
+    showSnackbar(`Saved as v${result.saved.number}`);
+  });
+
+  async function discardRestoredDraft() {
+    if (!(await confirmDiscard())) return;
+    draftsRef.current.discardWorking();
+    setContent(latestContent);
+  }
+
+  async function viewConflictingDraft(draft) {
+    const choice = await showConflictingDraft(draft);
+    if (choice === 'discard') await draftsRef.current.discardConflicting(draft.id);
+  }
+
+  const isStale = Boolean(working) && working.baseVersion < document.currentVersion;
+  return (
+    <EditorLayout
+      canSave={Boolean(working)}
+      content={content}
+      onChange={(html) => drafts.setWorking(html, content.baseVersion)}
+      onSave={saveDraft}
+      subtitle={document.title}
+      title="Edit"
+    >
+      {isStale ? (
+        <Notice
+          action={{ label: 'Resolve', onPress: resolveConflict }}
+          icon="alert-outline"
+          tone="warning"
+        >
+          {`v${document.currentVersion} was saved while you were editing v${working.baseVersion}.`}
+        </Notice>
+      ) : null}
+      {content.isDraft && working && !isStale ? (
+        <Notice action={{ label: 'Discard', onPress: discardRestoredDraft }} icon="pencil-outline">
+          You’re continuing your unsaved draft.
+        </Notice>
+      ) : null}
+      {drafts.conflicting.map((draft) => (
+        <Notice
+          action={{ label: 'View draft', onPress: () => viewConflictingDraft(draft) }}
+          icon="content-save-outline"
+          key={draft.id}
+        >
+          {`Your changes to v${draft.baseVersion} are kept as a draft.`}
+        </Notice>
+      ))}
+    </EditorLayout>
+  );
+}
+
+export function EditorScreen() {
+  const { id } = useLocalSearchParams();
+  const resource = useResource(getDocumentResource(id));
+  const drafts = useEditorDrafts(id);
+  const document = resource.data;
+  const isEditable = document?.kind === 'richtext' && document.allowedActions.includes('edit');
+  if (isEditable && !drafts.isLoading)
+    return <DocumentEditor document={document} drafts={drafts} />;
+
+  const refusal = (
+    <EmptyState
+      action={
+        drafts.working
+          ? { label: 'Copy my text', onPress: () => copyRichText(drafts.working.html) }
+          : { label: 'Go back', onPress: goBack }
+      }
+      icon="pencil-off-outline"
+      message={
+        document?.kind === 'file'
+          ? 'A file is changed by replacing it with a new one.'
+          : 'Your role lets you read this document, but not change it.'
+      }
+      title="You can’t edit this"
+    />
+  );
+  return (
+    <Screen header={<DetailHeader subtitle={document?.title} title="Edit" />}>
+      <ResourceView resource={resource} skeleton={<TextSkeleton />}>
+        {() => (isEditable ? <TextSkeleton /> : refusal)}
+      </ResourceView>
+    </Screen>
+  );
+}
