@@ -5,11 +5,11 @@ from datetime import UTC, datetime
 import pytest
 from sqlalchemy import func, select
 
-from dev.api_user import parse_response
 from sheaf.commands.import_directory import import_directory, parse_arguments
 from sheaf.limits import MAX_FILE_BYTES, MAX_FOLDER_DEPTH
 from sheaf.models.documents import Document, ReadMark, Version
 from sheaf.models.events import Event
+from sheaf.models.follow_rules import FollowRule
 
 
 @pytest.fixture
@@ -92,15 +92,23 @@ async def test_import_raises_no_event(runtime, run_import, run_jobs):
     assert await get_scalar(runtime, select(func.count(Event.id))) == 0
 
 
-async def test_import_does_not_trigger_a_followed_search(owner, liam, run_import, run_jobs):
+async def test_import_does_not_trigger_a_followed_search(
+    runtime, owner, liam, run_import, run_jobs
+):
     await owner.grant_role(liam, "view", {"id": owner.root_id})
     search = await liam.post_json("/saved-searches", query="warehouse")
-    rule = {"targetType": "search", "targetId": search["id"], "triggers": ["search_match"]}
-    parse_response(await liam.put("/follow-rules", **rule, enabled=True))
+    rule = FollowRule(
+        company_id=liam.company_id,
+        member_id=liam.id,
+        target_type="search",
+        target_id=search["id"],
+        triggers=["search_match"],
+    )
+    async with runtime.sessions.begin() as session:
+        session.add(rule)
     await run_import()
     await run_jobs()
-    activity = await liam.get_json("/activity")
-    assert [item for item in activity["items"] if item["type"] == "search_match"] == []
+    assert await get_scalar(runtime, select(Event.id).where(Event.type == "search_match")) is None
 
 
 async def test_imported_documents_are_not_marked_as_read(runtime, run_import):

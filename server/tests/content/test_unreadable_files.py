@@ -7,6 +7,7 @@ from PIL import Image
 
 from sheaf.content.external_tools import run_tool
 from sheaf.content.extraction.cleaning import INVALID_CHARACTER_PATTERN
+from sheaf.content.file_formats import POWERPOINT_ENCRYPTED_TOKEN
 from sheaf.content.file_limits import MAX_PAGE_COUNT, UnreadableFileError
 from tests.support.office_files import (
     build_docx,
@@ -129,6 +130,13 @@ async def test_legacy_file_with_encryption_header_is_encrypted(file_name, target
         content[second_record : second_record + 2] = b"\x2f\x00"
     with pytest.raises(UnreadableFileError, match="encrypted"):
         await extract_file_text(f"a.{target[:3]}", bytes(content))
+
+
+async def test_ppt_with_encryption_token_is_encrypted():
+    content = await convert_file("a.pptx", PACKAGES["a.pptx"], "ppt")
+    content = content.replace(b"\x5f\xc0\x91\xe3", POWERPOINT_ENCRYPTED_TOKEN)
+    with pytest.raises(UnreadableFileError, match="encrypted"):
+        await extract_file_text("a.ppt", content)
 
 
 async def test_package_that_unpacks_past_the_limit_is_refused():

@@ -27,6 +27,16 @@ async def test_nul_is_removed():
     assert text.split() == ["Signed", "copy"]
 
 
+async def test_form_field_value_is_extracted():
+    content = b"""%PDF-1.4
+    1 0 obj <</Type/Catalog/Pages 2 0 R/AcroForm<</Fields[4 0 R]>>>> endobj
+    2 0 obj <</Type/Pages/Kids[3 0 R]/Count 1>> endobj
+    3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 600 800]/Annots[4 0 R]>> endobj
+    4 0 obj <</Subtype/Widget/FT/Tx/T(name)/V(Harbor Logistics)/Rect[60 700 300 720]>> endobj
+    trailer <</Root 1 0 R>>"""
+    assert (await extract_file_text("a.pdf", content)).strip() == "Harbor Logistics"
+
+
 async def test_pdf_with_only_an_owner_password_is_read():
     pdf = create_pdf("Printing is restricted")
     pdf.set_encryption(owner_password="owner")
