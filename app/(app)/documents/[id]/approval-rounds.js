@@ -1,0 +1,1 @@
+export { ApprovalRoundsScreen as default } from '../../../../src/screens/approvals/ApprovalRoundsScreen';

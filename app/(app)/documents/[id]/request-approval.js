@@ -1,0 +1,1 @@
+export { RequestApprovalScreen as default } from '../../../../src/screens/approvals/RequestApprovalScreen';

@@ -1,0 +1,5 @@
+import { CommentsScreen } from '../comments/CommentsScreen';
+
+export function ApprovalScreen() {
+  return <CommentsScreen isApprovalProminent />;
+}
