@@ -102,3 +102,8 @@ async def test_trashing_folder_cancels_request(owner, contracts, approval):
     await owner.delete(f"/folders/{contracts['id']}")
     await owner.post_json(f"/folders/{contracts['id']}/restore")
     assert await get_cancel_reason(owner, approval) == "trashed"
+
+
+async def test_removing_approver_cancels_request(owner, liam, approval):
+    await owner.delete(f"/members/{liam.id}")
+    assert await get_cancel_reason(owner, approval) == "approver_lost_access"

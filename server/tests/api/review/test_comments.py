@@ -150,3 +150,18 @@ async def test_list_statement_count_is_fixed(
     with record_statements() as statements:
         await list_comments(liam)
     assert len(statements) == 5
+
+
+async def test_search_follows_edit_of_comment(liam, add_comment):
+    comment = await add_comment(liam, "Check the warranty")
+    await liam.patch(f"/comments/{comment['id']}", body="Check the indemnity")
+    hit_counts = [
+        (await liam.get_json("/search", q=word))["totalCount"] for word in ("warranty", "indemnity")
+    ]
+    assert hit_counts == [0, 1]
+
+
+async def test_search_drops_deleted_comment(liam, add_comment):
+    comment = await add_comment(liam, "Check the indemnity")
+    await liam.delete(f"/comments/{comment['id']}")
+    assert (await liam.get_json("/search", q="indemnity"))["totalCount"] == 0

@@ -127,3 +127,13 @@ async def test_suggestion_on_file_cannot_be_accepted(owner, file_suggestion):
 
 async def test_suggestion_on_file_is_resolved_by_hand(file_suggestion):
     assert {"resolve", "accept"} & set(file_suggestion["allowedActions"]) == {"resolve"}
+
+
+async def test_quote_on_file_is_outdated_once_extracted_text_lacks_it(
+    owner, file_suggestion, run_jobs
+):
+    path = f"/documents/{file_suggestion['documentId']}"
+    file_ref = await owner.upload_file("terms.txt", b"Pay within 40 days.")
+    await owner.post_json(f"{path}/versions", baseVersion=1, fileRef=file_ref)
+    await run_jobs()
+    assert (await owner.get_json(f"{path}/comments"))["items"][0]["isOutdated"] is True
