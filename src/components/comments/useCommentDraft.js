@@ -35,11 +35,9 @@ export function useCommentDraft(documentId, selection) {
   const initialDraft = applySelection(previousDraft, selection);
   const wouldLoseSuggestion =
     !editedDraft && hasEditedSuggestion(previousDraft) && !hasEditedSuggestion(initialDraft);
-  const chooseDraft = useEffectEvent(async () => {
-    setDraft((await confirmDraftReplacement()) ? initialDraft : previousDraft);
-  });
+  const chooseDraft = useEffectEvent((isReplaced) => setDraft(isReplaced ? initialDraft : previousDraft));
   useEffect(() => {
-    if (wouldLoseSuggestion) chooseDraft();
+    if (wouldLoseSuggestion) confirmDraftReplacement().then((isReplaced) => chooseDraft(isReplaced));
   }, [wouldLoseSuggestion]);
 
   return [editedDraft ?? initialDraft, setDraft];
