@@ -29,4 +29,5 @@ export const setResolution = (commentId, resolution) =>
   api.put(`/comments/${commentId}/resolution`, { resolution });
 
 /** @returns {Promise<components['schemas']['CommentDetail']>} */
-export const acceptSuggestion = (commentId) => api.post(`/comments/${commentId}/accept`);
+export const acceptSuggestion = (commentId, note) =>
+  api.post(`/comments/${commentId}/accept`, { note });

@@ -10,6 +10,7 @@ from sheaf.schemas.comments import (
     CommentUpdate,
     DocumentMember,
     ResolutionUpdate,
+    SuggestionAccept,
 )
 from sheaf.schemas.common import Page
 from sheaf.services import document_members
@@ -67,7 +68,7 @@ async def set_comment_resolution(
 
 @router.post("/comments/{comment_id}/accept")
 async def accept_suggestion(
-    comment_id: UUID, session: Session, member: CurrentMember
+    comment_id: UUID, body: SuggestionAccept, session: Session, member: CurrentMember
 ) -> CommentDetail:
     """Save a version with the suggested text; 409 if the quoted text has changed."""
-    return await suggestions.accept_suggestion(session, member, comment_id)
+    return await suggestions.accept_suggestion(session, member, comment_id, body.note)

@@ -9,6 +9,7 @@ from sheaf.models.approvals import Decision
 from sheaf.models.comments import Resolution
 from sheaf.models.companies import MemberKind
 from sheaf.schemas.common import Person, PositiveInteger, RequestSchema, Schema
+from sheaf.schemas.documents import ChangeNote
 
 CommentAction = Literal["reply", "edit", "delete", "resolve", "reopen", "accept", "dismiss"]
 CommentText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=2000)]
@@ -49,6 +50,11 @@ class CommentUpdate(RequestSchema):
 class ResolutionUpdate(RequestSchema):
     # Null reopens the thread.
     resolution: Literal["resolved", "dismissed"] | None
+
+
+class SuggestionAccept(RequestSchema):
+    # The change note of the new version; by default it names the suggestion's author.
+    note: ChangeNote = ""
 
 
 class SuggestionSegment(Schema):

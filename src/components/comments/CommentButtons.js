@@ -5,7 +5,7 @@ import { useAction } from '../../hooks/useAction';
 import { retryComment } from '../../offline/commentQueue';
 import { createStyles, spacing } from '../../theme';
 import { Button } from '../ui/Button';
-import { closeThread, confirmAndAccept } from './commentCommands';
+import { closeThread, promptToAccept } from './commentCommands';
 
 function CommandButton({ onPress, variant = 'text', ...props }) {
   const [runCommand, isBusy] = useAction(onPress);
@@ -26,7 +26,7 @@ function listButtons(comment, { onReply, onRewrite }) {
     canAccept && {
       label: 'Accept change',
       variant: 'soft',
-      onPress: () => confirmAndAccept(comment),
+      onPress: () => promptToAccept(comment),
     },
     isAllowed('resolve') &&
       !canAccept && { label: resolveLabel, onPress: () => closeThread(comment, 'resolved') },

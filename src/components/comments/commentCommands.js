@@ -2,15 +2,13 @@
 import * as Clipboard from 'expo-clipboard';
 
 import { acceptSuggestion, deleteComment, editComment, setResolution } from '../../api/comments';
-import { fetchSaveImpact } from '../../api/versions';
-import { formatCount } from '../../formatting/text';
 import { requireOnline } from '../../hooks/useAction';
 import { discardComment } from '../../offline/commentQueue';
 import { showSnackbar } from '../../stores/snackbar';
+import { promptToSave } from '../documents/SaveSheet';
 import { showActionSheet } from '../overlays/ActionSheet';
 import { confirmAction } from '../overlays/ConfirmDialog';
 import { promptForText } from '../overlays/TextPromptSheet';
-import { playSuccessHaptic } from '../ui/haptics';
 import { MAX_COMMENT_LENGTH } from './commentDraft';
 
 export async function closeThread(comment, resolution) {
@@ -21,24 +19,17 @@ export async function closeThread(comment, resolution) {
   });
 }
 
-export async function confirmAndAccept(comment) {
+export async function promptToAccept(comment) {
   if (!requireOnline()) return;
-  const impact = await fetchSaveImpact(comment.documentId);
-  const effects = [
-    `This saves v${impact.currentVersion + 1} with the suggested text.`,
-    impact.cancelsApproval && 'It cancels the pending approval.',
-    impact.outsideLinkCount > 0 &&
-      `${formatCount(impact.outsideLinkCount, 'outside link')} will show the new version.`,
-  ];
-  const isConfirmed = await confirmAction({
+  const result = await promptToSave({
+    documentId: comment.documentId,
     title: 'Accept this change?',
-    message: effects.filter(Boolean).join(' '),
-    confirmLabel: 'Accept',
+    subtitle: 'It saves a new version with the suggested text.',
+    submitLabel: 'Accept',
+    initialNote: `Accepted a suggestion from ${comment.author.displayName}`,
+    onSave: (note) => acceptSuggestion(comment.id, note),
   });
-  if (!isConfirmed) return;
-  const { acceptedVersionNumber } = await acceptSuggestion(comment.id);
-  playSuccessHaptic();
-  showSnackbar(`Saved as v${acceptedVersionNumber}`);
+  if (result?.saved) showSnackbar(`Saved as v${result.saved.acceptedVersionNumber}`);
 }
 
 async function confirmAndDiscard(comment) {

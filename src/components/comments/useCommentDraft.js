@@ -35,9 +35,12 @@ export function useCommentDraft(documentId, selection) {
   const initialDraft = applySelection(previousDraft, selection);
   const wouldLoseSuggestion =
     !editedDraft && hasEditedSuggestion(previousDraft) && !hasEditedSuggestion(initialDraft);
-  const chooseDraft = useEffectEvent((isReplaced) => setDraft(isReplaced ? initialDraft : previousDraft));
+  const chooseDraft = useEffectEvent((isReplaced) =>
+    setDraft(isReplaced ? initialDraft : previousDraft),
+  );
   useEffect(() => {
-    if (wouldLoseSuggestion) confirmDraftReplacement().then((isReplaced) => chooseDraft(isReplaced));
+    if (wouldLoseSuggestion)
+      confirmDraftReplacement().then((isReplaced) => chooseDraft(isReplaced));
   }, [wouldLoseSuggestion]);
 
   return [editedDraft ?? initialDraft, setDraft];

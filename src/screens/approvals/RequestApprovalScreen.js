@@ -1,3 +1,4 @@
+import { isPast } from 'date-fns';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
@@ -5,13 +6,13 @@ import { getApprovalsResource, requestApproval } from '../../api/approvals';
 import { getDocumentMembersResource } from '../../api/comments';
 import { getDocumentResource } from '../../api/documents';
 import { getErrorMessage } from '../../api/errors';
-import { createReminder } from '../../api/reminders';
 import { ApproverField } from '../../components/approvals/ApproverField';
 import { Footer } from '../../components/layout/Footer';
 import { DetailHeader } from '../../components/layout/Headers';
 import { ResourceView } from '../../components/layout/ResourceView';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { ReminderField, setReminder } from '../../components/reminders/ReminderField';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { playSuccessHaptic } from '../../components/ui/haptics';
@@ -36,19 +37,19 @@ function usePreviousApprovers(documentId) {
 }
 
 /** The request is already sent, so a failure here must not look like its failure. */
-async function setReminder(approval, dueAt) {
+async function setApprovalReminder(approval, dueAt) {
   const reminder = {
     targetType: 'approval',
     targetId: approval.id,
-    dueAt: dueAt.toISOString(),
+    dueAt,
     cancelTriggers: ['approval_result'],
   };
   try {
-    await createReminder(reminder);
+    await setReminder(reminder);
   } catch {
     showSnackbar("Approval requested, but your reminder wasn't set.", {
       label: 'Retry',
-      onPress: () => createReminder(reminder),
+      onPress: () => setReminder(reminder),
     });
   }
 }
@@ -65,6 +66,7 @@ export function RequestApprovalScreen() {
   const allowLeaving = useUnsavedGuard(chosenApprovers?.length > 0 || note.trim() !== '');
 
   const approvers = chosenApprovers ?? previousApprovers;
+  const isReminderPast = reminderDueAt !== null && isPast(reminderDueAt);
   const hasTooManyApprovers = approvers.length > MAX_APPROVER_COUNT;
 
   const [submitRequest, isBusy] = useAction(
@@ -76,7 +78,7 @@ export function RequestApprovalScreen() {
         versionNumber: document.currentVersion,
       });
       playSuccessHaptic();
-      if (reminderDueAt) await setReminder(approval, reminderDueAt);
+      if (reminderDueAt) await setApprovalReminder(approval, reminderDueAt);
       allowLeaving();
       goBack();
     },
@@ -97,7 +99,7 @@ export function RequestApprovalScreen() {
         </Notice>
       ) : null}
       <Button
-        disabled={approvers.length === 0 || hasTooManyApprovers}
+        disabled={approvers.length === 0 || hasTooManyApprovers || isReminderPast}
         isBusy={isBusy}
         label={`Request approval of v${document.currentVersion}`}
         onPress={submitRequest}
@@ -131,8 +133,12 @@ export function RequestApprovalScreen() {
                 placeholder="What should they look at?"
                 value={note}
               />
+              <ReminderField
+                label="Remind me unless decided"
+                onChange={setReminderDueAt}
+                value={reminderDueAt}
+              />
             </Card>
-            {/*REMINDER*/}
           </ScreenScrollView>
         )}
       </ResourceView>

@@ -46,7 +46,7 @@ async def _apply_suggestion(session: AsyncSession, document: Document, comment: 
 
 
 async def accept_suggestion(
-    session: AsyncSession, member: Member, comment_id: UUID
+    session: AsyncSession, member: Member, comment_id: UUID, note: str
 ) -> CommentDetail:
     access, comment = await lock_comment(session, member, comment_id)
     if "edit" not in access.actions:
@@ -57,7 +57,7 @@ async def accept_suggestion(
         )
     content = await _apply_suggestion(session, access.document, comment)
     author = await session.get_one(Member, comment.author_id)
-    note = f"Accepted a suggestion from {author.display_name}"
+    note = note or f"Accepted a suggestion from {author.display_name}"
     version = await append_version(session, member, access.document, content, note)
     comment.resolution = "accepted"
     comment.resolved_by_id = member.id

@@ -59,6 +59,11 @@ async def test_accept_saves_version_with_replacement(priya, suggestion, document
     )
 
 
+async def test_accept_uses_given_change_note(priya, suggestion, document_path):
+    await priya.post_json(f"/comments/{suggestion['id']}/accept", note="Finance agreed")
+    assert (await priya.get_json(f"{document_path}/versions/2"))["note"] == "Finance agreed"
+
+
 async def test_accept_closes_thread(priya, suggestion):
     comment = (await post_accept(priya, suggestion)).json()
     assert (comment["resolution"], comment["acceptedVersionNumber"]) == ("accepted", 2)
