@@ -77,9 +77,11 @@ class ApiUser:
     async def create_company(self, name: str, display_name: str) -> None:
         self.use_membership(await self.post_json("/companies", name=name, displayName=display_name))
 
-    async def add_member(self, display_name: str, **invite_fields: Any) -> "ApiUser":
-        """Invite and sign in a member, whose address is derived from `display_name`."""
-        email = f"{display_name.lower().replace(' ', '.')}@example.com"
+    async def add_member(
+        self, display_name: str, email: str | None = None, **invite_fields: Any
+    ) -> "ApiUser":
+        """Invite and sign in a member, whose address by default derives from `display_name`."""
+        email = email or f"{display_name.lower().replace(' ', '.')}@example.com"
         invite = await self.post_json("/invites", email=email, **invite_fields)
         member = await ApiUser.sign_in(self.runtime, self.client, email)
         path = f"/invites/{invite['id']}/accept"

@@ -1,7 +1,6 @@
-"""The production application, reachable from the browser preview's origin."""
+"""The production application, reachable from the browser preview, for the Playwright tests."""
 
-from starlette.middleware.cors import CORSMiddleware
-
+from dev.cors import allow_any_origin
 from sheaf.main import app as production_app
 
-app = CORSMiddleware(production_app, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"])
+app = allow_any_origin(production_app)

@@ -1,5 +1,6 @@
-"""The demo company.
+"""The demo company, which `dev.seed` creates through the API.
 
-`company` creates the people, folders and documents. Then the `add_demo_data(demo)` function of
-every module in this package runs, in name order, and adds one feature's data.
+`company` creates the people, folders and documents. Any other module here adds one feature's data,
+in name order: `prepare_demo_data(demo)` runs before the documents' later versions are saved, and
+`add_demo_data(demo)` after.
 """

@@ -35,12 +35,15 @@ class GrantEntry(Schema):
     # Null on a direct grant, and when the viewer cannot open the folder that it is on.
     inherited_from: PathSegment | None
     can_change: bool
+    assignable_roles: list[Role]
 
 
 class GrantList(Schema):
     title: str
     role: Role
     grantable_roles: list[Role]
+    # Members who hold a grant on the item itself, or a role at least as high as the viewer's.
+    ineligible_member_ids: list[UUID]
     items: list[GrantEntry]
     next_cursor: str | None = None
 

@@ -173,6 +173,7 @@ async def list_grants(
         .where(Grant.company_id == actor.company_id, is_on_or_above(item))
         .order_by(Grant.role.desc(), Member.display_name, Grant.id)
     )
+    grantable_roles = get_grantable_roles(actor, actor_role)
     entries = []
     for grant, member, granted_by, folder in await session.execute(statement):
         is_inherited = item.id not in (grant.folder_id, grant.document_id)
@@ -192,11 +193,19 @@ async def list_grants(
                     PathSegment.model_validate(folder) if is_inherited and folder else None
                 ),
                 can_change=can_change,
+                assignable_roles=[
+                    role for role in grantable_roles if member.is_staff or role != "manage"
+                ],
             )
         )
     return GrantList(
         title=get_title(item),
         role=actor_role,
-        grantable_roles=get_grantable_roles(actor, actor_role),
+        grantable_roles=grantable_roles,
+        ineligible_member_ids=[
+            entry.member.id
+            for entry in entries
+            if not entry.is_inherited or has_role(entry.role, actor_role)
+        ],
         items=entries,
     )

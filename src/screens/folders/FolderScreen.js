@@ -1,6 +1,112 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { getFolderResource } from '../../api/items';
+import { showItemMenu } from '../../components/items/itemMenu';
+import { CardList } from '../../components/layout/CardList';
 import { TabHeader } from '../../components/layout/Headers';
+import { ResourceView } from '../../components/layout/ResourceView';
 import { Screen } from '../../components/layout/Screen';
+import { IconButton } from '../../components/ui/IconButton';
+import { routes } from '../../navigation/routes';
+import { usePreferences } from '../../stores/preferences';
+import { useMembership } from '../../stores/session';
+import { useUploads } from '../../stores/uploads';
+import { useResource } from '../../stores/useResource';
+import { FolderEmptyState } from './FolderEmptyState';
+import { createSearchAction, showCreateMenu, showFolderMenu } from './folderMenus';
+import { FolderToolbar } from './FolderToolbar';
+import { ItemRow } from './ItemRow';
+import { SelectionHeader } from './SelectionHeader';
+import { SharingNotice } from './SharingNotice';
+import { UploadRow } from './UploadRow';
+
+function FolderHeader({ folder, fallbackTitle, onSelect }) {
+  const isStaff = useMembership().kind === 'staff';
+  return (
+    <TabHeader title={folder?.name ?? fallbackTitle}>
+      {folder ? (
+        <IconButton
+          icon="dots-vertical"
+          label="Folder options"
+          onPress={() => showFolderMenu(folder, { isStaff, onSelect })}
+        />
+      ) : null}
+      {folder?.allowedActions.includes('upload') ? (
+        <IconButton icon="plus" isFilled label="Add" onPress={() => showCreateMenu(folder)} />
+      ) : null}
+    </TabHeader>
+  );
+}
 
 export function FolderScreen() {
-  return <Screen header={<TabHeader title="Folder" />} />;
+  const { rootFolderId } = useMembership();
+  const { id: folderId = rootFolderId } = useLocalSearchParams();
+  const folderOrder = usePreferences((preferences) => preferences.folderOrder);
+  const resource = useResource(getFolderResource(folderId, folderOrder));
+  const uploads = useUploads((state) => state.uploads);
+  // Null outside selection mode.
+  const [selectedIds, setSelectedIds] = useState(null);
+  const folder = resource.data;
+
+  function handlePress({ id, type }) {
+    if (!selectedIds) router.push(type === 'folder' ? routes.folder(id) : routes.document(id));
+    else if (selectedIds.includes(id)) setSelectedIds(selectedIds.filter((other) => other !== id));
+    else setSelectedIds([...selectedIds, id]);
+  }
+
+  function showMenu(item) {
+    const extraActions = [
+      {
+        label: 'Select',
+        icon: 'checkbox-marked-circle-outline',
+        onPress: () => setSelectedIds([item.id]),
+      },
+      item.type === 'folder' && createSearchAction(item.id, item.title),
+    ];
+    showItemMenu(item, { extraActions, folderId });
+  }
+
+  function renderItem(item, section) {
+    if (section.key === 'uploads') return <UploadRow upload={item} />;
+    return (
+      <ItemRow
+        isSelected={selectedIds?.includes(item.id)}
+        item={item}
+        onPress={() => handlePress(item)}
+        onShowMenu={() => showMenu(item)}
+      />
+    );
+  }
+
+  const header =
+    selectedIds && folder ? (
+      <SelectionHeader folder={folder} selectedIds={selectedIds} setSelectedIds={setSelectedIds} />
+    ) : (
+      <FolderHeader
+        fallbackTitle={folderId === rootFolderId ? 'Documents' : ''}
+        folder={folder}
+        onSelect={() => setSelectedIds([])}
+      />
+    );
+  return (
+    <Screen header={header}>
+      {folder ? <FolderToolbar folder={folder} /> : null}
+      <ResourceView resource={resource}>
+        {({ items }) => (
+          <CardList
+            empty={<FolderEmptyState folder={folder} />}
+            header={folder.inShared ? <SharingNotice folder={folder} /> : null}
+            renderItem={renderItem}
+            resource={resource}
+            sections={[
+              { key: 'uploads', items: uploads.filter((upload) => upload.folderId === folderId) },
+              { key: 'folders', items: items.filter((item) => item.type === 'folder') },
+              { key: 'documents', items: items.filter((item) => item.type === 'document') },
+            ]}
+          />
+        )}
+      </ResourceView>
+    </Screen>
+  );
 }

@@ -1,0 +1,1 @@
+export { TrashScreen as default } from '../../src/screens/trash/TrashScreen';

@@ -1,0 +1,7 @@
+import asyncio
+
+from dev.environment import create_dev_runtime
+from sheaf.jobs.runner import run_worker
+
+if __name__ == "__main__":
+    asyncio.run(run_worker(create_dev_runtime()))

@@ -1,0 +1,63 @@
+import { changeGrant, fetchGrantImpact, revokeGrant } from '../../api/grants';
+import { showActionSheet } from '../../components/overlays/ActionSheet';
+import { confirmAction } from '../../components/overlays/ConfirmDialog';
+import { Avatar } from '../../components/ui/Avatar';
+import { formatNames, ROLE_LABELS } from '../../formatting/text';
+import { requireOnline } from '../../hooks/useAction';
+import { showSnackbar } from '../../stores/snackbar';
+import { ROLE_DETAILS } from './roles';
+
+async function confirmRoleChange(grant, role) {
+  if (role === grant.role) return;
+  const name = grant.member.displayName;
+  const { affectedMembers } = await fetchGrantImpact(grant.id, role);
+  const isConfirmed =
+    affectedMembers.length === 0 ||
+    (await confirmAction({
+      title: `Change ${name} to ${ROLE_LABELS[role]}?`,
+      message: `The access that ${formatNames(affectedMembers)} got through ${name} also drops to ${ROLE_LABELS[role]}.`,
+      confirmLabel: 'Change role',
+    }));
+  if (isConfirmed) await changeGrant(grant.id, role);
+}
+
+async function confirmRevocation(grant, title) {
+  const name = grant.member.displayName;
+  const { affectedMembers } = await fetchGrantImpact(grant.id);
+  const cascade =
+    affectedMembers.length > 0
+      ? ` ${formatNames(affectedMembers)} will also lose the access that came through ${name}.`
+      : '';
+  const isConfirmed = await confirmAction({
+    title: `Remove ${name}?`,
+    message: `${name} will lose the ${ROLE_LABELS[grant.role]} role on “${title}”.${cascade}`,
+    confirmLabel: 'Remove',
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  await revokeGrant(grant.id);
+  showSnackbar(`Removed ${name}`);
+}
+
+export function showGrantMenu(grant, grantList) {
+  if (!requireOnline()) return;
+  showActionSheet({
+    title: grant.member.displayName,
+    subtitle: grant.member.email,
+    leading: <Avatar person={grant.member} />,
+    actions: [
+      ...grant.assignableRoles.map((role) => ({
+        ...ROLE_DETAILS[role],
+        label: ROLE_LABELS[role],
+        isSelected: role === grant.role,
+        onPress: () => confirmRoleChange(grant, role),
+      })),
+      {
+        label: 'Remove access',
+        icon: 'account-remove-outline',
+        isDestructive: true,
+        onPress: () => confirmRevocation(grant, grantList.title),
+      },
+    ],
+  });
+}
