@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { installAdapters } from './adapters/registry';
 import { defineBackgroundSync } from './notifications/backgroundSync';
+import { watchSignOut } from './notifications/signOut';
 
 const routeContext = require.context('../app');
 
@@ -14,6 +15,7 @@ function App() {
 export function registerApp(adapters) {
   installAdapters(adapters);
   defineBackgroundSync();
+  watchSignOut();
   preventAutoHideAsync();
   registerRootComponent(App);
 }

@@ -65,10 +65,7 @@ export function FollowSheet({ target, onClose }) {
   const [edits, setEdits] = useState({});
   const [error, setError] = useState(null);
   const [runChange, isBusy] = useAction(
-    async (change) => {
-      await change();
-      onClose();
-    },
+    async (change) => onClose(await change()),
     (failure) => setError(getErrorMessage(failure)),
   );
   const sheetProps = {

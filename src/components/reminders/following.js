@@ -11,9 +11,12 @@ import { playSuccessHaptic } from '../ui/haptics';
 import { FollowSheet } from './FollowSheet';
 import { RemindSheet } from './RemindSheet';
 
-/** @param {TargetFields & { type: 'document' | 'folder' | 'member' | 'search' }} target */
+/**
+ * Resolves to `{ isDeleted: true }` if the user deletes the rule.
+ * @param {TargetFields & { type: 'document' | 'folder' | 'member' | 'search' }} target
+ */
 export async function openFollowSheet(target) {
-  if (requireOnline()) await showOverlay(FollowSheet, { target });
+  return requireOnline() ? showOverlay(FollowSheet, { target }) : undefined;
 }
 
 /**

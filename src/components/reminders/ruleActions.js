@@ -1,4 +1,7 @@
-/** Changes to follow rules that a snackbar offers to undo. */
+/**
+ * Changes to follow rules that a snackbar offers to undo. One that deletes the rule resolves to
+ * `{ isDeleted: true }`.
+ */
 import { deleteRule, fetchFollowState, saveRule } from '../../api/followRules';
 import { showSnackbar } from '../../stores/snackbar';
 
@@ -8,6 +11,7 @@ export async function unfollowWithUndo(rule, title) {
     label: 'Undo',
     onPress: () => saveRule(rule),
   });
+  return { isDeleted: true };
 }
 
 /** The target's own rule keeps its triggers, so that unmuting restores it. */

@@ -32,7 +32,7 @@ export function Chip({ label, icon, trailingIcon, isSelected, onPress, ...props 
 }
 
 /** One line of chips that scrolls to the screen's edges, or with `isWrapped` several lines. */
-export function ChipRow({ children, isWrapped }) {
+export function ChipRow({ children, isWrapped, scrollRef }) {
   const styles = useStyles();
   if (isWrapped) return <View style={styles.wrapped}>{children}</View>;
   return (
@@ -40,6 +40,7 @@ export function ChipRow({ children, isWrapped }) {
       contentContainerStyle={styles.scrollContent}
       horizontal
       keyboardShouldPersistTaps="handled"
+      ref={scrollRef}
       showsHorizontalScrollIndicator={false}
       style={styles.scroll}
     >

@@ -1,0 +1,1 @@
+export { TimedRemindersScreen as default } from '../../src/screens/reminders/TimedRemindersScreen';

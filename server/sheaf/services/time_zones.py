@@ -1,0 +1,29 @@
+from zoneinfo import ZoneInfo
+
+from sheaf.clock import get_current_time
+from sheaf.schemas.common import TIME_ZONE_NAMES
+from sheaf.schemas.time_zones import TimeZone
+
+# The other names, such as "EST5EDT" and "Etc/GMT+3", are legacy aliases and fixed offsets.
+LISTED_PREFIXES = (
+    "Africa/",
+    "America/",
+    "Antarctica/",
+    "Asia/",
+    "Atlantic/",
+    "Australia/",
+    "Europe/",
+    "Indian/",
+    "Pacific/",
+    "UTC",
+)
+
+
+def list_time_zones() -> list[TimeZone]:
+    """In the order of their city names."""
+    now = get_current_time()
+    names = (name for name in TIME_ZONE_NAMES if name.startswith(LISTED_PREFIXES))
+    return [
+        TimeZone(id=name, utc_offset=now.astimezone(ZoneInfo(name)).isoformat()[-len("+00:00") :])
+        for name in sorted(names, key=lambda name: name.split("/")[::-1])
+    ]

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+
+import { routes } from './routes';
+
+const HREF_BUILDERS = {
+  document: ({ documentId }) => routes.document(documentId),
+  compare: ({ documentId, fromVersion, toVersion }) =>
+    routes.compare(documentId, { from: fromVersion, to: toVersion }),
+  comment: ({ documentId, commentId }) => routes.comments(documentId, { commentId }),
+  approval: ({ documentId }) => routes.approval(documentId),
+  share: ({ shareId }) => routes.share(shareId),
+  run: ({ runId }) => routes.run(runId),
+  folder: ({ folderId }) => routes.folder(folderId),
+  access: ({ documentId }) => routes.permissions('document', documentId),
+};
+
+/** @param {import('../api/schema').components['schemas']['Destination']} destination */
+export function openDestination(destination) {
+  router.push(HREF_BUILDERS[destination.screen](destination));
+}
+
+const TARGET_HREF_BUILDERS = {
+  document: routes.document,
+  folder: routes.folder,
+  member: routes.workRecord,
+  search: (savedSearchId) => routes.search({ savedSearchId }),
+};
+
+/** Opens the target of a follow rule. */
+export const openTarget = (target) => router.navigate(TARGET_HREF_BUILDERS[target.type](target.id));
