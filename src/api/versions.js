@@ -22,9 +22,6 @@ export const getSaveImpactResource = (documentId) => ({
   isPersisted: false,
 });
 
-/** @returns {Promise<components['schemas']['SaveImpact']>} */
-export const fetchSaveImpact = (documentId) => api.get(getSaveImpactResource(documentId).path);
-
 /** @param {components['schemas']['VersionCreate']} body */
 export const saveVersion = (documentId, body) =>
   api.post(`/documents/${documentId}/versions`, body);

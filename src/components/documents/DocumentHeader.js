@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 
 import { getPreviewResource } from '../../api/previews';
 import { useAction } from '../../hooks/useAction';
-import { routes } from '../../navigation/routes';
+import { goBack, routes } from '../../navigation/routes';
 import { useResource } from '../../stores/useResource';
+import { showItemMenu } from '../items/itemMenu';
 import { DetailHeader } from '../layout/Headers';
 import { showActionSheet } from '../overlays/ActionSheet';
 import { followOrEditRule, openRemindSheet } from '../reminders/following';
@@ -70,7 +71,7 @@ export function DocumentHeader({
           onPress: () => router.push(routes.requestApproval(document.id)),
         },
     ];
-    showActionSheet({ title: document.title, actions: extraActions });
+    showItemMenu(item, { extraActions, folderId: document.path.at(-1)?.id, onDeleted: goBack });
   }
 
   return (

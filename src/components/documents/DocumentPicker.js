@@ -15,12 +15,12 @@ import { ItemTile } from '../ui/Tiles';
 
 const SEARCH_DELAY_MS = 200;
 
-/** Searches documents, within `folderId` if it is given. Before typing it lists the latest. */
-export function DocumentPicker({ folderId, isEligible, onPick }) {
+/** Searches items of `type`, within `folderId` if it is given. Before typing it lists the latest. */
+export function DocumentPicker({ type = 'document', folderId, isEligible = () => true, onPick }) {
   const styles = useStyles();
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
-  const resource = useActiveResource(getSearchResource({ q: query, type: 'document', folderId }));
+  const resource = useActiveResource(getSearchResource({ q: query, type, folderId }));
 
   const renderDocument = (document) => (
     <ListRow
@@ -36,17 +36,17 @@ export function DocumentPicker({ folderId, isEligible, onPick }) {
   ) : (
     <EmptyState
       icon="file-document-outline"
-      message="There is no other document that you can link."
-      title="Nothing to link"
+      message={`There is no ${type} that you can choose here.`}
+      title="Nothing to choose"
     />
   );
   return (
     <View style={styles.container}>
       <SearchField
-        label="Search documents"
+        label={`Search ${type}s`}
         maxLength={100}
         onChangeText={setText}
-        placeholder="Search documents"
+        placeholder={`Search ${type}s`}
         style={styles.search}
         value={text}
       />
