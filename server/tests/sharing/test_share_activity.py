@@ -1,0 +1,106 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+import time_machine
+
+from dev.api_user import parse_response
+from dev.share_recipient import Recipient, create_share, format_time_from_now, open_share
+from sheaf.jobs.shares import warn_of_expiring_shares
+
+
+async def count_events(member, event_type):
+    items = (await member.get_json("/activity"))["items"]
+    return sum(item["eventCount"] for item in items if item["type"] == event_type)
+
+
+async def follow_share_opens(member, document):
+    rule = {"triggers": ["share_opened"], "enabled": True}
+    parse_response(
+        await member.put("/follow-rules", targetType="document", targetId=document["id"], **rule)
+    )
+
+
+async def test_open_reaches_a_following_creator_once_per_device(owner, client, document, share):
+    await follow_share_opens(owner, document)
+    recipient = Recipient(client, share)
+    await recipient.request("HEAD", f"/s/{share['token']}")
+    await recipient.get()
+    await recipient.post_event("open")
+    await recipient.post_event("open")
+    assert await count_events(owner, "share_opened") == 1
+
+
+@pytest.mark.parametrize(("role", "expected_count"), [("manage", 1), ("edit", 0)])
+async def test_open_reaches_other_followers_only_if_they_manage(
+    owner, liam, client, document, share, role, expected_count
+):
+    await owner.grant_role(liam, role, document)
+    await follow_share_opens(liam, document)
+    await open_share(client, share)
+    assert await count_events(liam, "share_opened") == expected_count
+
+
+async def test_confirmation_reaches_the_creator_without_a_rule(owner, recipient):
+    await recipient.post_event("confirm", versionNumber=1)
+    assert await count_events(owner, "share_confirmed") == 1
+
+
+async def test_confirmation_cancels_an_unless_confirmed_reminder(owner, share, recipient):
+    await owner.post_json(
+        "/reminders",
+        targetType="share",
+        targetId=share["id"],
+        dueAt=format_time_from_now(days=2),
+        cancelTriggers=["share_confirmed"],
+    )
+    await recipient.post_event("confirm", versionNumber=1)
+    assert (await owner.get_json("/reminders"))["items"] == []
+
+
+async def test_sender_hears_of_refusals_once(owner, client, share, recipient):
+    for _ in range(3):
+        await Recipient(client, share).post_event("open")
+    assert await count_events(owner, "share_refused") == 1
+
+
+async def test_sender_hears_again_when_a_raised_limit_is_reached(owner, client, share, recipient):
+    await Recipient(client, share).post_event("open")
+    await owner.patch(f"/shares/{share['id']}", maxOpeners=2)
+    await open_share(client, share)
+    await Recipient(client, share).post_event("open")
+    assert await count_events(owner, "share_refused") == 2
+
+
+@pytest.fixture
+def count_warnings(owner, runtime):
+    """Runs the job twice, `hours` before a seven-day share expires."""
+
+    async def run_job_and_count(hours=23):
+        with time_machine.travel(datetime.now(UTC) + timedelta(days=7, hours=-hours)):
+            await warn_of_expiring_shares(runtime)
+            await warn_of_expiring_shares(runtime)
+            return await count_events(owner, "share_expiring")
+
+    return run_job_and_count
+
+
+@pytest.mark.parametrize(("hours", "expected_count"), [(25, 0), (23, 1), (-1, 0)])
+async def test_unconfirmed_share_warns_once_in_its_last_day(
+    share, count_warnings, hours, expected_count
+):
+    assert await count_warnings(hours) == expected_count
+
+
+async def test_revoked_share_does_not_warn(owner, share, count_warnings):
+    await owner.post_json(f"/shares/{share['id']}/revoke")
+    assert await count_warnings() == 0
+
+
+async def test_confirmed_share_does_not_warn(recipient, count_warnings):
+    await recipient.post_event("confirm", versionNumber=1)
+    assert await count_warnings() == 0
+
+
+async def test_share_that_needs_no_confirmation_does_not_warn(owner, document, count_warnings):
+    await create_share(owner, document, requireConfirm=False)
+    assert await count_warnings() == 0
