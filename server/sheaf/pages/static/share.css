@@ -186,6 +186,7 @@ dialog::backdrop {
 
 dialog h2 {
   margin: 0 0 4px;
+  outline: none;
   font-size: 1.3125rem;
 }
 

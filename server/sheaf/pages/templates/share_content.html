@@ -20,7 +20,7 @@
   {# Full screen and picture-in-picture would show the video without the watermark. #}
   <video src="{{ version_path }}/video" controls playsinline preload="metadata" controlslist="nodownload nofullscreen noremoteplayback" disablepictureinpicture disableremoteplayback></video>
   {% endif %}
-  {{ watermark(visit.watermark_text, watermark_tile_width) }}
+  {{ watermark(visit.share.watermark, visit.watermark_time, watermark_tile_width) }}
 </div>
 {% if content.kind == "video" %}
 <p class="banner" id="video-error" role="alert" hidden>This browser can't play the video. Ask the sender for an MP4 version.</p>

@@ -10,7 +10,9 @@
 </label>
 {%- endmacro %}
 
-{% macro watermark(text, tile_width) -%}
+{% macro watermark(label, time, tile_width) -%}
+{# The left-to-right mark keeps the date in order after a right-to-left label. #}
+{% set text %}{{ label }}&lrm; · {{ time }}{% endset %}
 <svg class="watermark" aria-hidden="true">
   <pattern id="watermark-tile" width="{{ tile_width }}" height="180" patternUnits="userSpaceOnUse" patternTransform="rotate(-28)">
     <text x="0" y="40">{{ text }}</text>

@@ -56,10 +56,14 @@ class Visit:
         return self.is_preview or self.opener is not None
 
     @property
-    def watermark_text(self) -> str:
+    def watermark_time(self) -> str:
         opened_at = self.opener.last_visit_at if self.opener else get_current_time()
         opened_at = opened_at.astimezone(UTC)
-        return f"{self.share.watermark} · {opened_at.day} {opened_at:%b %Y %H:%M} UTC"
+        return f"{opened_at.day} {opened_at:%b %Y %H:%M} UTC"
+
+    @property
+    def watermark_text(self) -> str:
+        return f"{self.share.watermark} · {self.watermark_time}"
 
 
 async def _can_preview(session: AsyncSession, claims: PreviewClaims) -> bool:
