@@ -40,6 +40,8 @@ export const routes = {
   /** params: copyOf */
   newTemplate: (params) => buildHref('/templates/new', params),
   editTemplate: (id) => `/templates/${id}/edit`,
+  shareReady: (id) => `/shares/${id}/ready`,
+  sharePreview: (id) => `/shares/${id}/preview`,
   run: (id) => `/runs/${id}`,
   workRecord: (memberId) => `/records/${memberId}`,
   team: () => '/team',

@@ -9,9 +9,9 @@ from sheaf.schemas.shares import (
     ShareCreate,
     ShareDetail,
     ShareEventEntry,
-    ShareList,
     SharePreview,
     ShareScope,
+    ShareSummary,
     ShareUpdate,
 )
 from sheaf.services.shares import sending, tracking
@@ -29,7 +29,7 @@ async def create_share(
 @router.get("/shares")
 async def list_shares(
     session: Session, member: CurrentMember, paging: Paging, scope: ShareScope = "mine"
-) -> ShareList:
+) -> Page[ShareSummary]:
     return await tracking.list_shares(session, member, scope, paging.cursor, paging.limit)
 
 

@@ -81,10 +81,6 @@ class ShareSummary(Schema):
     created_by: Person
 
 
-class ShareList(Page[ShareSummary]):
-    can_list_company: bool
-
-
 class DocumentShareList(Page[ShareSummary]):
     document: SharedDocument
     can_share: bool

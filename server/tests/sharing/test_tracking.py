@@ -137,9 +137,12 @@ async def test_history_pages_from_the_newest_event(owner, share, recipient):
 
 
 @pytest.mark.parametrize(
-    "path", ["/shares", "/shares?scope=company", "/documents/{document_id}/shares"]
+    ("path", "expected_count"),
+    [("/shares", 2), ("/shares?scope=company", 3), ("/documents/{document_id}/shares", 3)],
 )
-async def test_list_runs_three_statements(owner, document, mixed_shares, record_statements, path):
+async def test_list_runs_a_fixed_number_of_statements(
+    owner, document, mixed_shares, record_statements, path, expected_count
+):
     with record_statements() as statements:
         await owner.get_json(path.format(document_id=document["id"]))
-    assert len(statements) == 3
+    assert len(statements) == expected_count

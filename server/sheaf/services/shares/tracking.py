@@ -31,7 +31,6 @@ from sheaf.schemas.shares import (
     SharedDocument,
     ShareDetail,
     ShareEventEntry,
-    ShareList,
     ShareScope,
     ShareSummary,
 )
@@ -39,7 +38,6 @@ from sheaf.services.access import (
     can_open_document,
     can_track_share,
     get_document_access,
-    is_admin,
     require_admin,
     require_staff,
 )
@@ -211,14 +209,12 @@ async def _list_summaries(
 
 async def list_shares(
     session: AsyncSession, member: Member, scope: ShareScope, cursor: str | None, limit: int
-) -> ShareList:
+) -> Page[ShareSummary]:
     require_staff(member)
     if scope == "company":
         await require_admin(session, member)
     condition = is_share_live() if scope == "company" else ExternalShare.created_by_id == member.id
-    page = await _list_summaries(session, member, condition, cursor, limit)
-    can_list_company = scope == "company" or await is_admin(session, member)
-    return ShareList(**dict(page), can_list_company=can_list_company)
+    return await _list_summaries(session, member, condition, cursor, limit)
 
 
 async def list_document_shares(

@@ -1,0 +1,1 @@
+export { DocumentSharesScreen as default } from '../../../../src/screens/shares/DocumentSharesScreen';

@@ -1,0 +1,1 @@
+export { ShareTrackingScreen as default } from '../../../../src/screens/shares/ShareTrackingScreen';

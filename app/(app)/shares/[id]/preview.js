@@ -1,0 +1,1 @@
+export { SharePreviewScreen as default } from '../../../../src/screens/shares/SharePreviewScreen';

@@ -1,0 +1,1 @@
+export { ShareReadyScreen as default } from '../../../../src/screens/shares/ShareReadyScreen';

@@ -1,0 +1,1 @@
+export { AllSharesScreen as default } from '../../../src/screens/shares/AllSharesScreen';

@@ -1,0 +1,1 @@
+export { ShareSetupScreen as default } from '../../../src/screens/shares/ShareSetupScreen';
