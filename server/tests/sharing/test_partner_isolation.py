@@ -4,9 +4,12 @@ from dataclasses import dataclass
 from itertools import product
 
 import pytest
+import time_machine
 
 from dev.api_user import ApiUser, parse_response
 from dev.share_recipient import create_share, open_share
+from sheaf.clock import get_current_time
+from tests.support.activity import follow_item, put_rule
 
 # Every title, name and text that the partner must not see contains this word.
 SECRET = "zanzibar"
@@ -84,17 +87,11 @@ async def scenario(owner, run_jobs):
     partner = await owner.add_partner("Nora Lind", shared_folder)
     parse_response(await owner.patch(f"/folders/{shared_folder['id']}", collectMode=True))
     own_document = await partner.upload_document("quote.txt", b"Our quote", subfolder)
-    rule = {"triggers": ["new_version", "comment", "approval_result"], "enabled": True}
-    parse_response(
-        await partner.put(
-            "/follow-rules", targetType="folder", targetId=shared_folder["id"], **rule
-        )
-    )
+    await follow_item(partner, shared_folder, ["new_version", "comment", "approval_result"])
     search = await partner.post_json("/saved-searches", query="quote")
-    rule = {"triggers": ["search_match"], "enabled": True}
-    parse_response(
-        await partner.put("/follow-rules", targetType="search", targetId=search["id"], **rule)
-    )
+    await put_rule(partner, targetType="search", targetId=search["id"], triggers=["search_match"])
+    own_share = await create_share(owner, own_document, recipientLabel=SECRET)
+    await open_share(owner.client, own_share, name=SECRET)
     await run_jobs()
     return Scenario(partner, shared_folder, subfolder, outside_folder, own_document)
 
@@ -122,7 +119,7 @@ def add_hidden_data(owner, client, scenario, run_jobs):
         )
         own_path = f"/documents/{scenario.own_document['id']}"
         await colleague.post_json(f"{own_path}/links", documentId=upload["id"])
-        share = await create_share(colleague, scenario.own_document, recipientLabel=SECRET)
+        share = await create_share(colleague, upload, recipientLabel=SECRET)
         recipient = await open_share(client, share, name=SECRET)
         await recipient.post_event("confirm", versionNumber=1)
         steps = [{"title": SECRET, "needsAttachment": False}]
@@ -151,9 +148,11 @@ async def test_no_route_shows_a_hidden_title_name_or_email(app, owner, scenario,
 
 async def test_hidden_data_changes_no_count_or_other_field(app, scenario, add_hidden_data):
     arguments = (app, scenario.partner, scenario.own_ids, [scenario.own_document["slug"]])
-    responses_before = await walk_routes(*arguments)
-    await add_hidden_data()
-    assert await walk_routes(*arguments) == responses_before
+    # Frozen, because some responses state the server's time.
+    with time_machine.travel(get_current_time(), tick=False):
+        responses_before = await walk_routes(*arguments)
+        await add_hidden_data()
+        assert await walk_routes(*arguments) == responses_before
 
 
 async def test_walk_finds_the_hidden_data_as_the_owner(app, owner, scenario, add_hidden_data):

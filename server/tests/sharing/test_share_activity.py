@@ -3,25 +3,18 @@ from datetime import UTC, datetime, timedelta
 import pytest
 import time_machine
 
-from dev.api_user import parse_response
 from dev.share_recipient import Recipient, create_share, format_time_from_now, open_share
 from sheaf.jobs.shares import warn_of_expiring_shares
+from tests.support.activity import follow_item, list_items
 
 
 async def count_events(member, event_type):
-    items = (await member.get_json("/activity"))["items"]
+    items = await list_items(member)
     return sum(item["eventCount"] for item in items if item["type"] == event_type)
 
 
-async def follow_share_opens(member, document):
-    rule = {"triggers": ["share_opened"], "enabled": True}
-    parse_response(
-        await member.put("/follow-rules", targetType="document", targetId=document["id"], **rule)
-    )
-
-
 async def test_open_reaches_a_following_creator_once_per_device(owner, client, document, share):
-    await follow_share_opens(owner, document)
+    await follow_item(owner, document, ["share_opened"])
     recipient = Recipient(client, share)
     await recipient.request("HEAD", f"/s/{share['token']}")
     await recipient.get()
@@ -35,7 +28,7 @@ async def test_open_reaches_other_followers_only_if_they_manage(
     owner, liam, client, document, share, role, expected_count
 ):
     await owner.grant_role(liam, role, document)
-    await follow_share_opens(liam, document)
+    await follow_item(liam, document, ["share_opened"])
     await open_share(client, share)
     assert await count_events(liam, "share_opened") == expected_count
 
