@@ -1,4 +1,4 @@
-import { updateFolder } from '../../api/folders';
+import { updateFolderSharing } from '../../api/partners';
 import { requireOnline, useAction } from '../../hooks/useAction';
 import { confirmAction } from '../overlays/ConfirmDialog';
 import { promptForText } from '../overlays/TextPromptSheet';
@@ -21,7 +21,7 @@ function editInstructions(folder) {
     maxLength: MAX_INSTRUCTIONS_LENGTH,
     multiline: true,
     submitLabel: 'Save',
-    onSubmit: (instructions) => updateFolder(folder.id, { instructions }),
+    onSubmit: (instructions) => updateFolderSharing(folder.id, { instructions }),
   });
 }
 
@@ -38,7 +38,7 @@ export function CollectCard({ partners, canManage }) {
         confirmLabel: 'Turn off',
         isDestructive: true,
       }));
-    if (isConfirmed) await updateFolder(folder.id, { collectMode });
+    if (isConfirmed) await updateFolderSharing(folder.id, { collectMode });
   });
 
   return (

@@ -25,11 +25,6 @@ export function getOpenerLimitError(text, minimum = 1) {
   return isInRange ? null : `Enter a number from ${minimum} to ${MAX_OPENERS}.`;
 }
 
-export function getReminderError(dueDate, expiryDate, now = new Date()) {
-  if (dueDate <= now) return 'Choose a time in the future.';
-  return dueDate >= expiryDate ? 'Choose a time before the link expires.' : null;
-}
-
 /** Cuts the label by code points, as the server does. */
 export const getWatermark = (watermark, recipientLabel) =>
   watermark.trim() || [...recipientLabel.trim()].slice(0, MAX_WATERMARK_LENGTH).join('');

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { updateFolder } from '../../api/folders';
-import { getPartnersResource } from '../../api/partners';
+import { getPartnersResource, updateFolderSharing } from '../../api/partners';
 import { CardList } from '../../components/layout/CardList';
 import { Footer } from '../../components/layout/Footer';
 import { DetailHeader } from '../../components/layout/Headers';
@@ -32,7 +31,7 @@ async function confirmAndUnshare(partners) {
     confirmLabel: 'Stop sharing',
     isDestructive: true,
   });
-  if (isConfirmed) await updateFolder(partners.folder.id, { isShared: false });
+  if (isConfirmed) await updateFolderSharing(partners.folder.id, { isShared: false });
 }
 
 function showSharingMenu(partners) {
@@ -57,7 +56,7 @@ function OtherPartnersNotice({ partners: { otherPartnerCount } }) {
 
 function UnsharedFolder({ resource, canManage }) {
   const { folder } = resource.data;
-  const [shareFolder, isBusy] = useAction(() => updateFolder(folder.id, { isShared: true }));
+  const [shareFolder, isBusy] = useAction(() => updateFolderSharing(folder.id, { isShared: true }));
   return (
     <ScreenScrollView resource={resource}>
       <OtherPartnersNotice partners={resource.data} />
