@@ -5,7 +5,8 @@ import { getOpenerLimitError, MAX_OPENERS } from './shareRules';
 /** `value` is the text of the field, which can be invalid while the user types. */
 export function OpenerLimitField({ value, minimum = 1, hint, onChange }) {
   const count = Number(value) || 0;
-  const changeBy = (step) => onChange(String(Math.min(MAX_OPENERS, Math.max(minimum, count + step))));
+  const changeBy = (step) =>
+    onChange(String(Math.min(MAX_OPENERS, Math.max(minimum, count + step))));
 
   return (
     <TextField

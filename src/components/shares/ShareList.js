@@ -18,7 +18,11 @@ function ShareRow({ share, showsDocument }) {
     <ListRow
       isTopAligned
       leading={
-        showsDocument ? <FileBadge documentType={document.type} /> : <Avatar icon="web" person={share} />
+        showsDocument ? (
+          <FileBadge documentType={document.type} />
+        ) : (
+          <Avatar icon="web" person={share} />
+        )
       }
       onPress={() => router.push(routes.share(share.id))}
       subtitle={joinDetails(

@@ -48,8 +48,8 @@ function OtherPartnersNotice({ partners: { otherPartnerCount } }) {
   if (otherPartnerCount === 0) return null;
   return (
     <Notice icon="folder-account-outline">
-      {formatCount(otherPartnerCount, 'partner has', 'partners have')} access through a shared folder
-      above or inside this one.
+      {formatCount(otherPartnerCount, 'partner has', 'partners have')} access through a shared
+      folder above or inside this one.
     </Notice>
   );
 }
@@ -61,7 +61,9 @@ function UnsharedFolder({ resource, canManage }) {
     <ScreenScrollView resource={resource}>
       <OtherPartnersNotice partners={resource.data} />
       <EmptyState
-        action={canManage ? { label: 'Share this folder', isBusy, onPress: shareFolder } : undefined}
+        action={
+          canManage ? { label: 'Share this folder', isBusy, onPress: shareFolder } : undefined
+        }
         icon="folder-account-outline"
         message={
           canManage
@@ -97,15 +99,21 @@ function SharedFolder({ resource, canManage }) {
         <EmptyState
           icon="account-multiple-plus-outline"
           message={
-            canManage ? 'Invite the first one by email.' : 'A manager of this folder can invite them.'
+            canManage
+              ? 'Invite the first one by email.'
+              : 'A manager of this folder can invite them.'
           }
           title="No partners yet"
         />
       }
       header={header}
-      renderItem={(partner) => <PartnerRow canManage={canManage} folder={folder} partner={partner} />}
+      renderItem={(partner) => (
+        <PartnerRow canManage={canManage} folder={folder} partner={partner} />
+      )}
       resource={resource}
-      sections={[{ key: 'partners', title: formatCount(partnerCount, 'partner'), items: partners.items }]}
+      sections={[
+        { key: 'partners', title: formatCount(partnerCount, 'partner'), items: partners.items },
+      ]}
     />
   );
 }
@@ -122,13 +130,21 @@ export function PartnersScreen() {
   const header = (
     <DetailHeader subtitle={folder?.name} title="Partners">
       {hasControls ? (
-        <IconButton icon="dots-vertical" label="More actions" onPress={() => showSharingMenu(partners)} />
+        <IconButton
+          icon="dots-vertical"
+          label="More actions"
+          onPress={() => showSharingMenu(partners)}
+        />
       ) : null}
     </DetailHeader>
   );
   const footer = hasControls ? (
     <Footer>
-      <Button icon="account-plus-outline" label="Invite partner" onPress={() => invitePartner(partners)} />
+      <Button
+        icon="account-plus-outline"
+        label="Invite partner"
+        onPress={() => invitePartner(partners)}
+      />
     </Footer>
   ) : null;
   return (

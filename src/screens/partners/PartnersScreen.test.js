@@ -87,7 +87,9 @@ it('warns that unsharing ends Collect for the partners of other folders', async 
   renderPartners({}, { otherPartnerCount: 1 });
   await pressButton('More actions');
   await pressButton('Stop sharing');
-  expect(await screen.findByText(/2 partners will lose access.*Collect also ends/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/2 partners will lose access.*Collect also ends/),
+  ).toBeOnTheScreen();
 });
 
 it('saves the instructions', async () => {
@@ -128,7 +130,9 @@ it('removes a partner after a confirmation', async () => {
   await pressButton('Actions for Nora Lind');
   await pressButton('Remove from folder');
   await pressButton('Remove');
-  await waitFor(() => expect(findRequests('DELETE /folders/uploads/partners/nora')).toHaveLength(1));
+  await waitFor(() =>
+    expect(findRequests('DELETE /folders/uploads/partners/nora')).toHaveLength(1),
+  );
 });
 
 it('gives staff who do not manage the folder no controls', async () => {

@@ -25,7 +25,9 @@ it('groups waiting shares above the others', async () => {
 
 it("shows an admin the company's shares with their senders", async () => {
   const share = buildShare({ createdBy: { id: 'liam', displayName: 'Liam Okafor' } });
-  mockRequest('GET /shares', ({ params }) => ({ items: params.scope === 'company' ? [share] : [] }));
+  mockRequest('GET /shares', ({ params }) => ({
+    items: params.scope === 'company' ? [share] : [],
+  }));
   renderScreen(<AllSharesScreen />);
   await pressButton('Whole company', 'radio');
   expect(await screen.findByText(/From Liam Okafor/)).toBeOnTheScreen();

@@ -57,7 +57,10 @@ export function ShareReadyScreen() {
             <Card>
               <ShareLink share={share} />
               <Text color="textSecondary" variant="caption">
-                {joinDetails(`Opens on ${formatCount(share.maxOpeners, 'device')}`, describeEnd(share))}
+                {joinDetails(
+                  `Opens on ${formatCount(share.maxOpeners, 'device')}`,
+                  describeEnd(share),
+                )}
               </Text>
             </Card>
             <ShareOpenedSwitch documentId={share.document.id} />

@@ -40,7 +40,9 @@ const INITIAL_SETTINGS = {
 function getSettingsError({ openerLimitText, expiry, requireConfirm, reminderDate }) {
   if (getOpenerLimitError(openerLimitText)) return 'Check the number of opener devices.';
   if (getExpiryError(getExpiryDate(expiry))) return 'Check when the link expires.';
-  return requireConfirm && reminderDate && isPast(reminderDate) ? "Check the reminder's time." : null;
+  return requireConfirm && reminderDate && isPast(reminderDate)
+    ? "Check the reminder's time."
+    : null;
 }
 
 async function createShareWithReminder(documentId, settings) {

@@ -152,7 +152,11 @@ export function ShareTrackingScreen() {
   const header = (
     <DetailHeader subtitle={share?.document.title} title={share?.recipientLabel ?? 'Outside link'}>
       {share ? (
-        <IconButton icon="dots-vertical" label="More actions" onPress={() => showShareMenu(share)} />
+        <IconButton
+          icon="dots-vertical"
+          label="More actions"
+          onPress={() => showShareMenu(share)}
+        />
       ) : null}
     </DetailHeader>
   );
