@@ -1,5 +1,6 @@
 """The one tokenizer for indexed text, queries and highlights."""
 
+import re
 import unicodedata
 from functools import lru_cache
 from typing import NamedTuple
@@ -8,6 +9,8 @@ import regex
 import Stemmer
 
 MAX_WORD_LENGTH = 64
+# Normalization can shorten a word, so more of the original is read.
+MAX_ORIGINAL_LENGTH = 4 * MAX_WORD_LENGTH
 CACHE_SIZE = 100_000
 
 # Scripts written without spaces between words, and Hangul, whose particles attach to the noun.
@@ -23,7 +26,7 @@ TOKEN_PATTERN = regex.compile(
     rf"(?V1){WORD_CHARACTER}[{WORD_CHARACTER}{WORD_EXTENDER}]*"
     rf"|(?P<run>(?:{UNSPACED_CHARACTER}{WORD_EXTENDER}*(?:\r?\n(?={UNSPACED_CHARACTER}))?)+)"
 )
-ASCII_TOKEN_PATTERN = regex.compile(r"[a-zA-Z0-9]+")
+ASCII_TOKEN_PATTERN = re.compile(r"[a-zA-Z0-9]+")
 GRAPHEME_PATTERN = regex.compile(r"(?![\r\n])\X")
 UNSPACED_PATTERN = regex.compile(rf"(?V1){UNSPACED_CHARACTER}")
 # Accents and the optional vowel marks of Hebrew and Arabic. Other marks distinguish words.
@@ -52,6 +55,8 @@ class Token(NamedTuple):
 
 def normalize_word(word: str) -> str:
     """Folds case, accents and compatibility forms, and removes invisible characters."""
+    if word.isascii() and word.isalnum():
+        return word.lower()[:MAX_WORD_LENGTH]
     folded = unicodedata.normalize("NFKD", unicodedata.normalize("NFKD", word).casefold())
     stripped = IGNORED_CHARACTER_PATTERN.sub("", folded).translate(LETTER_FOLDING)
     return unicodedata.normalize("NFC", stripped)[:MAX_WORD_LENGTH]
@@ -68,14 +73,19 @@ def is_unspaced(word: str) -> bool:
 
 
 def tokenize(text: str) -> list[Token]:
+    if text.isascii():
+        matches = ASCII_TOKEN_PATTERN.finditer(text)
+        return [
+            Token._make(_analyze_word(match[0][:MAX_WORD_LENGTH]) + match.span())
+            for match in matches
+        ]
     tokens = []
-    pattern = ASCII_TOKEN_PATTERN if text.isascii() else TOKEN_PATTERN
-    for match in pattern.finditer(text):
+    for match in TOKEN_PATTERN.finditer(text):
         start, end = match.span()
         if match.lastgroup == "run":
             tokens.extend(_tokenize_unspaced_run(text, start, end))
             continue
-        word, term = _analyze_word(text[start : min(end, start + 4 * MAX_WORD_LENGTH)])
+        word, term = _analyze_word(match[0][:MAX_ORIGINAL_LENGTH])
         if word:
             tokens.append(Token(word, term, start, end))
     return tokens

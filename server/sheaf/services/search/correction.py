@@ -2,8 +2,9 @@
 
 from collections import defaultdict
 from dataclasses import replace
+from functools import cache
 
-from sqlalchemy import Text, bindparam, func, select, true
+from sqlalchemy import Select, Text, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,6 +12,7 @@ from sheaf.content.query_parser import ParsedQuery, QueryWord
 from sheaf.content.tokenizer import stem_words, tokenize
 from sheaf.content.word_forms import is_correctable, list_one_edit_variants
 from sheaf.models.companies import Member
+from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 from sheaf.services.search.matches import PreparedQuery
 from sheaf.services.search.plan import Requirement, TermRange, match_term
 from sheaf.services.search.targets import DOCUMENTS, FOLDERS, SearchTarget
@@ -120,6 +122,17 @@ async def _count_visible_items(
     if not term_ranges:
         return {}
     ranges = list(term_ranges)
+    parameters = get_member_parameters(member) | {
+        "max_count": max_count,
+        "firsts": [terms.first for terms in ranges],
+        "lasts": [terms.last for terms in ranges],
+    }
+    rows = await session.execute(_select_visible_counts(target), parameters)
+    return {ranges[number - 1]: count for number, count in rows}
+
+
+@cache
+def _select_visible_counts(target: SearchTarget) -> Select[int, int]:
     posting = target.posting
     term_range = (
         func.unnest(bindparam("firsts", type_=ARRAY(Text)), bindparam("lasts", type_=ARRAY(Text)))
@@ -127,7 +140,7 @@ async def _count_visible_items(
         .render_derived("term_range")
     )
     item = (
-        target.select_visible(member)
+        target.select_visible(BOUND_MEMBER)
         .with_only_columns(target.key)
         .where(target.key == posting.key)
         .correlate(posting)
@@ -138,20 +151,14 @@ async def _count_visible_items(
         select(posting.key)
         .join(item, true())
         .where(
-            posting.company_id == member.company_id,
+            posting.company_id == BOUND_MEMBER.company_id,
             posting.term.between(term_range.c.first, term_range.c.last),
         )
-        .limit(max_count)
+        .limit(bindparam("max_count"))
         .lateral("visible")
     )
-    statement = (
+    return (
         select(term_range.c.number, func.count())
         .select_from(term_range.join(visible, true()))
         .group_by(term_range.c.number)
     )
-    parameters = {
-        "firsts": [terms.first for terms in ranges],
-        "lasts": [terms.last for terms in ranges],
-    }
-    rows = await session.execute(statement, parameters)
-    return {ranges[number - 1]: count for number, count in rows}

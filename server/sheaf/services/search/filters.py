@@ -1,10 +1,11 @@
 """Turns search filters into SQL conditions on `Document` and on `Folder`."""
 
+from collections.abc import Collection
 from datetime import datetime, time, timedelta
-from typing import get_args
+from typing import Any, get_args
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, false, select
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, bindparam, select
 from sqlalchemy.orm import aliased
 
 from sheaf.clock import get_current_time
@@ -13,6 +14,7 @@ from sheaf.models.companies import Member
 from sheaf.models.documents import Document
 from sheaf.models.folders import Folder, FolderAncestor
 from sheaf.schemas.search import FilterName, SearchFilters
+from sheaf.services.member_parameters import BOUND_MEMBER
 from sheaf.services.search.follows import follows_document, follows_folder
 
 Conditions = list[ColumnElement[bool]]
@@ -57,46 +59,43 @@ def allows_folders(filters: SearchFilters) -> bool:
     return not filters.approval_status and (not filters.type or "folder" in filters.type)
 
 
-def build_document_conditions(member: Member, filters: SearchFilters) -> Conditions:
-    conditions = _build_shared_conditions(member, filters, Document)
-    if "followed" in filters.filters:
-        conditions.append(follows_document(member))
-    if filters.type:
-        conditions.append(Document.type.in_(list_document_types(filters)))
-    if filters.approval_status:
-        conditions.append(Document.approval_status.in_(filters.approval_status))
-    return conditions
-
-
-def build_folder_conditions(member: Member, filters: SearchFilters) -> Conditions:
-    conditions = _build_shared_conditions(member, filters, Folder)
-    if "followed" in filters.filters:
-        conditions.append(follows_folder(member))
-    return conditions
-
-
-def _build_shared_conditions(
-    member: Member, filters: SearchFilters, item: type[Document] | type[Folder]
-) -> Conditions:
-    conditions: Conditions = []
-    if "mine" in filters.filters:
-        conditions.append(item.created_by_id == member.id)
-    if "shared_with_me" in filters.filters:
-        # Everyone but the Owner reaches every item through a grant that someone made to them.
-        conditions.append(false() if member.is_owner else item.created_by_id != member.id)
-    if filters.author_id:
-        conditions.append(item.created_by_id == filters.author_id)
-    if filters.updated_from:
-        conditions.append(item.updated_at >= filters.updated_from)
-    if filters.updated_to:
-        conditions.append(item.updated_at <= filters.updated_to)
+def get_filter_values(member: Member, filters: SearchFilters) -> dict[str, Any]:
+    """Returns the bind value of each filter that is set, under the name of its condition."""
+    starts = [filters.updated_from] if filters.updated_from else []
     if filters.updated_within_days:
-        conditions.append(item.updated_at >= _get_period_start(member, filters.updated_within_days))
-    if filters.folder_id:
-        parent_id = Folder.parent_id if item is Folder else Document.folder_id
-        subtree = select(_ancestor.folder_id).where(_ancestor.ancestor_id == filters.folder_id)
-        conditions.append(parent_id.in_(subtree))
-    return conditions
+        starts.append(_get_period_start(member, filters.updated_within_days))
+    values = dict.fromkeys(filters.filters, True) | {
+        "author_id": filters.author_id,
+        "updated_from": max(starts, default=None),
+        "updated_to": filters.updated_to,
+        "ancestor_id": filters.folder_id,
+        "types": filters.type and list_document_types(filters),
+        "approval_statuses": filters.approval_status,
+    }
+    return {name: value for name, value in values.items() if value}
+
+
+def build_conditions(item: type[Document] | type[Folder], names: Collection[str]) -> Conditions:
+    """Returns the conditions that `get_filter_values` names, with its values as parameters."""
+    member = BOUND_MEMBER
+    is_document = item is Document
+    subtree = select(_ancestor.folder_id).where(_ancestor.ancestor_id == bindparam("ancestor_id"))
+    conditions = {
+        "mine": item.created_by_id == member.id,
+        "followed": follows_document(member) if is_document else follows_folder(member),
+        # Everyone but the Owner reaches every item through a grant that someone made to them.
+        "shared_with_me": (item.created_by_id != member.id)
+        & (member.id != member.company.owner_id),
+        "author_id": item.created_by_id == bindparam("author_id"),
+        "updated_from": item.updated_at >= bindparam("updated_from"),
+        "updated_to": item.updated_at <= bindparam("updated_to"),
+        "ancestor_id": (Document.folder_id if is_document else Folder.parent_id).in_(subtree),
+    }
+    if is_document:
+        statuses = bindparam("approval_statuses", type_=ARRAY(Text))
+        conditions["approval_statuses"] = Document.approval_status == any_(statuses)
+        conditions["types"] = Document.type == any_(bindparam("types", type_=ARRAY(Text)))
+    return [condition for name, condition in conditions.items() if name in names]
 
 
 def _get_period_start(member: Member, day_count: int) -> datetime:

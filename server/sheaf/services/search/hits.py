@@ -1,8 +1,9 @@
 """Builds the response rows of one page of matches."""
 
+from functools import cache
 from typing import Any
 
-from sqlalchemy import Row, any_, bindparam
+from sqlalchemy import Row, Select, any_, bindparam
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,6 +19,7 @@ from sheaf.services.item_rows import (
     select_document_rows,
     select_folder_rows,
 )
+from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 from sheaf.services.search.matches import Match
 from sheaf.services.search.ranking import COMPLETE_TIER, OWN_TIER, PARTIAL_TIER
 from sheaf.services.search.snippets import PassageRow, load_best_passages
@@ -60,13 +62,18 @@ async def _load_rows(
     keys = [match.key for match in matches if match.target is target]
     if not keys:
         return {}
+    parameters = get_member_parameters(member) | {"keys": keys}
+    return {row.key: row for row in await session.execute(_select_rows(target), parameters)}
+
+
+@cache
+def _select_rows(target: SearchTarget) -> Select[*tuple[Any, ...]]:
     select_rows = select_document_rows if target is DOCUMENTS else select_folder_rows
-    statement = (
-        select_rows(member)
-        .add_columns(target.key.label("key"), target.is_followed(member).label("is_followed"))
+    return (
+        select_rows(BOUND_MEMBER)
+        .add_columns(target.key.label("key"), target.is_followed(BOUND_MEMBER).label("is_followed"))
         .where(target.key == any_(bindparam("keys", type_=ARRAY(target.key.type))))
     )
-    return {row.key: row for row in await session.execute(statement, {"keys": keys})}
 
 
 class HitBuilder:

@@ -30,7 +30,8 @@ from sheaf.services.search.plan import (
     list_requirements,
     list_term_ranges,
 )
-from sheaf.services.search.ranking import Ranking, StatementShape, build_parameters
+from sheaf.services.search.ranking import select_hits
+from sheaf.services.search.ranking_inputs import build_ranking_inputs
 from sheaf.services.search.targets import DOCUMENTS
 
 MATCHING_JOB = "match_saved_searches"
@@ -134,15 +135,15 @@ def _build_match_statement(
     filters = SearchFilters.model_validate(saved_search.filters)
     if not plan.can_match(is_complete=True):
         return None
-    shape = StatementShape.from_query(query, plan)._replace(
-        has_many_postings=document_key is None, is_single_item=document_key is not None
-    )
-    statement = Ranking(DOCUMENTS, member, filters, shape).select_hits()
+    shape, parameters = build_ranking_inputs(member, query, plan, filters)
+    is_single_item = document_key is not None
+    shape = shape._replace(has_many_postings=not is_single_item, is_single_item=is_single_item)
+    statement = select_hits(DOCUMENTS, shape)
     if filters.folder_id and filters.folder_id != member.company.root_folder_id:
         visible_ids = select_visible_folder_ids(member)
         statement = statement.where(literal(filters.folder_id).in_(visible_ids))
     overrides = {"required_mask": plan.complete_mask, "item_key": document_key}
-    return statement, build_parameters(query, plan) | overrides
+    return statement, parameters | overrides
 
 
 async def _get_last_actor_id(session: AsyncSession, document: Document) -> UUID:

@@ -4,7 +4,6 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, replace
 from typing import Any, NamedTuple
 
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.query_parser import ParsedQuery
@@ -18,7 +17,8 @@ from sheaf.services.search.plan import (
     list_requirements,
     list_term_ranges,
 )
-from sheaf.services.search.ranking import TIER_STEP, Ranking, StatementShape, build_parameters
+from sheaf.services.search.ranking import TIER_STEP, select_best_hits
+from sheaf.services.search.ranking_inputs import build_ranking_inputs
 from sheaf.services.search.targets import DOCUMENTS, FOLDERS, SearchTarget
 from sheaf.services.search.term_counts import IndexStatistics, load_index_statistics
 
@@ -69,14 +69,12 @@ class PreparedQuery:
         branches = [branch for branch in self.plan.branches if branch.terms in ranges]
         return replace(self.plan, branches=branches)
 
-    def get_shape(self, target: SearchTarget, sort: SearchSort) -> StatementShape:
+    @property
+    def has_many_postings(self) -> bool:
+        """A query without terms matches every document."""
         counts = self.statistics.counts.posting_counts
         posting_count = sum(counts[branch.terms] for branch in self.plan.branches)
-        shape = StatementShape.from_query(self.query, self.plan)
-        has_many_postings = posting_count > MANY_POSTINGS or not shape.has_terms
-        return shape._replace(
-            sort=sort, has_many_postings=has_many_postings and target is DOCUMENTS
-        )
+        return posting_count > MANY_POSTINGS or self.plan.complete_mask == 0
 
     def list_targets(self, filters: SearchFilters) -> list[SearchTarget]:
         # Without a query, the results list folders only on request.
@@ -103,16 +101,14 @@ async def find_matches(
     matches = []
     hit_count = 0
     for target in prepared.list_targets(filters):
-        ranking = Ranking(target, member, filters, prepared.get_shape(target, sort))
-        hit = ranking.select_hits().limit(max_count + 1).subquery("hit")
-        statement = (
-            select(hit.c.key, hit.c.rank, func.count().over().label("hit_count"))
-            .order_by(hit.c.rank.desc(), hit.c.key.desc())
-            .limit(limit)
-        )
-        parameters = build_parameters(prepared.query, prepared.get_plan(target))
-        parameters["seen_keys"] = seen_keys[target] if seen_keys else []
-        rows = (await session.execute(statement, parameters)).all()
+        plan = prepared.get_plan(target)
+        shape, parameters = build_ranking_inputs(member, prepared.query, plan, filters)
+        has_many_postings = target is DOCUMENTS and prepared.has_many_postings
+        shape = shape._replace(sort=sort, has_many_postings=has_many_postings)
+        parameters |= {"count_limit": max_count + 1, "page_size": limit}
+        if seen_keys:
+            parameters["seen_keys"] = seen_keys[target]
+        rows = (await session.execute(select_best_hits(target, shape), parameters)).all()
         matches += [Match(row.rank, target, row.key) for row in rows]
         hit_count += rows[0].hit_count if rows else 0
     matches.sort(key=lambda match: match.rank, reverse=True)

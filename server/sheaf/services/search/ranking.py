@@ -6,7 +6,8 @@ Every hit passes `SearchTarget.select_visible`; `_select_scope` only saves work 
 """
 
 from dataclasses import dataclass
-from typing import Any, NamedTuple
+from functools import lru_cache
+from typing import Any
 
 from sqlalchemy import (
     BigInteger,
@@ -30,68 +31,36 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 
-from sheaf.content.query_parser import ParsedQuery, Phrase
-from sheaf.models.companies import Member
 from sheaf.models.documents import Document
-from sheaf.schemas.search import SearchFilters, SearchSort
 from sheaf.services.access import (
     select_folder_role,
     select_granted_document_ids,
     select_visible_folder_ids,
 )
-from sheaf.services.search.filters import Conditions, list_active_filters
+from sheaf.services.member_parameters import BOUND_MEMBER
+from sheaf.services.search.filters import Conditions, build_conditions
 from sheaf.services.search.follows import select_own_or_followed_keys
-from sheaf.services.search.plan import QueryPlan
+from sheaf.services.search.ranking_inputs import BRANCH_COLUMNS, StatementShape
 from sheaf.services.search.targets import DOCUMENTS, SearchTarget
 
 # A rank is its tier times TIER_STEP, plus the score or the update time in microseconds.
 TIER_STEP = 10**17
 PARTIAL_TIER, COMPLETE_TIER, OWN_TIER = range(3)
 
-BRANCH_COLUMNS = {
-    "first_term": Text,
-    "last_term": Text,
-    "neighbors": Integer,
-    "exact_factor": Integer,
-    "approximate_factor": Integer,
-    "requirement_bit": Integer,
-}
-
-
-class StatementShape(NamedTuple):
-    """The parts that a ranking statement needs. The query's values are execution parameters."""
-
-    has_terms: bool
-    has_phrases: bool
-    has_excluded_terms: bool
-    sort: SearchSort = "relevance"
-    # With many postings, building sets of documents is cheaper than looking each document up.
-    has_many_postings: bool = False
-    is_single_item: bool = False
-
-    @classmethod
-    def from_query(cls, query: ParsedQuery, plan: QueryPlan) -> "StatementShape":
-        return cls(
-            has_terms=plan.complete_mask != 0,
-            has_phrases=bool(query.phrases or query.excluded_phrases),
-            has_excluded_terms=bool(query.excluded_terms),
-        )
+STATEMENT_CACHE_SIZE = 500
 
 
 @dataclass(frozen=True)
-class Ranking:
+class RankingBuilder:
     target: SearchTarget
-    member: Member
-    filters: SearchFilters
     shape: StatementShape
 
-    def select_hits(self) -> Select[*tuple[Any, ...]]:
-        """Selects the `key` and `rank` of every hit, best first."""
+    def build(self) -> Select[*tuple[Any, ...]]:
         ranked = self._rank_matches() if self.shape.has_terms else self._rank_all_items()
         # OFFSET 0 keeps the sort below the checks.
         candidate = ranked.order_by(ranked.selected_columns.rank.desc()).offset(0).subquery()
         item = (
-            self.target.select_visible(self.member)
+            self.target.select_visible(BOUND_MEMBER)
             .with_only_columns(self.target.key)
             .where(self.target.key == candidate.c.key, *self._build_filter_conditions())
             .limit(1)
@@ -103,7 +72,7 @@ class Ranking:
         return statement.order_by(candidate.c.rank.desc())
 
     def _build_filter_conditions(self) -> Conditions:
-        return self.target.build_conditions(self.member, self.filters)
+        return build_conditions(self.target.item, self.shape.filter_names)
 
     def _is_unseen(self, key: Any) -> ColumnElement[bool]:
         seen_keys = bindparam("seen_keys", type_=ARRAY(self.target.key.type))
@@ -114,7 +83,7 @@ class Ranking:
         if self.shape.has_many_postings:
             source = self._select_scope(Document.updated_at).subquery("scope")
         else:
-            conditions = [item.company_id == self.member.company_id]
+            conditions = [item.company_id == BOUND_MEMBER.company_id]
             if self.shape.is_single_item:
                 conditions.append(self.target.key == bindparam("item_key"))
             source = select(self.target.key, item.updated_at).where(*conditions).subquery()
@@ -146,11 +115,13 @@ class Ranking:
         ]
         branch = func.unnest(*arrays).table_valued(*BRANCH_COLUMNS).render_derived("branch")
         conditions = [
-            model.company_id == self.member.company_id,
+            model.company_id == BOUND_MEMBER.company_id,
             model.term.between(branch.c.first_term, branch.c.last_term),
         ]
         if self.shape.has_phrases:
-            conditions.append(model.neighbors.bitwise_and(branch.c.neighbors) == branch.c.neighbors)
+            conditions.append(
+                model.neighbors.bitwise_and(branch.c.neighbor_bits) == branch.c.neighbor_bits
+            )
         if self.shape.is_single_item:
             conditions.append(model.key == bindparam("item_key"))
         if self.shape.has_many_postings:
@@ -172,27 +143,27 @@ class Ranking:
 
     def _is_own_or_followed(self, match: Subquery) -> ColumnElement[bool]:
         if self.shape.has_many_postings:
-            return match.c.key.in_(select_own_or_followed_keys(self.member))
-        is_own = self.target.item.created_by_id == self.member.id
-        return self._look_up(match, or_(is_own, self.target.is_followed(self.member)))
+            return match.c.key.in_(select_own_or_followed_keys(BOUND_MEMBER))
+        is_own = self.target.item.created_by_id == BOUND_MEMBER.id
+        return self._look_up(match, or_(is_own, self.target.is_followed(BOUND_MEMBER)))
 
     def _is_in_scope(self, key: Any) -> ColumnElement[bool]:
         # IS TRUE makes the subquery a hashed filter; a bare IN would be planned as a join.
         is_in_scope: ColumnElement[bool] = key.in_(self._select_scope()).is_(true())
-        if list_active_filters(self.filters):
+        if self.shape.filter_names:
             return is_in_scope
-        root_role = select_folder_role(self.member, self.member.company.root_folder_id)
+        root_role = select_folder_role(BOUND_MEMBER, BOUND_MEMBER.company.root_folder_id)
         return or_(root_role.is_not(None), is_in_scope)
 
     def _select_scope(self, *columns: Any) -> CompoundSelect[*tuple[Any, ...]]:
         """A superset of the visible documents that pass the filters, read from indexes."""
-        folder_ids = func.array(select_visible_folder_ids(self.member).scalar_subquery())
+        folder_ids = func.array(select_visible_folder_ids(BOUND_MEMBER).scalar_subquery())
         documents = select(DOCUMENTS.key, *columns).where(*self._build_filter_conditions())
         return union_all(
             documents.where(Document.folder_id == any_(folder_ids)),
             documents.where(
-                Document.id.in_(select_granted_document_ids(self.member)),
-                Document.folder_id.not_in(select_visible_folder_ids(self.member)),
+                Document.id.in_(select_granted_document_ids(BOUND_MEMBER)),
+                Document.folder_id.not_in(select_visible_folder_ids(BOUND_MEMBER)),
             ),
         )
 
@@ -204,7 +175,7 @@ class Ranking:
             checks.append(
                 select(func.count())
                 .where(
-                    posting.company_id == self.member.company_id,
+                    posting.company_id == BOUND_MEMBER.company_id,
                     posting.term == any_(bindparam("excluded_terms", type_=ARRAY(Text))),
                     posting.key == key,
                 )
@@ -228,26 +199,18 @@ def _to_microseconds(timestamp: Any) -> ColumnElement[int]:
     return cast(func.date_part("epoch", timestamp) * 1_000_000, BigInteger)
 
 
-def get_phrase_pattern(phrase: Phrase) -> str:
-    """Normalized words hold only letters and digits, so none needs escaping for LIKE."""
-    return f"% {' '.join(phrase.words)}{'' if phrase.is_prefix else ' '}%"
+@lru_cache(STATEMENT_CACHE_SIZE)
+def select_hits(target: SearchTarget, shape: StatementShape) -> Select[*tuple[Any, ...]]:
+    """Selects the `key` and `rank` of every hit, best first."""
+    return RankingBuilder(target, shape).build()
 
 
-def build_parameters(query: ParsedQuery, plan: QueryPlan) -> dict[str, Any]:
-    branches = plan.branches
-    return {
-        "first_term": [branch.terms.first for branch in branches],
-        "last_term": [branch.terms.last for branch in branches],
-        "neighbors": [branch.neighbors for branch in branches],
-        "exact_factor": [0 if branch.is_approximate else branch.factor for branch in branches],
-        "approximate_factor": [
-            branch.factor if branch.is_approximate else 0 for branch in branches
-        ],
-        "requirement_bit": [branch.requirement_bit for branch in branches],
-        "complete_mask": plan.complete_mask,
-        "required_mask": plan.phrase_mask,
-        "phrases": [get_phrase_pattern(phrase) for phrase in query.phrases],
-        "excluded_phrases": [get_phrase_pattern(phrase) for phrase in query.excluded_phrases],
-        "excluded_terms": query.excluded_terms,
-        "seen_keys": [],
-    }
+@lru_cache(STATEMENT_CACHE_SIZE)
+def select_best_hits(target: SearchTarget, shape: StatementShape) -> Select[*tuple[Any, ...]]:
+    """Selects the best `page_size` hits, each with `hit_count`, which stops at `count_limit`."""
+    hit = select_hits(target, shape).limit(bindparam("count_limit")).subquery("hit")
+    return (
+        select(hit.c.key, hit.c.rank, func.count().over().label("hit_count"))
+        .order_by(hit.c.rank.desc(), hit.c.key.desc())
+        .limit(bindparam("page_size"))
+    )

@@ -11,13 +11,7 @@ from sheaf.models.companies import Member
 from sheaf.models.documents import Document
 from sheaf.models.folders import Folder
 from sheaf.models.search_index import DocumentPassage, DocumentPosting, FolderPassage, FolderPosting
-from sheaf.schemas.search import SearchFilters
 from sheaf.services.access import can_open_folder, select_visible_documents
-from sheaf.services.search.filters import (
-    Conditions,
-    build_document_conditions,
-    build_folder_conditions,
-)
 from sheaf.services.search.follows import follows_document, follows_folder
 
 
@@ -29,7 +23,6 @@ class SearchTarget:
     # The column of `item` that the index rows refer to.
     key: InstrumentedAttribute[Any]
     select_visible: Callable[[Member], Select[Any]]
-    build_conditions: Callable[[Member, SearchFilters], Conditions]
     is_followed: Callable[[Member], ColumnElement[bool]]
 
 
@@ -47,7 +40,6 @@ DOCUMENTS = SearchTarget(
     passage=DocumentPassage,
     key=Document.search_key,
     select_visible=select_visible_documents,
-    build_conditions=build_document_conditions,
     is_followed=follows_document,
 )
 FOLDERS = SearchTarget(
@@ -56,6 +48,5 @@ FOLDERS = SearchTarget(
     passage=FolderPassage,
     key=Folder.id,
     select_visible=_select_visible_folders,
-    build_conditions=build_folder_conditions,
     is_followed=follows_folder,
 )
