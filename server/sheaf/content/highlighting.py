@@ -44,10 +44,13 @@ class Highlighter:
             *(word.corrected_terms for word in required_words),
         )
         self._text_prefixes = tuple(word.word for word in required_words if word.is_text_prefix)
+        # A word and its stem have the same first letter. A phrase needs every token.
+        initials = {term[0] for term in self._terms if term[0].isascii() and not query.phrases}
+        self._initials = "".join(sorted(initials))
 
     def find_ranges(self, text: str, *, is_title: bool = False) -> list[MatchRange]:
         """Returns the matches in `text` in order, with overlapping ones merged."""
-        tokens = tokenize(text)
+        tokens = tokenize(text, "" if is_title else self._initials)
         ranges = list(self._find_words(tokens))
         for phrase in self._phrases:
             ranges.extend(_find_phrase(tokens, phrase))

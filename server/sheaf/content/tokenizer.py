@@ -26,7 +26,6 @@ TOKEN_PATTERN = regex.compile(
     rf"(?V1){WORD_CHARACTER}[{WORD_CHARACTER}{WORD_EXTENDER}]*"
     rf"|(?P<run>(?:{UNSPACED_CHARACTER}{WORD_EXTENDER}*(?:\r?\n(?={UNSPACED_CHARACTER}))?)+)"
 )
-ASCII_TOKEN_PATTERN = re.compile(r"[a-zA-Z0-9]+")
 GRAPHEME_PATTERN = regex.compile(r"(?![\r\n])\X")
 UNSPACED_PATTERN = regex.compile(rf"(?V1){UNSPACED_CHARACTER}")
 # Accents and the optional vowel marks of Hebrew and Arabic. Other marks distinguish words.
@@ -72,9 +71,10 @@ def is_unspaced(word: str) -> bool:
     return not word.isascii() and UNSPACED_PATTERN.match(word) is not None
 
 
-def tokenize(text: str) -> list[Token]:
+def tokenize(text: str, initials: str = "") -> list[Token]:
+    """With `initials`, the words that start with another character may be left out."""
     if text.isascii():
-        matches = ASCII_TOKEN_PATTERN.finditer(text)
+        matches = _get_ascii_pattern(initials).finditer(text)
         return [
             Token._make(_analyze_word(match[0][:MAX_WORD_LENGTH]) + match.span())
             for match in matches
@@ -89,6 +89,14 @@ def tokenize(text: str) -> list[Token]:
         if word:
             tokens.append(Token(word, term, start, end))
     return tokens
+
+
+@lru_cache
+def _get_ascii_pattern(initials: str) -> re.Pattern[str]:
+    if not initials:
+        return re.compile(r"[a-zA-Z0-9]+")
+    first_character = re.escape(initials + initials.upper())
+    return re.compile(rf"[{first_character}](?<![a-zA-Z0-9].)[a-zA-Z0-9]*")
 
 
 @lru_cache(maxsize=CACHE_SIZE)

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from sheaf.content.passages import PassageSource
 from sheaf.models.base import Base, CreatedAt
 from sheaf.models.documents import Document
+from sheaf.models.follow_rules import FollowRule
 
 
 class PostingColumns:
@@ -91,9 +92,20 @@ Index(
     "document_search_scope_index",
     Document.folder_id,
     postgresql_include=[
-        *("search_key", "id", "created_by_id", "updated_at", "type", "approval_status")
+        "search_key",
+        "id",
+        "created_by_id",
+        "updated_at",
+        "type",
+        "approval_status",
     ],
 )
 Index(
     "document_search_author_index", Document.created_by_id, postgresql_include=["search_key", "id"]
+)
+Index(
+    "follow_rule_search_index",
+    FollowRule.member_id,
+    FollowRule.target_type,
+    postgresql_include=["target_id", "enabled", "muted"],
 )

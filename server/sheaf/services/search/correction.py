@@ -4,8 +4,7 @@ from collections import defaultdict
 from dataclasses import replace
 from functools import cache
 
-from sqlalchemy import Select, Text, bindparam, func, select, true
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Select, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.query_parser import ParsedQuery, QueryWord
@@ -15,6 +14,8 @@ from sheaf.models.companies import Member
 from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 from sheaf.services.search.matches import PreparedQuery
 from sheaf.services.search.plan import Requirement, TermRange, match_term
+from sheaf.services.search.prefilters import unnest_term_ranges
+from sheaf.services.search.ranking_inputs import get_range_parameters
 from sheaf.services.search.targets import DOCUMENTS, FOLDERS, SearchTarget
 
 MAX_CORRECTED_WORDS = 8
@@ -58,9 +59,9 @@ async def correct_query(
     return replace(prepared.query, words=corrected_words)
 
 
-def build_corrected_text(text: str, query: ParsedQuery, matched_texts: list[str]) -> str:
+def build_corrected_text(text: str, query: ParsedQuery, matched_words: list[str]) -> str:
     """Replaces each corrected word of `text` with the variant that the best hits contain."""
-    tokens = [token for matched_text in matched_texts for token in tokenize(matched_text)]
+    tokens = tokenize(" ".join(matched_words))
     for word in sorted(query.words, key=lambda word: word.start, reverse=True):
         if not word.corrected_terms:
             continue
@@ -122,11 +123,8 @@ async def _count_visible_items(
     if not term_ranges:
         return {}
     ranges = list(term_ranges)
-    parameters = get_member_parameters(member) | {
-        "max_count": max_count,
-        "firsts": [terms.first for terms in ranges],
-        "lasts": [terms.last for terms in ranges],
-    }
+    parameters = get_member_parameters(member) | get_range_parameters(ranges)
+    parameters["max_count"] = max_count
     rows = await session.execute(_select_visible_counts(target), parameters)
     return {ranges[number - 1]: count for number, count in rows}
 
@@ -134,11 +132,7 @@ async def _count_visible_items(
 @cache
 def _select_visible_counts(target: SearchTarget) -> Select[int, int]:
     posting = target.posting
-    term_range = (
-        func.unnest(bindparam("firsts", type_=ARRAY(Text)), bindparam("lasts", type_=ARRAY(Text)))
-        .table_valued("first", "last", with_ordinality="number")
-        .render_derived("term_range")
-    )
+    term_range = unnest_term_ranges()
     item = (
         target.select_visible(BOUND_MEMBER)
         .with_only_columns(target.key)

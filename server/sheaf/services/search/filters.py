@@ -3,9 +3,10 @@
 from collections.abc import Collection
 from datetime import datetime, time, timedelta
 from typing import Any, get_args
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, ColumnElement, Text, any_, bindparam, select
+from sqlalchemy import ARRAY, ColumnElement, Select, Text, any_, bindparam, select
 from sqlalchemy.orm import aliased
 
 from sheaf.clock import get_current_time
@@ -75,11 +76,15 @@ def get_filter_values(member: Member, filters: SearchFilters) -> dict[str, Any]:
     return {name: value for name, value in values.items() if value}
 
 
+def select_filter_subtree() -> Select[UUID]:
+    return select(_ancestor.folder_id).where(_ancestor.ancestor_id == bindparam("ancestor_id"))
+
+
 def build_conditions(item: type[Document] | type[Folder], names: Collection[str]) -> Conditions:
     """Returns the conditions that `get_filter_values` names, with its values as parameters."""
     member = BOUND_MEMBER
     is_document = item is Document
-    subtree = select(_ancestor.folder_id).where(_ancestor.ancestor_id == bindparam("ancestor_id"))
+    subtree = select_filter_subtree()
     conditions = {
         "mine": item.created_by_id == member.id,
         "followed": follows_document(member) if is_document else follows_folder(member),

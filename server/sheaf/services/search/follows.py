@@ -3,7 +3,17 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, and_, or_, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    and_,
+    any_,
+    func,
+    or_,
+    select,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import aliased
 
@@ -56,11 +66,12 @@ def select_own_or_followed_keys(member: Member) -> CompoundSelect[Any]:
     is_own = Document.created_by_id == member.id
     # Creating a document follows it. Those rules are dropped before the lookup of their documents.
     followed_ids = _select_rule_targets(member, is_muted=False).where(
-        _rule.target_id.not_in(select(Document.id).where(is_own).correlate(None))
+        _rule.target_type == "document",
+        _rule.target_id.not_in(select(Document.id).where(is_own).correlate(None)),
     )
     keys = select(Document.search_key).correlate(None)
     return union_all(
         keys.where(is_own),
-        keys.where(Document.id.in_(followed_ids)),
+        keys.where(Document.id == any_(func.array(followed_ids.scalar_subquery()))),
         keys.where(_follows_through_folder(member)),
     )

@@ -5,7 +5,7 @@ from pathlib import PurePosixPath
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, any_, bindparam, delete, insert, select, text
+from sqlalchemy import Result, bindparam, delete, insert, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.index_entry import IndexEntry, build_index_entry
@@ -20,6 +20,31 @@ from sheaf.services.search.targets import DOCUMENTS, FOLDERS, SearchTarget
 # A longer text is tokenized in a thread, so that it does not block the event loop.
 MAX_INLINE_TEXT_LENGTH = 8_000
 
+# The lock orders the writers of one document, and each reads what the last one committed.
+LOCK_STATEMENT = (
+    select(Document.company_id, Document.search_key, Document.title, Document.current_version)
+    .where(Document.id == bindparam("document_id"))
+    .with_for_update(key_share=True)
+)
+CONTENT_STATEMENT = (
+    select(
+        Version.content_text,
+        StoredFile.name,
+        StoredFile.text,
+        StoredFile.page_offsets,
+        StoredFile.ocr_pages,
+    )
+    .outerjoin(StoredFile, StoredFile.id == Version.file_ref)
+    .where(Version.document_id == bindparam("document_id"), Version.number == bindparam("number"))
+)
+COMMENTS_STATEMENT = (
+    select(Comment.id, Comment.body, Comment.suggested_text)
+    .where(Comment.document_id == bindparam("document_id"), Comment.deleted_at.is_(None))
+    .order_by(Comment.created_at)
+)
+
+SELECT_POSTINGS_SQL = "SELECT term, weight, neighbors FROM {table} WHERE key = :key"
+DELETE_POSTINGS_SQL = "DELETE FROM {table} WHERE key = :key AND term = ANY(:terms)"
 INSERT_POSTINGS_SQL = """
     INSERT INTO {table} (company_id, key, term, weight, neighbors)
     SELECT :company_id, :key, * FROM unnest(
@@ -30,12 +55,7 @@ INSERT_POSTINGS_SQL = """
 
 async def write_document_index(session: AsyncSession, document_id: UUID) -> UUID | None:
     """Returns the document's `company_id`, or None for a document that has been purged."""
-    # The lock orders the writers of one document, and each reads what the last one committed.
-    locked = await session.execute(
-        select(Document.company_id, Document.search_key, Document.title, Document.current_version)
-        .where(Document.id == document_id)
-        .with_for_update(key_share=True)
-    )
+    locked = await session.execute(LOCK_STATEMENT, {"document_id": document_id})
     if (document := locked.one_or_none()) is None:
         return None
     sources = await _load_content(session, document_id, document.current_version, document.title)
@@ -61,20 +81,10 @@ async def index_folder(session: AsyncSession, folder: Folder) -> None:
 async def _load_content(
     session: AsyncSession, document_id: UUID, version_number: int, title: str
 ) -> list[SourceText]:
-    statement = (
-        select(
-            Version.content_text,
-            StoredFile.name,
-            StoredFile.text,
-            StoredFile.page_offsets,
-            StoredFile.ocr_pages,
-        )
-        .outerjoin(StoredFile, StoredFile.id == Version.file_ref)
-        .where(Version.document_id == document_id, Version.number == version_number)
+    rows = await session.execute(
+        CONTENT_STATEMENT, {"document_id": document_id, "number": version_number}
     )
-    content_text, file_name, file_text, page_offsets, ocr_pages = (
-        await session.execute(statement)
-    ).one()
+    content_text, file_name, file_text, page_offsets, ocr_pages = rows.one()
     if file_name is None:
         return [SourceText("text", content_text or "")]
     sources = [SourceText("text", file_text or "", page_offsets, ocr_pages)]
@@ -86,11 +96,7 @@ async def _load_content(
 
 
 async def _load_comments(session: AsyncSession, document_id: UUID) -> list[SourceText]:
-    comments = await session.execute(
-        select(Comment.id, Comment.body, Comment.suggested_text)
-        .where(Comment.document_id == document_id, Comment.deleted_at.is_(None))
-        .order_by(Comment.created_at)
-    )
+    comments = await session.execute(COMMENTS_STATEMENT, {"document_id": document_id})
     return [
         SourceText("comment", f"{body}\n{suggested_text or ''}", comment_id=comment_id)
         for comment_id, body, suggested_text in comments
@@ -120,25 +126,20 @@ async def _write_postings(
     postings: dict[str, Posting],
 ) -> None:
     """Rewrites only the postings that changed."""
-    model = target.posting
-    rows = await session.execute(
-        select(model.term, model.weight, model.neighbors).where(model.key == key)
-    )
-    stored = {term: (weight, neighbors) for term, weight, neighbors in rows}
+
+    async def execute_sql(template: str, **parameters: Any) -> Result[Any]:
+        statement = text(template.format(table=target.posting.__tablename__))
+        return await session.execute(statement, parameters | {"key": key})
+
+    rows = await execute_sql(SELECT_POSTINGS_SQL)
+    stored = {term: (weight, neighbors) for term, weight, neighbors in rows.all()}
     if outdated_terms := [term for term in stored if stored[term] != postings.get(term)]:
-        terms = bindparam("terms", outdated_terms, type_=ARRAY(Text))
-        await session.execute(
-            delete(model)
-            .where(model.company_id == company_id, model.term == any_(terms), model.key == key)
-            .execution_options(synchronize_session=False)
-        )
+        await execute_sql(DELETE_POSTINGS_SQL, terms=outdated_terms)
     if new_terms := [term for term in postings if stored.get(term) != postings[term]]:
-        parameters = {
-            "company_id": company_id,
-            "key": key,
-            "terms": new_terms,
-            "weights": [postings[term].weight for term in new_terms],
-            "neighbors": [postings[term].neighbors for term in new_terms],
-        }
-        statement = text(INSERT_POSTINGS_SQL.format(table=model.__tablename__))
-        await session.execute(statement, parameters)
+        await execute_sql(
+            INSERT_POSTINGS_SQL,
+            company_id=company_id,
+            terms=new_terms,
+            weights=[postings[term].weight for term in new_terms],
+            neighbors=[postings[term].neighbors for term in new_terms],
+        )

@@ -17,15 +17,16 @@ from sheaf.services.search.plan import (
     list_requirements,
     list_term_ranges,
 )
+from sheaf.services.search.pruning import fetch_pruned_hits
 from sheaf.services.search.ranking import TIER_STEP, select_best_hits
 from sheaf.services.search.ranking_inputs import build_ranking_inputs
 from sheaf.services.search.targets import DOCUMENTS, FOLDERS, SearchTarget
 from sheaf.services.search.term_counts import IndexStatistics, load_index_statistics
 
 # Every counted hit is checked against the access rules, and a phrase hit against its text.
-MAX_COUNT = 500
-MAX_PHRASE_COUNT = 200
-MANY_POSTINGS = 1500
+MAX_COUNT = 300
+MAX_PHRASE_COUNT = 100
+MANY_POSTINGS = 1000
 
 SeenKeys = Mapping[SearchTarget, Sequence[Any]]
 
@@ -108,7 +109,12 @@ async def find_matches(
         parameters |= {"count_limit": max_count + 1, "page_size": limit}
         if seen_keys:
             parameters["seen_keys"] = seen_keys[target]
-        rows = (await session.execute(select_best_hits(target, shape), parameters)).all()
+        rows = None
+        if has_many_postings and sort == "relevance":
+            counts = prepared.statistics.counts
+            rows = await fetch_pruned_hits(session, member, plan, counts, shape, parameters)
+        if rows is None:
+            rows = (await session.execute(select_best_hits(target, shape), parameters)).all()
         matches += [Match(row.rank, target, row.key) for row in rows]
         hit_count += rows[0].hit_count if rows else 0
     matches.sort(key=lambda match: match.rank, reverse=True)

@@ -1,8 +1,8 @@
 """The ranking statement: score every posting, sort, then check the items in rank order.
 
-The statement has no join for the planner to misestimate. Sets of keys are hashed subqueries, and
+It has no join for the planner to misestimate. Sets of keys are hashed subqueries, and
 items are read through lateral subqueries, which stop once the caller has enough hits.
-Every hit passes `SearchTarget.select_visible`; `_select_scope` only saves work before that.
+Every hit passes `SearchTarget.select_visible`; `prefilters` only saves work before that.
 """
 
 from dataclasses import dataclass
@@ -12,7 +12,7 @@ from typing import Any
 from sqlalchemy import (
     BigInteger,
     ColumnElement,
-    CompoundSelect,
+    FromClause,
     Integer,
     Select,
     Subquery,
@@ -27,21 +27,16 @@ from sqlalchemy import (
     or_,
     select,
     true,
-    union_all,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 
 from sheaf.models.documents import Document
-from sheaf.services.access import (
-    select_folder_role,
-    select_granted_document_ids,
-    select_visible_folder_ids,
-)
 from sheaf.services.member_parameters import BOUND_MEMBER
 from sheaf.services.search.filters import Conditions, build_conditions
 from sheaf.services.search.follows import select_own_or_followed_keys
+from sheaf.services.search.prefilters import has_rare_word, is_in_scope, select_scope
 from sheaf.services.search.ranking_inputs import BRANCH_COLUMNS, StatementShape
-from sheaf.services.search.targets import DOCUMENTS, SearchTarget
+from sheaf.services.search.targets import SearchTarget
 
 # A rank is its tier times TIER_STEP, plus the score or the update time in microseconds.
 TIER_STEP = 10**17
@@ -66,7 +61,7 @@ class RankingBuilder:
             .limit(1)
             .lateral("item")
         )
-        statement = select(candidate.c.key, candidate.c.rank).join(item, true())
+        statement = select(candidate).join(item, true())
         for check in self._select_text_checks(item.c[0]):
             statement = statement.join(check.lateral(), true())
         return statement.order_by(candidate.c.rank.desc())
@@ -81,7 +76,7 @@ class RankingBuilder:
     def _rank_all_items(self) -> Select[*tuple[Any, ...]]:
         item = self.target.item
         if self.shape.has_many_postings:
-            source = self._select_scope(Document.updated_at).subquery("scope")
+            source = select_scope(self.shape.filter_names, Document.updated_at).subquery("scope")
         else:
             conditions = [item.company_id == BOUND_MEMBER.company_id]
             if self.shape.is_single_item:
@@ -102,70 +97,74 @@ class RankingBuilder:
             is_own = self._is_own_or_followed(match)
             tier = case((is_partial, PARTIAL_TIER), (is_own, OWN_TIER), else_=COMPLETE_TIER)
         required_mask = bindparam("required_mask", type_=Integer)
-        return select(match.c.key, (tier * literal(TIER_STEP) + value).label("rank")).where(
+        statement = select(match.c.key, (tier * literal(TIER_STEP) + value).label("rank")).where(
             match.c.mask != 0,
             match.c.mask.bitwise_and(required_mask) == required_mask,
             self._is_unseen(match.c.key),
         )
+        if self.shape.reads_best_postings:
+            return statement.add_columns(func.sum(match.c.read_count).over().label("read_count"))
+        return statement
 
     def _group_postings(self) -> Subquery:
-        model = self.target.posting
         arrays: list[Any] = [
             bindparam(name, type_=ARRAY(type_)) for name, type_ in BRANCH_COLUMNS.items()
         ]
         branch = func.unnest(*arrays).table_valued(*BRANCH_COLUMNS).render_derived("branch")
-        conditions = [
-            model.company_id == BOUND_MEMBER.company_id,
-            model.term.between(branch.c.first_term, branch.c.last_term),
+        posting = self._select_postings(branch).lateral("posting")
+        exact_score = func.sum(posting.c.weight * branch.c.exact_factor)
+        approximate_score = func.max(posting.c.weight * branch.c.approximate_factor)
+        columns = [
+            (exact_score + approximate_score).label("score"),
+            func.bit_or(branch.c.requirement_bit, type_=Integer).label("mask"),
         ]
-        if self.shape.has_phrases:
-            conditions.append(
-                model.neighbors.bitwise_and(branch.c.neighbor_bits) == branch.c.neighbor_bits
-            )
-        if self.shape.is_single_item:
-            conditions.append(model.key == bindparam("item_key"))
-        if self.shape.has_many_postings:
-            conditions.append(self._is_in_scope(model.key))
-        posting = select(model.key, model.weight).where(*conditions).offset(0).lateral("posting")
-        score = func.sum(posting.c.weight * branch.c.exact_factor) + func.max(
-            posting.c.weight * branch.c.approximate_factor
-        )
-        mask = func.bit_or(branch.c.requirement_bit, type_=Integer)
+        if self.shape.reads_best_postings:
+            columns += [
+                func.bool_or(posting.c.is_own).label("is_own"),
+                func.count().label("read_count"),
+            ]
         return (
-            select(posting.c.key, score.label("score"), mask.label("mask"))
+            select(posting.c.key, *columns)
             .select_from(branch.join(posting, true()))
             .group_by(posting.c.key)
             .subquery("match")
+        )
+
+    def _select_postings(self, branch: FromClause) -> Select[*tuple[Any, ...]]:
+        model = self.target.posting
+        statement = select(model.key, model.weight).where(
+            model.company_id == BOUND_MEMBER.company_id,
+            model.term.between(branch.c.first_term, branch.c.last_term),
+        )
+        if self.shape.has_phrases:
+            bits = branch.c.neighbor_bits
+            statement = statement.where(model.neighbors.bitwise_and(bits) == bits)
+        if self.shape.is_single_item:
+            statement = statement.where(model.key == bindparam("item_key"))
+        if self.shape.has_many_postings:
+            statement = statement.where(is_in_scope(model.key, self.shape.filter_names))
+        if self.shape.needs_rare_word:
+            statement = statement.where(has_rare_word(model.key))
+        if not self.shape.reads_best_postings:
+            return statement.offset(0)
+        is_own = model.key.in_(select_own_or_followed_keys(BOUND_MEMBER)).label("is_own")
+        return (
+            statement.add_columns(is_own)
+            .where(self._is_unseen(model.key))
+            .order_by(is_own.desc(), model.weight.desc())
+            .limit(bindparam("posting_limit"))
         )
 
     def _look_up(self, match: Subquery, column: ColumnElement[Any]) -> ColumnElement[Any]:
         return select(column).where(self.target.key == match.c.key).scalar_subquery()
 
     def _is_own_or_followed(self, match: Subquery) -> ColumnElement[bool]:
+        if self.shape.reads_best_postings:
+            return match.c.is_own
         if self.shape.has_many_postings:
             return match.c.key.in_(select_own_or_followed_keys(BOUND_MEMBER))
         is_own = self.target.item.created_by_id == BOUND_MEMBER.id
         return self._look_up(match, or_(is_own, self.target.is_followed(BOUND_MEMBER)))
-
-    def _is_in_scope(self, key: Any) -> ColumnElement[bool]:
-        # IS TRUE makes the subquery a hashed filter; a bare IN would be planned as a join.
-        is_in_scope: ColumnElement[bool] = key.in_(self._select_scope()).is_(true())
-        if self.shape.filter_names:
-            return is_in_scope
-        root_role = select_folder_role(BOUND_MEMBER, BOUND_MEMBER.company.root_folder_id)
-        return or_(root_role.is_not(None), is_in_scope)
-
-    def _select_scope(self, *columns: Any) -> CompoundSelect[*tuple[Any, ...]]:
-        """A superset of the visible documents that pass the filters, read from indexes."""
-        folder_ids = func.array(select_visible_folder_ids(BOUND_MEMBER).scalar_subquery())
-        documents = select(DOCUMENTS.key, *columns).where(*self._build_filter_conditions())
-        return union_all(
-            documents.where(Document.folder_id == any_(folder_ids)),
-            documents.where(
-                Document.id.in_(select_granted_document_ids(BOUND_MEMBER)),
-                Document.folder_id.not_in(select_visible_folder_ids(BOUND_MEMBER)),
-            ),
-        )
 
     def _select_text_checks(self, key: Any) -> list[Select[Any]]:
         """Each statement returns one row for an item that passes, and none otherwise."""
@@ -210,7 +209,7 @@ def select_best_hits(target: SearchTarget, shape: StatementShape) -> Select[*tup
     """Selects the best `page_size` hits, each with `hit_count`, which stops at `count_limit`."""
     hit = select_hits(target, shape).limit(bindparam("count_limit")).subquery("hit")
     return (
-        select(hit.c.key, hit.c.rank, func.count().over().label("hit_count"))
+        select(hit, func.count().over().label("hit_count"))
         .order_by(hit.c.rank.desc(), hit.c.key.desc())
         .limit(bindparam("page_size"))
     )

@@ -1,5 +1,6 @@
 """What the ranking statement takes: a shape, which selects the SQL, and execution parameters."""
 
+from collections.abc import Collection
 from typing import Any, NamedTuple
 
 from sqlalchemy import Integer, Text
@@ -9,7 +10,7 @@ from sheaf.models.companies import Member
 from sheaf.schemas.search import SearchFilters, SearchSort
 from sheaf.services.member_parameters import get_member_parameters
 from sheaf.services.search.filters import get_filter_values
-from sheaf.services.search.plan import QueryPlan
+from sheaf.services.search.plan import QueryPlan, TermRange
 
 BRANCH_COLUMNS = {
     "first_term": Text,
@@ -29,12 +30,23 @@ class StatementShape(NamedTuple):
     sort: SearchSort = "relevance"
     # With many postings, building sets of documents is cheaper than looking each document up.
     has_many_postings: bool = False
+    # Reads only the `posting_limit` best postings of each branch. Hits then have `read_count`.
+    reads_best_postings: bool = False
+    # Ranks only the documents that have a term in the ranges of `get_range_parameters`.
+    needs_rare_word: bool = False
     is_single_item: bool = False
 
 
 def get_phrase_pattern(phrase: Phrase) -> str:
     """Normalized words hold only letters and digits, so none needs escaping for LIKE."""
     return f"% {' '.join(phrase.words)}{'' if phrase.is_prefix else ' '}%"
+
+
+def get_range_parameters(term_ranges: Collection[TermRange]) -> dict[str, list[str]]:
+    return {
+        "firsts": [terms.first for terms in term_ranges],
+        "lasts": [terms.last for terms in term_ranges],
+    }
 
 
 def build_ranking_inputs(

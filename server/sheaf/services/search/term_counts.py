@@ -9,6 +9,7 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.services.search.plan import MAX_PREFIX_POSTINGS, TermCounts, TermRange
+from sheaf.services.search.ranking_inputs import get_range_parameters
 
 # A large count is slow to take, and a stale one moves a score by too little to matter.
 MIN_CACHED_COUNT = 2000
@@ -51,10 +52,8 @@ async def load_index_statistics(
     if not term_ranges:
         return IndexStatistics(TermCounts(0, {}), set(), set())
     cached = {terms: _get_cached_count(company_id, terms) for terms in (None, *term_ranges)}
-    parameters = {
+    parameters = get_range_parameters(term_ranges) | {
         "company_id": company_id,
-        "firsts": [terms.first for terms in term_ranges],
-        "lasts": [terms.last for terms in term_ranges],
         "row_limits": [0 if cached[terms] else _get_row_limit(terms) for terms in term_ranges],
         "document_limit": 0 if cached[None] else None,
     }
