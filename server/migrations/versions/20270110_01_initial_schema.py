@@ -35,6 +35,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("company_pkey")),
     )
     op.create_table(
+        "document_posting",
+        sa.Column("key", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("term", sa.Text(collation="C"), nullable=False),
+        sa.Column("weight", sa.SmallInteger(), nullable=False),
+        sa.Column("neighbors", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("company_id", "term", "key", name=op.f("document_posting_pkey")),
+    )
+    op.create_index(op.f("document_posting_key_index"), "document_posting", ["key"], unique=False)
+    op.create_table(
         "job",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("queue", sa.Text(), nullable=False),
@@ -334,6 +344,13 @@ def upgrade() -> None:
         ["target_id", "member_id"],
         unique=False,
         postgresql_where=sa.text("muted"),
+    )
+    op.create_index(
+        "follow_rule_search_index",
+        "follow_rule",
+        ["member_id", "target_type"],
+        unique=False,
+        postgresql_include=["target_id", "enabled", "muted"],
     )
     op.create_index(op.f("follow_rule_target_id_index"), "follow_rule", ["target_id"], unique=False)
     op.create_table(
@@ -819,22 +836,6 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("key", "position", name=op.f("document_passage_pkey")),
     )
-    op.create_table(
-        "document_posting",
-        sa.Column("key", sa.Integer(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("term", sa.Text(collation="C"), nullable=False),
-        sa.Column("weight", sa.SmallInteger(), nullable=False),
-        sa.Column("neighbors", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["key"],
-            ["document.search_key"],
-            name=op.f("document_posting_key_fkey"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("company_id", "term", "key", name=op.f("document_posting_pkey")),
-    )
-    op.create_index(op.f("document_posting_key_index"), "document_posting", ["key"], unique=False)
     op.create_table(
         "external_share",
         sa.Column("id", sa.Uuid(), nullable=False),

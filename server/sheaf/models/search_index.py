@@ -32,7 +32,9 @@ class DocumentPosting(PostingColumns, Base):
         Index(None, "key"),
     )
 
-    key: Mapped[int] = mapped_column(ForeignKey("document.search_key", ondelete="CASCADE"))
+    # `Document.search_key`. A trigger deletes the rows with their document, because a foreign key
+    # would be checked for each of a save's hundreds of rows.
+    key: Mapped[int]
 
 
 class FolderPosting(PostingColumns, Base):

@@ -127,7 +127,7 @@ async def _write_postings(
 ) -> None:
     """Rewrites only the postings that changed."""
 
-    async def execute_sql(template: str, **parameters: Any) -> Result[Any]:
+    async def execute_sql(template: str, **parameters: Any) -> Result[*tuple[Any, ...]]:
         statement = text(template.format(table=target.posting.__tablename__))
         return await session.execute(statement, parameters | {"key": key})
 

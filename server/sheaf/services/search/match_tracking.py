@@ -14,8 +14,9 @@ from sqlalchemy.orm import joinedload
 from sheaf.content.query_parser import parse_query
 from sheaf.models.comments import Comment
 from sheaf.models.companies import Member
-from sheaf.models.documents import Document
+from sheaf.models.documents import Document, Version
 from sheaf.models.events import Event
+from sheaf.models.files import StoredFile
 from sheaf.models.follow_rules import FollowRule
 from sheaf.models.search import SavedSearch, SearchMatch
 from sheaf.models.search_index import DocumentPosting
@@ -72,13 +73,20 @@ async def update_matches(session: AsyncSession, document_id: UUID) -> None:
     if not authors:
         return
     actor_id = await _get_last_actor_id(session, document)
+    is_import = actor_id == document.updated_by_id and await _is_imported(session, document)
     rows = [
-        {"saved_search_id": search_id, "document_key": key, "is_new": member_id != actor_id}
+        {
+            "saved_search_id": search_id,
+            "document_key": key,
+            "is_new": member_id != actor_id and not is_import,
+        }
         for search_id, member_id in authors.items()
     ]
     started_ids = await session.scalars(
         insert(SearchMatch).on_conflict_do_nothing().returning(SearchMatch.saved_search_id), rows
     )
+    if is_import:
+        return
     followed_ids = await session.scalars(
         select(FollowRule.target_id)
         .where(FollowRule.target_id.in_(started_ids.all()), FollowRule.enabled)
@@ -154,3 +162,15 @@ async def _get_last_actor_id(session: AsyncSession, document: Document) -> UUID:
         .limit(1)
     )
     return commenter_id or document.updated_by_id
+
+
+async def _is_imported(session: AsyncSession, document: Document) -> bool:
+    """The import command notifies nobody."""
+    if document.current_version > 1:
+        return False
+    statement = (
+        select(StoredFile.is_imported)
+        .join(Version, Version.file_ref == StoredFile.id)
+        .where(Version.document_id == document.id)
+    )
+    return bool(await session.scalar(statement))

@@ -43,7 +43,7 @@ async def search_items(
         segments = [part for hit in hits for part in hit.title_segments + hit.snippet_segments]
         texts = [segment.text for segment in segments if segment.is_match]
         corrected_query = build_corrected_text(request.q, prepared.query, texts)
-    if found.hit_count > len(found.matches):
+    if found.is_count_capped or found.hit_count > len(found.matches):
         next_cursor = await store_page(session, member, position, found.matches)
     total_count = position.seen_count + found.hit_count
     return SearchResults(

@@ -1,0 +1,97 @@
+from datetime import timedelta
+
+import pytest
+
+from sheaf.clock import get_current_time
+from tests.support.search import follow, update_document
+
+pytestmark = pytest.mark.usefixtures("ranking_mode")
+
+
+@pytest.fixture
+async def folder(owner, liam):
+    folder = await owner.create_folder("Shared")
+    await owner.grant_role(liam, "edit", folder)
+    return folder
+
+
+async def list_groups(search, query, **params):
+    return [(hit["title"], hit["group"]) for hit in (await search(query, **params))["items"]]
+
+
+async def test_title_of_stop_words_comes_first(owner, search_titles):
+    await owner.create_document("IT policy", f"<p>{'Laptops are encrypted. ' * 400}</p>")
+    await owner.create_document("Italy trip", "<p>Book it. Pay it. Enjoy it.</p>")
+    await owner.create_document("Notes", f"<p>{'it ' * 30}</p>")
+    assert (await search_titles("IT"))[0] == "IT policy"
+
+
+@pytest.mark.parametrize("query", ["INV-2024-0017", "2024-0017", "0017"])
+async def test_identifier_comes_ahead_of_its_neighbor(owner, search_titles, query):
+    await owner.create_document("Expected", "<p>INV-2024-0017</p>")
+    await owner.create_document("Neighbor", "<p>INV-2024-0018</p>")
+    assert (await search_titles(query))[0] == "Expected"
+
+
+async def test_title_match_outranks_a_text_match(owner, search_titles):
+    await owner.create_document("Warranty", "<p>Two years</p>")
+    await owner.create_document("Notes", "<p>Ask about warranty</p>")
+    assert await search_titles("warranty") == ["Warranty", "Notes"]
+
+
+async def test_whole_word_outranks_a_completion(owner, search_titles):
+    await owner.create_document("Whole", "<p>plan</p>")
+    await owner.create_document("Completions", "<p>planet plant plane plank</p>")
+    assert await search_titles("plan") == ["Whole", "Completions"]
+
+
+async def test_own_document_outranks_a_better_match(owner, liam, folder, search):
+    await liam.create_document("Notes", "<p>budget</p>", folder)
+    for _ in range(4):
+        await owner.create_document("Budget", "<p>budget budget</p>", folder)
+    groups = await list_groups(search, "budget", by=liam, limit=2)
+    assert groups == [("Notes", "yours"), ("Budget", "other")]
+
+
+async def test_document_followed_through_a_folder_comes_first(owner, liam, folder, search):
+    followed = await owner.create_folder("Followed", folder)
+    await owner.create_document(
+        "Notes", "<p>budget</p>", await owner.create_folder("Deep", followed)
+    )
+    await owner.create_document("Budget", "<p>budget</p>", folder)
+    await follow(liam, "folder", followed)
+    assert await list_groups(search, "budget", by=liam) == [("Notes", "yours"), ("Budget", "other")]
+
+
+async def test_directly_followed_document_comes_first(owner, liam, folder, search):
+    await follow(liam, "document", await owner.create_document("Notes", "<p>budget</p>", folder))
+    await owner.create_document("Budget", "<p>budget</p>", folder)
+    assert await list_groups(search, "budget", by=liam) == [("Notes", "yours"), ("Budget", "other")]
+
+
+async def test_document_in_a_muted_subfolder_is_not_followed(owner, liam, folder, search):
+    muted = await owner.create_folder("Logs", folder)
+    await owner.create_document("Budget", folder=muted)
+    await follow(liam, "folder", folder)
+    await follow(liam, "folder", muted, muted=True)
+    assert await list_groups(search, "budget", by=liam) == [("Budget", "other")]
+
+
+async def test_partial_match_comes_last_even_when_own(owner, liam, folder, search):
+    await liam.create_document("Payment", "<p>payment</p>", folder)
+    await owner.create_document("Notes", "<p>terms of payment</p>", folder)
+    groups = await list_groups(search, "payment terms", by=liam)
+    assert groups == [("Notes", "other"), ("Payment", "partial")]
+
+
+async def test_stop_word_in_a_title_makes_no_hit(owner, search_titles):
+    await owner.create_document("The menu")
+    await owner.create_document("Budget")
+    assert await search_titles("the budget") == ["Budget"]
+
+
+async def test_date_sort_puts_the_newest_first(runtime, owner, search_titles):
+    await owner.create_document("Notes", "<p>budget</p>")
+    older = await owner.create_document("Budget", "<p>budget</p>")
+    await update_document(runtime, older, updated_at=get_current_time() - timedelta(days=1))
+    assert await search_titles("budget", sort="date") == ["Notes", "Budget"]
