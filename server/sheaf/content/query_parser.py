@@ -8,6 +8,8 @@ from sheaf.content.tokenizer import Token, is_unspaced, tokenize
 from sheaf.content.word_forms import MIN_PREFIX_LENGTH, STOP_WORDS, list_completion_stems
 
 MAX_QUERY_LENGTH = 500
+# After other words, so that "payment te" already finds "payment terms" in a text.
+MIN_LATER_PREFIX_LENGTH = 2
 
 # Phone keyboards type typographic quotation marks. A phrase that is not closed yet runs to the end.
 QUOTES = '"“”„«»＂「」'
@@ -27,15 +29,12 @@ class QueryWord:
     start: int
     end: int
     is_prefix: bool = False
+    # A prefix that is too short for this matches in titles only.
+    is_text_prefix: bool = False
     # A stop word beside other words adds to a title's score, but no match requires it.
     is_optional: bool = False
     # The terms that typo correction matches beside `term`.
     corrected_terms: tuple[str, ...] = ()
-
-    @property
-    def is_text_prefix(self) -> bool:
-        """A shorter prefix matches in titles only."""
-        return self.is_prefix and (len(self.word) >= MIN_PREFIX_LENGTH or is_unspaced(self.word))
 
     @property
     def completion_stems(self) -> set[str]:
@@ -121,14 +120,16 @@ def is_bigram(token: Token | QueryWord) -> bool:
 
 def _build_words(tokens: list[Token], query_length: int, *, has_phrases: bool) -> list[QueryWord]:
     has_content = has_phrases or any(token.word not in STOP_WORDS for token in tokens)
-    words_by_term = {
-        token.term: QueryWord(
+    min_prefix_length = MIN_PREFIX_LENGTH if len(tokens) == 1 else MIN_LATER_PREFIX_LENGTH
+    words_by_term = {}
+    for token in tokens:
+        # A single unspaced character is indexed as the start of a bigram.
+        is_character = is_unspaced(token.word) and not is_bigram(token)
+        is_prefix = is_character or (token.end == query_length and not is_bigram(token))
+        words_by_term[token.term] = QueryWord(
             *token,
-            # A single unspaced character is indexed as the start of a bigram.
-            is_prefix=not is_bigram(token)
-            and (token.end == query_length or is_unspaced(token.word)),
+            is_prefix=is_prefix,
+            is_text_prefix=is_character or (is_prefix and len(token.word) >= min_prefix_length),
             is_optional=has_content and token.word in STOP_WORDS,
         )
-        for token in tokens
-    }
     return list(words_by_term.values())

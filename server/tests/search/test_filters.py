@@ -5,7 +5,8 @@ import time_machine
 from sqlalchemy import update
 
 from sheaf.models.companies import Member
-from tests.support.search import follow, update_document
+from tests.support.activity import follow_item
+from tests.support.search import update_document
 
 pytestmark = pytest.mark.usefixtures("ranking_mode")
 
@@ -18,7 +19,7 @@ async def contracts(runtime, owner, liam):
     own = await liam.create_document("Own report", folder=folder)
     await update_document(runtime, own, approval_status="approved")
     subfolder = await owner.create_folder("Signed", folder)
-    await follow(liam, "folder", subfolder)
+    await follow_item(liam, subfolder)
     old = await owner.create_document("Old report", folder=subfolder)
     await update_document(runtime, old, updated_at=datetime(2020, 5, 1, 12, tzinfo=UTC))
     await owner.upload_document("report.pdf", b"%PDF", folder)

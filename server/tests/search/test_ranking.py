@@ -3,7 +3,8 @@ from datetime import timedelta
 import pytest
 
 from sheaf.clock import get_current_time
-from tests.support.search import follow, update_document
+from tests.support.activity import follow_item, mute_item
+from tests.support.search import update_document
 
 pytestmark = pytest.mark.usefixtures("ranking_mode")
 
@@ -59,12 +60,12 @@ async def test_document_followed_through_a_folder_comes_first(owner, liam, folde
         "Notes", "<p>budget</p>", await owner.create_folder("Deep", followed)
     )
     await owner.create_document("Budget", "<p>budget</p>", folder)
-    await follow(liam, "folder", followed)
+    await follow_item(liam, followed)
     assert await list_groups(search, "budget", by=liam) == [("Notes", "yours"), ("Budget", "other")]
 
 
 async def test_directly_followed_document_comes_first(owner, liam, folder, search):
-    await follow(liam, "document", await owner.create_document("Notes", "<p>budget</p>", folder))
+    await follow_item(liam, await owner.create_document("Notes", "<p>budget</p>", folder))
     await owner.create_document("Budget", "<p>budget</p>", folder)
     assert await list_groups(search, "budget", by=liam) == [("Notes", "yours"), ("Budget", "other")]
 
@@ -72,8 +73,8 @@ async def test_directly_followed_document_comes_first(owner, liam, folder, searc
 async def test_document_in_a_muted_subfolder_is_not_followed(owner, liam, folder, search):
     muted = await owner.create_folder("Logs", folder)
     await owner.create_document("Budget", folder=muted)
-    await follow(liam, "folder", folder)
-    await follow(liam, "folder", muted, muted=True)
+    await follow_item(liam, folder)
+    await mute_item(liam, muted)
     assert await list_groups(search, "budget", by=liam) == [("Budget", "other")]
 
 
@@ -82,6 +83,11 @@ async def test_partial_match_comes_last_even_when_own(owner, liam, folder, searc
     await owner.create_document("Notes", "<p>terms of payment</p>", folder)
     groups = await list_groups(search, "payment terms", by=liam)
     assert groups == [("Notes", "other"), ("Payment", "partial")]
+
+
+async def test_two_letters_of_a_second_word_complete_a_match(owner, search):
+    await owner.create_document("Notes", "<p>payment terms</p>")
+    assert await list_groups(search, "payment te") == [("Notes", "yours")]
 
 
 async def test_stop_word_in_a_title_makes_no_hit(owner, search_titles):

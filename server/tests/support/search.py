@@ -4,7 +4,6 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
-from dev.api_user import parse_response
 from sheaf.models.documents import Document, Version
 from sheaf.models.files import StoredFile
 from sheaf.services.search import index_document
@@ -32,14 +31,3 @@ async def store_file_text(runtime, document, pages, ocr_pages=()):
             .values(text="\n".join(pages), page_offsets=offsets, ocr_pages=list(ocr_pages))
         )
         await index_document(session, UUID(document["id"]))
-
-
-async def follow(member, target_type, target, **fields):
-    triggers = ["search_match" if target_type == "search" else "new_version"]
-    body = {
-        "targetType": target_type,
-        "targetId": target["id"],
-        "triggers": triggers,
-        "enabled": True,
-    }
-    parse_response(await member.put("/follow-rules", **body | fields))

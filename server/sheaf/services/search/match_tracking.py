@@ -31,7 +31,7 @@ from sheaf.services.search.plan import (
     list_requirements,
     list_term_ranges,
 )
-from sheaf.services.search.ranking import select_hits
+from sheaf.services.search.ranking import PLANNER_SETTINGS_STATEMENT, select_hits
 from sheaf.services.search.ranking_inputs import build_ranking_inputs
 from sheaf.services.search.targets import DOCUMENTS
 
@@ -50,11 +50,13 @@ async def record_existing_matches(
     """Stores what matches a new or edited search now, so that none of it is reported as new."""
     await session.execute(delete(SearchMatch).where(SearchMatch.saved_search_id == saved_search.id))
     if built := _build_match_statement(member, saved_search, lambda _: True, document_key=None):
-        hit = built[0].subquery()
+        statement, parameters = built
+        await session.execute(PLANNER_SETTINGS_STATEMENT)
+        hit = statement.subquery()
         table = SearchMatch.metadata.tables[SearchMatch.__tablename__]
         rows = select(literal(saved_search.id), hit.c.key, false())
         columns = ["saved_search_id", "document_key", "is_new"]
-        await session.execute(insert(table).from_select(columns, rows), built[1])
+        await session.execute(insert(table).from_select(columns, rows), parameters)
 
 
 async def update_matches(session: AsyncSession, document_id: UUID) -> None:
@@ -64,13 +66,13 @@ async def update_matches(session: AsyncSession, document_id: UUID) -> None:
     if document is None or document.deleted_at is not None:
         return
     key = document.search_key
-    authors = await _find_matching_searches(session, document)
+    owner_ids = await _find_matching_searches(session, document)
     await session.execute(
         delete(SearchMatch).where(
-            SearchMatch.document_key == key, SearchMatch.saved_search_id.not_in(authors)
+            SearchMatch.document_key == key, SearchMatch.saved_search_id.not_in(owner_ids)
         )
     )
-    if not authors:
+    if not owner_ids:
         return
     actor_id = await _get_last_actor_id(session, document)
     is_import = actor_id == document.updated_by_id and await _is_imported(session, document)
@@ -80,7 +82,7 @@ async def update_matches(session: AsyncSession, document_id: UUID) -> None:
             "document_key": key,
             "is_new": member_id != actor_id and not is_import,
         }
-        for search_id, member_id in authors.items()
+        for search_id, member_id in owner_ids.items()
     ]
     started_ids = await session.scalars(
         insert(SearchMatch).on_conflict_do_nothing().returning(SearchMatch.saved_search_id), rows
@@ -140,9 +142,9 @@ def _build_match_statement(
     # Scores are not needed here, so neither are the real counts.
     plan = build_plan(requirements, TermCounts(0, dict.fromkeys(list_term_ranges(requirements), 0)))
     plan = replace(plan, branches=[branch for branch in plan.branches if has_term_in(branch.terms)])
-    filters = SearchFilters.model_validate(saved_search.filters)
     if not plan.can_match(is_complete=True):
         return None
+    filters = SearchFilters.model_validate(saved_search.filters)
     shape, parameters = build_ranking_inputs(member, query, plan, filters)
     is_single_item = document_key is not None
     shape = shape._replace(has_many_postings=not is_single_item, is_single_item=is_single_item)
