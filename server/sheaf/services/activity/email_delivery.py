@@ -168,5 +168,9 @@ async def send_due_emails(runtime: Runtime) -> None:
         async with runtime.sessions.begin() as session:
             member_ids = await _find_due_member_ids(session, mode)
         for member_id in member_ids:
-            async with runtime.sessions.begin() as session:
-                await _send_member_email(runtime, session, member_id, mode)
+            try:
+                async with runtime.sessions.begin() as session:
+                    await _send_member_email(runtime, session, member_id, mode)
+            except Exception:
+                # This member is first in line on every run, and must not hold up the others.
+                logger.exception("activity_email_error", member_id=str(member_id))
