@@ -42,7 +42,7 @@ test('acceptance 8: a step is blocked until it has its file, then reaches the su
 
   await attachFile(page);
   await findButton(page, 'Finish step 2').click();
-  await findText(superiorPage, /Mia.* finished Supplier onboarding/).click();
+  await findText(superiorPage, /Mia.* completed Supplier onboarding/).click();
   await expect(findButton(superiorPage, `Open ${PHOTO.name}`)).toBeVisible();
 });
 

@@ -3,7 +3,11 @@ import { api } from './client';
 
 export const getOpenRunsResource = () => ({ path: '/runs', params: { limit: 100 } });
 
-export const getRunResource = (id) => ({ path: `/runs/${id}` });
+/** Another member's run is not stored on the phone, as a change of superior ends access to it. */
+export const getRunResource = (id, viewerId) => ({
+  path: `/runs/${id}`,
+  isPersisted: (run) => run.member.id === viewerId,
+});
 
 /** @param {components['schemas']['RunCreate']} run */
 export const startRun = (run) => api.post('/runs', run);

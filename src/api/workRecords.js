@@ -1,17 +1,22 @@
-/** @typedef {{ from?: string, to?: string, timeZone: string }} DateRange */
+/**
+ * Only the viewer's own record is stored, as a change of superior ends access to others.
+ * @typedef {{ from?: string, to?: string, timeZone: string }} DateRange
+ */
 
 const RUNS_PER_PAGE = 20;
 
 /** @param {DateRange} range */
-export const getRecordResource = (memberId, range) => ({
+export const getRecordResource = (memberId, range, viewerId) => ({
   path: `/members/${memberId}/record`,
   params: { ...range, limit: RUNS_PER_PAGE },
+  isPersisted: memberId === viewerId,
 });
 
 /** @param {DateRange} range */
-export const getRecordSummaryResource = (memberId, range) => ({
+export const getRecordSummaryResource = (memberId, range, viewerId) => ({
   path: `/members/${memberId}/record/summary`,
   params: range,
+  isPersisted: memberId === viewerId,
 });
 
 /** @param {DateRange} range */
@@ -20,4 +25,4 @@ export const getRecordExportResource = (memberId, range) => ({
   params: range,
 });
 
-export const getTeamResource = () => ({ path: '/team' });
+export const getTeamResource = () => ({ path: '/team', isPersisted: false });

@@ -1,37 +1,48 @@
-import { randomUUID } from 'expo-crypto';
-
 import { adapters } from '../adapters/registry';
 import { getAuthorizedSource } from '../api/client';
 import { ApiError } from '../api/errors';
 import { useConnection } from '../stores/connection';
 import { useSession } from '../stores/session';
+import { hideSnackbar, showSnackbar } from '../stores/snackbar';
 
-// 60 characters take at most 240 bytes, and file systems allow 255.
-const MAX_NAME_LENGTH = 60;
+// File systems allow 255 bytes, and a character takes up to 4.
+const MAX_FILE_NAME_LENGTH = 60;
 
-/** Keeps the end of `name`, which holds the extension. */
-function getSafeFileName(name) {
-  const characters = [...name.replace(/[\\/:*?"<>|%#]|^\.+/g, '_')];
-  return characters.slice(-MAX_NAME_LENGTH).join('');
+/** Cuts a long name in the middle, which keeps its extension. */
+function toSafeFileName(name) {
+  const characters = [...name.replace(/[\\/:*?"<>|%#\p{Cc}]|^\.+/gu, '_')];
+  characters.splice(MAX_FILE_NAME_LENGTH - 12, characters.length - MAX_FILE_NAME_LENGTH);
+  return characters.join('');
+}
+
+/** Only the latest temporary file is kept, in the member's directory, which sign-out erases. */
+export async function prepareTemporaryPath(name) {
+  const directory = `${useSession.getState().membership.memberId}/cache/temporary`;
+  await adapters.fileSystem.deleteDirectory(directory);
+  return `${directory}/${toSafeFileName(name)}`;
 }
 
 /**
- * Downloads the API path `path` for one use, and deletes the previous such download.
+ * Downloads the API path `path` for one use, with Cancel in the snackbar.
  * @returns {Promise<{ uri: string, name: string, mimeType: string }>}
  */
 export async function downloadTemporaryFile(path, { name, mimeType }) {
   if (!useConnection.getState().isOnline) {
     throw new ApiError('offline', "You're offline. Connect to download this file.");
   }
-  const directory = `${useSession.getState().membership.memberId}/cache/temporary`;
-  const fileName = getSafeFileName(name);
   const { uri: url, headers } = getAuthorizedSource(path);
-  await adapters.fileSystem.deleteDirectory(directory);
-  // A new URI each time keeps the image cache from showing an earlier file of the same name.
-  const { uri } = await adapters.fileSystem
-    .downloadFile(url, `${directory}/${randomUUID()}/${fileName}`, { headers })
-    .catch(() => {
-      throw new ApiError('download_failed', "The file couldn't be downloaded. Try again.");
+  const controller = new AbortController();
+  showSnackbar(`Downloading ${name}`, { label: 'Cancel', onPress: () => controller.abort() });
+  try {
+    const { uri } = await adapters.fileSystem.downloadFile(url, await prepareTemporaryPath(name), {
+      headers,
+      signal: controller.signal,
     });
-  return { uri, name: fileName, mimeType };
+    return { uri, name, mimeType };
+  } catch {
+    if (controller.signal.aborted) throw new ApiError('cancelled', 'Cancelled');
+    throw new ApiError('download_failed', "Couldn't download the file. Check your connection.");
+  } finally {
+    hideSnackbar();
+  }
 }

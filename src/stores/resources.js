@@ -1,6 +1,6 @@
 /**
  * The cache of GET responses behind `useResource`.
- * @typedef {{ path: string, params?: object, isPersisted?: boolean }} Resource
+ * @typedef {{ path: string, params?: object, isPersisted?: boolean | ((data: any) => boolean) }} Resource
  */
 import { create } from 'zustand';
 
@@ -61,7 +61,8 @@ function storeData(resource, data, changes) {
   const key = getResourceKey(resource);
   const saved = { data, savedAt: Date.now() };
   updateEntry(key, { ...saved, error: null, isFetching: false, ...changes });
-  if (resource.isPersisted === false) return;
+  const { isPersisted = true } = resource;
+  if (!(typeof isPersisted === 'function' ? isPersisted(data) : isPersisted)) return;
   writeStoredResource(useResources.getState().scope, key, saved).catch(logStorageError);
 }
 

@@ -3,9 +3,14 @@ from datetime import datetime, timedelta
 import pytest
 import time_machine
 
-from tests.support.work import complete_run, complete_steps, create_template, post_step, start_run
-
-RECORD_ROUTES = ["record", "record/summary", "record/export"]
+from tests.support.work import (
+    complete_run,
+    complete_steps,
+    create_template,
+    get_read_status_codes,
+    post_step,
+    start_run,
+)
 
 
 @pytest.fixture(autouse=True)
@@ -41,13 +46,6 @@ async def list_run_ids(member, **params):
 
 async def get_summary(member, **params):
     return await member.get_json(f"/members/{member.id}/record/summary", **params)
-
-
-async def get_read_status_codes(viewer, member, run):
-    """The status codes of every route that reveals part of the member's record."""
-    paths = [f"/members/{member.id}/{route}" for route in RECORD_ROUTES]
-    paths += [f"/runs/{run['id']}", f"/files/{run['stepLogs'][-1]['file']['ref']}"]
-    return {(await viewer.get(path)).status_code for path in paths}
 
 
 async def test_member_and_every_superior_read_record(owner, liam, mia, template):

@@ -1,5 +1,6 @@
 """Creates templates and runs through the API."""
 
+RECORD_ROUTES = ["record", "record/summary", "record/export"]
 STEPS = [
     {"title": "Check the register", "guidance": "Look for overdue filings."},
     {"title": "Collect bank details", "needsAttachment": True},
@@ -36,3 +37,10 @@ async def complete_run(member, template, **step_fields):
 
 async def get_run(member, run):
     return await member.get_json(f"/runs/{run['id']}")
+
+
+async def get_read_status_codes(viewer, member, run):
+    """The status codes of every route that reveals part of the member's record."""
+    paths = [f"/members/{member.id}/{route}" for route in RECORD_ROUTES]
+    paths += [f"/runs/{run['id']}", f"/files/{run['stepLogs'][-1]['file']['ref']}"]
+    return {(await viewer.get(path)).status_code for path in paths}

@@ -11,7 +11,7 @@ const MAX_NOTE_LENGTH = 1000;
 const COUNTER_START_LENGTH = 900;
 
 /** `form` is the result of `useStepForm`. */
-export function CurrentStepCard({ form, onLayout }) {
+export function CurrentStepCard({ form, onFocus, onLayout }) {
   const styles = useStyles();
   const { step, note, isLocked } = form;
   return (
@@ -31,6 +31,7 @@ export function CurrentStepCard({ form, onLayout }) {
         maxLength={MAX_NOTE_LENGTH}
         multiline
         onChangeText={form.setNote}
+        onFocus={onFocus}
         placeholder="Note what you did (required)"
         readOnly={isLocked}
         value={note}

@@ -3,7 +3,6 @@ import { useAction } from '../../hooks/useAction';
 import { createStyles, sizes } from '../../theme';
 import { ListRow } from '../ui/ListRow';
 import { Pill, PillRow } from '../ui/Pill';
-import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { openAttachment } from './openAttachment';
@@ -11,14 +10,11 @@ import { StepMarker } from './StepMarker';
 
 function AttachmentButton({ file }) {
   const styles = useStyles();
-  const [openFile, isOpening] = useAction(() => openAttachment(file));
+  const [openFile] = useAction(() => openAttachment(file));
   return (
-    <>
-      <Touchable aria-label={`Open ${file.name}`} onPress={openFile} style={styles.attachment}>
-        <Pill icon="paperclip" label={file.name} />
-      </Touchable>
-      {isOpening ? <Spinner size={14} /> : null}
-    </>
+    <Touchable aria-label={`Open ${file.name}`} onPress={openFile} style={styles.attachment}>
+      <Pill icon="paperclip" label={file.name} />
+    </Touchable>
   );
 }
 

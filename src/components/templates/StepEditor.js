@@ -3,10 +3,8 @@ import { View } from 'react-native';
 import { createStyles, spacing } from '../../theme';
 import { StepMarker } from '../runs/StepMarker';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { Switch } from '../ui/Switch';
-import { Text } from '../ui/Text';
+import { SwitchRow } from '../ui/SwitchRow';
 import { TextField } from '../ui/TextField';
 
 /** One step of the builder. A missing `onMoveUp`, `onMoveDown` or `onRemove` disables its button. */
@@ -65,17 +63,12 @@ export function StepEditor({
         placeholder="How to do it well"
         value={step.guidance}
       />
-      <View style={styles.row}>
-        <Icon name="paperclip" size={20} />
-        <Text aria-hidden style={[styles.fill, styles.switchLabel]}>
-          Needs an attachment
-        </Text>
-        <Switch
-          label={`Step ${order} needs an attachment`}
-          onValueChange={(needsAttachment) => onChange({ needsAttachment })}
-          value={step.needsAttachment}
-        />
-      </View>
+      <SwitchRow
+        icon="paperclip"
+        label="Needs an attachment"
+        onValueChange={(needsAttachment) => onChange({ needsAttachment })}
+        value={step.needsAttachment}
+      />
     </Card>
   );
 }
@@ -85,5 +78,4 @@ const useStyles = createStyles(() => ({
   row: { alignItems: 'center', flexDirection: 'row', marginRight: -10 },
   fill: { flex: 1 },
   guidance: { minHeight: 64 },
-  switchLabel: { marginLeft: spacing.gap },
 }));

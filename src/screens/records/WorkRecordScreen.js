@@ -19,13 +19,12 @@ import { RecordSummaryCard } from '../../components/records/RecordSummaryCard';
 import { followOrEditRule } from '../../components/reminders/following';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
-import { Spinner } from '../../components/ui/Spinner';
 import { useAction } from '../../hooks/useAction';
 import { downloadTemporaryFile } from '../../offline/temporaryDownload';
 import { combineResources } from '../../stores/combineResources';
 import { getResourceKey } from '../../stores/resources';
+import { useMembership } from '../../stores/session';
 import { useResource } from '../../stores/useResource';
-import { createStyles, sizes } from '../../theme';
 
 function groupByMonth(runs) {
   const sections = [];
@@ -52,7 +51,6 @@ function FollowButton({ member, isFollowing }) {
 }
 
 function ExportButton({ member, range }) {
-  const styles = useStyles();
   const [exportRecord, isExporting] = useAction(async () => {
     const path = getResourceKey(getRecordExportResource(member.id, range));
     const name = `Work record ${member.displayName}.csv`;
@@ -60,8 +58,14 @@ function ExportButton({ member, range }) {
       await downloadTemporaryFile(path, { name, mimeType: 'text/csv' }),
     );
   });
-  if (isExporting) return <Spinner style={styles.spinner} />;
-  return <IconButton icon="export-variant" label="Export as CSV" onPress={exportRecord} />;
+  return (
+    <IconButton
+      disabled={isExporting}
+      icon="export-variant"
+      label="Export as CSV"
+      onPress={exportRecord}
+    />
+  );
 }
 
 function NoRuns({ period, onShowAll }) {
@@ -86,11 +90,12 @@ function NoRuns({ period, onShowAll }) {
 
 export function WorkRecordScreen() {
   const { memberId } = useLocalSearchParams();
+  const viewerId = useMembership().memberId;
   const [period, setPeriod] = useState(getDefaultPeriod);
   const [expandedRunId, setExpandedRunId] = useState(null);
   const range = getDateRange(period);
-  const record = useResource(getRecordResource(memberId, range));
-  const summary = useResource(getRecordSummaryResource(memberId, range));
+  const record = useResource(getRecordResource(memberId, range, viewerId));
+  const summary = useResource(getRecordSummaryResource(memberId, range, viewerId));
   const resource = combineResources(record, summary);
 
   // The header keeps the last response while another period loads.
@@ -130,5 +135,3 @@ export function WorkRecordScreen() {
     </Screen>
   );
 }
-
-const useStyles = createStyles(() => ({ spinner: { width: sizes.touchTarget } }));

@@ -51,16 +51,9 @@ function ObsoleteDraftNotice({ draft, onDiscard }) {
 
 function RunSteps({ run, resource, form }) {
   const styles = useStyles();
-  const { scrollViewProps, recordCardLayout, setActiveCard, scrollToActiveCard } =
-    useActiveCardScroll();
+  const { scrollViewProps, getCardProps } = useActiveCardScroll();
   const isOpen = run.status === 'in_progress';
   const lockedSteps = run.steps.slice(run.completedStepCount + (isOpen ? 1 : 0));
-
-  function revealCurrentStep(event) {
-    recordCardLayout('current', event);
-    setActiveCard('current');
-    scrollToActiveCard();
-  }
 
   return (
     <>
@@ -74,7 +67,13 @@ function RunSteps({ run, resource, form }) {
             ))}
           </RowCard>
         ) : null}
-        {form.step ? <CurrentStepCard form={form} onLayout={revealCurrentStep} /> : null}
+        {form.step ? (
+          <CurrentStepCard
+            form={form}
+            key={form.step.order}
+            {...getCardProps(form.step.order, { isRevealed: true })}
+          />
+        ) : null}
         {isOpen && !form.step ? (
           <RowCard>
             <StepRow isCurrent step={run.steps[run.completedStepCount]} />
@@ -98,7 +97,7 @@ function RunSteps({ run, resource, form }) {
 export function RunScreen() {
   const { id } = useLocalSearchParams();
   const { memberId } = useMembership();
-  const resource = useListedResource(getRunResource(id), getOpenRunsResource(), id);
+  const resource = useListedResource(getRunResource(id, memberId), getOpenRunsResource(), id);
   const run = resource.data;
   const form = useStepForm(id, run);
 

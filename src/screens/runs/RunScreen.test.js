@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { adapters } from '../../adapters/registry';
 import { hasUnsentWork, writeLocalValue } from '../../offline/localValues';
+import { readStoredResource } from '../../offline/resourceStorage';
 import { useConnection } from '../../stores/connection';
 import { findRequests, mockRefusal, mockRequest } from '../../test/mockServer';
 import { pressButton, renderScreen } from '../../test/renderScreen';
@@ -141,6 +142,15 @@ it('shows a superior the run without the form', async () => {
   openRun(buildRun({ member: { id: 'mia', displayName: 'Mia Torres' }, allowedActions: [] }));
   await screen.findByText('Current step');
   expect(screen.queryByLabelText('Note')).toBeNull();
+});
+
+it.each([
+  ['maya', true],
+  ['mia', false],
+])("stores the run of %s on Maya's phone: %s", async (memberId, expected) => {
+  openRun(buildRun({ member: { id: memberId, displayName: memberId } }));
+  await screen.findByText('Check the register');
+  expect(Boolean(await readStoredResource('maya', '/runs/run-1'))).toBe(expected);
 });
 
 it('abandons the run with the reason entered', async () => {

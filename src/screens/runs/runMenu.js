@@ -20,7 +20,7 @@ function promptToAbandon(run, onAbandoned) {
     async onSubmit(reason) {
       const abandonedRun = await abandonRun(run.id, reason);
       await onAbandoned();
-      updateResourceData(getRunResource(run.id), () => abandonedRun);
+      updateResourceData(getRunResource(run.id, run.member.id), () => abandonedRun);
     },
   });
 }

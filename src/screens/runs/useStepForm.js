@@ -49,6 +49,7 @@ export function useStepForm(runId, run) {
   const canComplete = run?.allowedActions.includes('complete_step');
   const step = canComplete ? run.steps[run.completedStepCount] : null;
   const stepDraft = step && draft?.order === step.order ? draft : null;
+  const isDraftStepClosed = run && draft && (!step || draft.order < step.order);
   const isDraftLogged = Boolean(
     run?.stepLogs.some(({ id, note }) => id === draft?.id && note === draft.note.trim()),
   );
@@ -84,7 +85,9 @@ export function useStepForm(runId, run) {
       const fileRef = file ? await uploadDraftFile(file) : undefined;
       const stepLog = await completeStep(runId, { id, order, note, fileRef });
       playSuccessHaptic();
-      updateResourceData(getRunResource(runId), (cachedRun) => addStepLog(cachedRun, stepLog));
+      updateResourceData(getRunResource(runId, memberId), (cachedRun) =>
+        addStepLog(cachedRun, stepLog),
+      );
       if (stepLog.note === note.trim()) await clearDraft();
     },
     (failure) => {
@@ -101,7 +104,7 @@ export function useStepForm(runId, run) {
     note: stepDraft?.note ?? '',
     file: stepDraft?.file ?? null,
     // A draft whose step was finished or abandoned without it.
-    obsoleteDraft: run && draft && !stepDraft && !isDraftLogged ? draft : null,
+    obsoleteDraft: isDraftStepClosed && !isDraftLogged ? draft : null,
     upload,
     error: stepDraft ? error : null,
     isSubmitting,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { createTemplate, updateTemplate } from '../../api/templates';
 import { Footer } from '../../components/layout/Footer';
@@ -27,6 +27,17 @@ import {
   validateForm,
 } from './templateForm';
 
+function useTemplateSender(editedId) {
+  const [newId] = useState(randomUUID);
+  const attemptCountRef = useRef(0);
+  return async function sendTemplate(body) {
+    attemptCountRef.current += 1;
+    if (!editedId) await createTemplate({ id: newId, ...body });
+    // A repeated create returns what the first one stored, without the changes made since.
+    if (editedId || attemptCountRef.current > 1) await updateTemplate(editedId ?? newId, body);
+  };
+}
+
 export function TemplateBuilder({ header, source, editedId }) {
   // The form follows `source` until the first change, so a cached copy never hides a newer one.
   const [changedForm, setChangedForm] = useState(null);
@@ -36,12 +47,12 @@ export function TemplateBuilder({ header, source, editedId }) {
   }
   const form = changedForm ?? saved.form;
 
-  const [newTemplateId] = useState(randomUUID);
+  const sendTemplate = useTemplateSender(editedId);
   const [addedStepKey, setAddedStepKey] = useState(null);
   const [reportedErrors, setReportedErrors] = useState(new Map());
   const allowLeaving = useUnsavedGuard(changedForm !== null);
-  const { scrollViewProps, recordCardLayout, setActiveCard, scrollToActiveCard } =
-    useActiveCardScroll();
+  const { scrollViewProps, getCardProps, scrollToCard } = useActiveCardScroll();
+  const nameCardProps = getCardProps('name');
   const errors = validateForm(form);
   const getShownError = (key) => reportedErrors.has(key) && errors.get(key);
 
@@ -73,14 +84,10 @@ export function TemplateBuilder({ header, source, editedId }) {
     setReportedErrors(errors);
     if (errors.size > 0) {
       playErrorHaptic();
-      setActiveCard([...errors.keys()][0]);
-      scrollToActiveCard();
+      scrollToCard([...errors.keys()][0]);
       return;
     }
-    const body = buildRequestBody(form);
-    await (editedId
-      ? updateTemplate(editedId, body)
-      : createTemplate({ id: newTemplateId, ...body }));
+    await sendTemplate(buildRequestBody(form));
     playSuccessHaptic();
     allowLeaving();
     goBack();
@@ -95,13 +102,12 @@ export function TemplateBuilder({ header, source, editedId }) {
         error={getShownError(step.key)}
         key={step.key}
         onChange={(changes) => changeStep(step.key, changes)}
-        onFocus={() => setActiveCard(step.key)}
-        onLayout={(event) => recordCardLayout(step.key, event)}
         onMoveDown={index < form.steps.length - 1 ? moveTo(index + 1) : undefined}
         onMoveUp={index > 0 ? moveTo(index - 1) : undefined}
         onRemove={form.steps.length > 1 ? () => removeStep(step, index) : undefined}
         order={index + 1}
         step={step}
+        {...getCardProps(step.key, { isRevealed: step.key === addedStepKey })}
       />
     );
   }
@@ -119,13 +125,13 @@ export function TemplateBuilder({ header, source, editedId }) {
             Changes apply to new runs. Runs already started keep their steps.
           </Notice>
         ) : null}
-        <Card onLayout={(event) => recordCardLayout('name', event)}>
+        <Card onLayout={nameCardProps.onLayout}>
           <TextField
             error={getShownError('name')}
             label="Template name"
             maxLength={MAX_NAME_LENGTH}
             onChangeText={(name) => setChangedForm({ ...form, name })}
-            onFocus={() => setActiveCard('name')}
+            onFocus={nameCardProps.onFocus}
             placeholder="For example, Supplier onboarding"
             value={form.name}
           />

@@ -29,7 +29,7 @@ it('creates a template from the steps entered', async () => {
   await pressButton('Add step');
   enterText('Title of step 2', 'Sign');
   enterText('Guidance for step 2', 'In ink');
-  await pressButton('Step 2 needs an attachment', 'switch');
+  fireEvent.press(screen.getAllByRole('switch', { name: 'Needs an attachment' })[1]);
   expect(await saveTemplate('POST /templates')).toMatchObject({
     name: 'Audit',
     steps: [
@@ -72,6 +72,16 @@ it('keeps the form open when the save fails', async () => {
   await pressButton('Save template');
   await screen.findByText(/Can't reach Sheaf/);
   expect(router.back).not.toHaveBeenCalled();
+});
+
+it('saves the changes made after a create that got no answer', async () => {
+  await openBuilder({ copyOf: 'onboarding' });
+  await pressButton('Save template');
+  await screen.findByText(/Can't reach Sheaf/);
+  const { id } = findRequests('POST /templates')[0].body;
+  mockRequest('POST /templates', buildTemplate({ id }));
+  enterText('Template name', 'Audit');
+  expect((await saveTemplate(`PATCH /templates/${id}`)).name).toBe('Audit');
 });
 
 it('replaces a cached template with the newer one before any edit', async () => {
