@@ -121,6 +121,7 @@ export function RichTextView({
     <View style={[styles.card, style]}>
       <adapters.WebView
         aria-label={isEditable ? 'Editor' : 'Reader'}
+        automaticallyAdjustContentInsets={false}
         hideKeyboardAccessoryView
         key={restartCount}
         keyboardDisplayRequiresUserAction={false}

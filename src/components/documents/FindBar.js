@@ -1,4 +1,5 @@
-import { useFocusEffect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, View } from 'react-native';
 
 import { createStyles, sizes, spacing } from '../../theme';
@@ -21,13 +22,16 @@ export function FindBar({ find }) {
   const count = find.query ? find.matchCount : 0;
 
   // Android's back button closes a find that the member opened, but leaves a search hit.
-  useFocusEffect(() => {
+  const handlesBackPress = useIsFocused() && !find.isFromSearch;
+  const closeFind = useEffectEvent(find.closeFind);
+  useEffect(() => {
+    if (!handlesBackPress) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (!find.isFromSearch) find.closeFind();
-      return !find.isFromSearch;
+      closeFind();
+      return true;
     });
     return () => subscription.remove();
-  });
+  }, [handlesBackPress]);
 
   return (
     <Footer>

@@ -39,7 +39,7 @@ function getEditingOptions() {
       scrollThreshold: CARET_MARGIN_PX,
     },
     onUpdate: ({ transaction }) => {
-      // The trailing paragraph is appended to the first transaction, even to a mere focus.
+      // An update that only appends the trailing paragraph is not an edit.
       if (transaction.docChanged) changeTimer ??= setTimeout(reportChange, CHANGE_THROTTLE_MS);
     },
     onBlur: () => changeTimer !== null && reportChange(),
@@ -67,6 +67,8 @@ function loadContent({ id, html, plainText, isEditable }) {
     parseOptions: { preserveWhitespace: true },
     ...(isEditable ? getEditingOptions() : getReadingOptions()),
   });
+  // The first transaction appends the trailing paragraph, which must not be a step to undo.
+  editor.view.dispatch(editor.state.tr.setMeta('addToHistory', false));
   window.scrollTo(0, scrollY);
   postToApp('loaded');
 }

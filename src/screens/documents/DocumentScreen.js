@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
+import { View } from 'react-native';
 
 import { getDocumentResource } from '../../api/documents';
 import { getVersionResource } from '../../api/versions';
@@ -89,25 +90,27 @@ function DocumentView({ resource, version, params }) {
       <ResourceView resource={resource}>
         {() => (
           <>
-            <ScreenScrollView
-              contentContainerStyle={styles.summaryContent}
-              resource={resource}
-              style={styles.summary}
-            >
-              {isHeadingHidden ? null : <DocumentHeading document={document} version={version} />}
-              {isHeadingHidden && !params.query ? null : (
-                <DocumentNotices document={document} unreadRange={unreadRange} version={version} />
-              )}
-              {version.file && isTextView ? (
-                <Notice
-                  action={{ label: 'Show the file', onPress: () => changeTextView(false) }}
-                  icon="format-text"
-                  tone="neutral"
-                >
-                  Text only. Select a passage to comment on it.
-                </Notice>
-              ) : null}
-            </ScreenScrollView>
+            <View style={styles.summary}>
+              <ScreenScrollView contentContainerStyle={styles.summaryContent} resource={resource}>
+                {isHeadingHidden ? null : <DocumentHeading document={document} version={version} />}
+                {isHeadingHidden && !params.query ? null : (
+                  <DocumentNotices
+                    document={document}
+                    unreadRange={unreadRange}
+                    version={version}
+                  />
+                )}
+                {version.file && isTextView ? (
+                  <Notice
+                    action={{ label: 'Show the file', onPress: () => changeTextView(false) }}
+                    icon="format-text"
+                    tone="neutral"
+                  >
+                    Text only. Select a passage to comment on it.
+                  </Notice>
+                ) : null}
+              </ScreenScrollView>
+            </View>
             <DocumentContent
               document={document}
               find={find}
@@ -145,6 +148,6 @@ export function DocumentScreen() {
 }
 
 const useStyles = createStyles(() => ({
-  summary: { flexGrow: 0, maxHeight: '55%' },
+  summary: { maxHeight: '55%' },
   summaryContent: { paddingBottom: spacing.gap },
 }));
