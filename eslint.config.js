@@ -55,7 +55,7 @@ module.exports = defineConfig([
   },
   { files: ['**/*.test.js', 'src/test/**'], languageOptions: { globals: globals.jest } },
   {
-    files: ['**/*.config.js', 'scripts/**', 'e2e/**', 'src/test/**', '**/*.test.js'],
+    files: ['**/*.config.js', '.ci/**', 'scripts/**', 'e2e/**', 'src/test/**', '**/*.test.js'],
     languageOptions: { globals: globals.node },
   },
 ]);

@@ -62,8 +62,14 @@ def validate_time_zone(name: str) -> str:
 SingleLine = Annotated[
     str, StringConstraints(strip_whitespace=True), AfterValidator(normalize_line)
 ]
-Name = Annotated[SingleLine, Field(min_length=1, max_length=80)]
-Title = Annotated[SingleLine, Field(min_length=1, max_length=120)]
+
+
+def limit_length(max_length: int) -> StringConstraints:
+    return StringConstraints(strip_whitespace=True, min_length=1, max_length=max_length)
+
+
+Name = Annotated[str, limit_length(80), AfterValidator(normalize_line)]
+Title = Annotated[str, limit_length(120), AfterValidator(normalize_line)]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
 PositiveInteger = Annotated[int, Field(ge=1, le=2**31 - 1)]

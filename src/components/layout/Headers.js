@@ -14,7 +14,13 @@ function HeaderText({ title, subtitle, variant }) {
   return (
     <View style={styles.text}>
       {title ? (
-        <Text maxFontSizeMultiplier={1.4} numberOfLines={1} variant={variant}>
+        <Text
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+          minimumFontScale={0.75}
+          numberOfLines={1}
+          variant={variant}
+        >
           {title}
         </Text>
       ) : null}

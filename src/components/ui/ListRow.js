@@ -1,11 +1,16 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
+import { PillRow } from './Pill';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// Under this width, in units of text size, a badge beside the text would squeeze it.
+const NARROW_WIDTH = 340;
+
 /**
+ * `badge` is a pill beside the text, which moves under it on a narrow screen or with large text.
  * `accessory` is drawn inside the pressable area. `trailing` is outside it and holds controls,
  * which a screen reader cannot reach inside another control. `children` go under the subtitle.
  */
@@ -14,6 +19,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  badge,
   accessory,
   trailing,
   hasChevron,
@@ -24,6 +30,8 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WIDTH;
   const Body = onPress ? Touchable : View;
   return (
     <View style={[styles.row, isTopAligned && styles.topAligned, style]}>
@@ -45,7 +53,9 @@ export function ListRow({
             </Text>
           ) : null}
           {children}
+          {badge && isNarrow ? <PillRow>{badge}</PillRow> : null}
         </View>
+        {isNarrow ? null : badge}
         {accessory}
         {hasChevron ? <Icon name="chevron-right" /> : null}
       </Body>

@@ -67,7 +67,7 @@ export function ItemRow({ item, isSelected, onPress, onShowMenu }) {
   return (
     <ListRow
       {...rowProps}
-      accessory={
+      badge={
         <Pill label={ROLE_LABELS[item.role]} tone={item.role === 'manage' ? 'accent' : 'neutral'} />
       }
       onLongPress={() => {

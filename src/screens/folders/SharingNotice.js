@@ -18,12 +18,11 @@ function describeSharing(folder, { kind, companyName }) {
 /** Tells staff that partners can see a folder, and partners what is asked of them. */
 export function SharingNotice({ folder }) {
   const membership = useMembership();
-  const canManagePartners =
-    folder.isShared && folder.allowedActions.includes('share_with_partners');
+  const canSeePartners = folder.isShared && membership.kind === 'staff';
   return (
     <Notice
       action={
-        canManagePartners
+        canSeePartners
           ? { label: 'Partners', onPress: () => router.push(routes.partners(folder.id)) }
           : null
       }

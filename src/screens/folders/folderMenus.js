@@ -70,7 +70,7 @@ export function showFolderMenu(folder, { isStaff, onSelect }) {
     },
     folder.isRoot &&
       isStaff && {
-        label: 'Shared outside',
+        label: 'Outside links',
         icon: 'export-variant',
         onPress: () => router.push(routes.shares()),
       },

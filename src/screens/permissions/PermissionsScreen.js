@@ -33,7 +33,7 @@ function GrantRow({ grant, grantList }) {
   const isViewer = useMembership().memberId === grant.member.id;
   return (
     <ListRow
-      accessory={
+      badge={
         <Pill
           label={ROLE_LABELS[grant.role]}
           tone={grant.role === 'manage' ? 'accent' : 'neutral'}

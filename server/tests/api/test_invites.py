@@ -1,0 +1,71 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+
+from dev.api_user import ApiUser
+from sheaf.clock import get_current_time
+
+EMAIL = "noah@example.com"
+
+
+@pytest.fixture
+async def noah(runtime, client):
+    return await ApiUser.sign_in(runtime, client, EMAIL)
+
+
+def accept_invite(user, invite):
+    return user.post(f"/invites/{invite['id']}/accept", displayName="Noah Weber")
+
+
+async def test_invite_email_says_who_invited_whom(owner, runtime, run_jobs):
+    await owner.post_json("/invites", email=EMAIL)
+    await run_jobs()
+    [email] = runtime.mailer.emails
+    assert (email.recipient, email.subject) == (
+        EMAIL,
+        "Maya Chen invited you to Acme Trial on Sheaf",
+    )
+
+
+async def test_invite_email_escapes_company_name(owner, runtime, run_jobs):
+    await owner.create_company("<b>Acme</b>", "Maya Chen")
+    await owner.post_json("/invites", email=EMAIL)
+    await run_jobs()
+    assert "<b>Acme" not in runtime.mailer.emails[0].html
+
+
+async def test_invitee_sees_pending_invite(owner, noah):
+    invite = await owner.post_json("/invites", email=" Noah@Example.com")
+    assert [item["id"] for item in (await noah.get_json("/me"))["invites"]] == [invite["id"]]
+
+
+async def test_invite_is_bound_to_its_address(owner, outsider):
+    invite = await owner.post_json("/invites", email=EMAIL)
+    assert (await accept_invite(outsider, invite)).status_code == 403
+
+
+async def test_invite_expires_after_14_days(owner, noah):
+    invite = await owner.post_json("/invites", email=EMAIL)
+    with time_machine.travel(get_current_time() + timedelta(days=14, minutes=1)):
+        assert (await accept_invite(noah, invite)).status_code == 410
+
+
+async def test_invite_is_refused_once_inviter_is_no_admin(owner, liam, noah):
+    grant = await owner.grant_role(liam, "manage", {"id": owner.root_id})
+    invite = await liam.post_json("/invites", email=EMAIL)
+    await owner.delete(f"/grants/{grant['id']}")
+    assert (await accept_invite(noah, invite)).status_code == 410
+
+
+async def test_member_who_is_no_admin_cannot_invite_staff(liam):
+    assert (await liam.post("/invites", email=EMAIL)).status_code == 403
+
+
+async def test_active_member_cannot_be_invited_again(owner, liam):
+    assert (await owner.post("/invites", email=liam.email)).status_code == 409
+
+
+async def test_superior_defaults_to_inviter(owner, liam):
+    members = (await owner.get_json("/members", q="Liam"))["items"]
+    assert [member["superiorId"] for member in members] == [owner.id]
