@@ -1,5 +1,5 @@
 import { expect, findButton, findText } from '../support/fixtures';
-import { captureScreen } from '../support/gallery';
+import { captureScreen, loadDemo } from '../support/gallery';
 import { sendComment, test } from '../support/review';
 
 const SUGGESTION = {
@@ -7,6 +7,14 @@ const SUGGESTION = {
   anchorText: '45 days after delivery',
   suggestedText: '40 days after delivery',
 };
+
+test('the demo agreement', async ({ openApp }) => {
+  const { people, documents } = loadDemo();
+  const path = `/documents/${documents['Supply agreement 2027'].id}/comments`;
+  const page = await openApp(people.maya, path);
+  await expect(findButton(page, 'Approve')).toBeVisible();
+  await captureScreen(page, 'comments');
+});
 
 test('an approver decides', async ({ owner, review: { liam, priya, document, path }, openApp }) => {
   const approverIds = [owner.id, liam.id];

@@ -13,7 +13,7 @@ import { create } from 'zustand';
 import { createComment, getCommentsResource } from '../api/comments';
 import { getErrorMessage, isConnectionError } from '../api/errors';
 import { invalidateResources, updateResourceData } from '../stores/resources';
-import { useSession } from '../stores/session';
+import { useMembership, useSession } from '../stores/session';
 import { readLocalValue, writeLocalValue } from './localValues';
 
 const STORAGE_KEY = 'outbox:comments';
@@ -26,6 +26,14 @@ export const useCommentQueue = create(() => ({
   // Whether the last attempt got no answer from the server.
   isStalled: false,
 }));
+
+const NO_ENTRIES = [];
+
+/** The store can still hold the entries of the member who was signed in before. */
+export function useQueueEntries() {
+  const { memberId } = useMembership();
+  return useCommentQueue(({ scope, entries }) => (scope === memberId ? entries : NO_ENTRIES));
+}
 
 let lastStorageTask = Promise.resolve();
 let isSending = false;

@@ -5,14 +5,14 @@ import { showError } from '../hooks/useAction';
 import { routes } from '../navigation/routes';
 import { useIsOnline } from '../stores/connection';
 import { showSnackbar } from '../stores/snackbar';
-import { loadCommentQueue, sendQueuedComments, useCommentQueue } from './commentQueue';
+import { loadCommentQueue, sendQueuedComments, useQueueEntries } from './commentQueue';
 
 const RETRY_INTERVAL_MS = 15_000;
 
 /** Sends the current membership's queued comments whenever the phone is online. */
 export function useCommentQueueSender() {
   const isOnline = useIsOnline();
-  const entries = useCommentQueue((state) => state.entries);
+  const entries = useQueueEntries();
 
   useEffect(() => {
     loadCommentQueue().catch(showError);

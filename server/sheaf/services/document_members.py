@@ -11,8 +11,13 @@ from sheaf.models.companies import Member
 from sheaf.models.documents import Document
 from sheaf.models.folders import Folder
 from sheaf.schemas.comments import DocumentMember
-from sheaf.schemas.common import Page
-from sheaf.services.access import can_open_document, get_document_access, select_visible_members
+from sheaf.schemas.common import Page, Person
+from sheaf.services.access import (
+    DocumentAccess,
+    can_open_document,
+    get_document_access,
+    select_visible_members,
+)
 from sheaf.services.pagination import decode_cursor, encode_cursor
 
 NAME_CURSOR = TypeAdapter(tuple[str, UUID])
@@ -27,6 +32,22 @@ def _select_document_members(viewer: Member, document_id: UUID) -> Select[Member
     return select_visible_members(viewer).where(
         Member.status == "active", openable_document.exists()
     )
+
+
+async def get_participants(
+    session: AsyncSession, viewer: Member, access: DocumentAccess, member_ids: Collection[UUID]
+) -> dict[UUID, Person]:
+    """The members of `member_ids`, as `viewer` sees them on the document.
+
+    Collect mode hides the name of a partner who took part before it was turned on.
+    """
+    hides_partners = access.folder.in_collect and not viewer.is_staff
+    people = {}
+    for member in await session.scalars(select(Member).where(Member.id.in_(member_ids))):
+        is_hidden = hides_partners and not member.is_staff and member.id != viewer.id
+        display_name = "Another partner" if is_hidden else member.display_name
+        people[member.id] = Person(id=member.id, display_name=display_name)
+    return people
 
 
 async def are_document_members(

@@ -12,7 +12,7 @@ function ChangesNotice({ approval, lastDecidedVersion }) {
   const openCompare = () => router.push(routes.compare(approval.documentId, range));
   return (
     <Notice action={{ label: 'Compare', onPress: openCompare }} icon="file-compare">
-      Changed since you last decided (v{range.from} → v{range.to})
+      Changed since you last decided (v{range.from}&nbsp;→&nbsp;v{range.to})
     </Notice>
   );
 }

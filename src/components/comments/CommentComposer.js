@@ -54,6 +54,7 @@ export function CommentComposer({ documentId, draft, onChange, onSend, inputRef,
         onSelectionChange={({ nativeEvent }) => setCursor(nativeEvent.selection.end)}
         placeholder={getPlaceholder(draft)}
         ref={inputRef}
+        rows={draft.body ? undefined : 1}
         trailing={
           <IconButton
             color={canSend ? 'accent' : 'textSecondary'}

@@ -3,6 +3,10 @@ import { RowCard } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { CommentRow } from './CommentRow';
 
+function removeQuote({ anchorText, suggestedText, ...comment }) {
+  return { ...comment, body: [comment.body, suggestedText].filter(Boolean).join('\n') };
+}
+
 /** The unsent comments on a document that the member can no longer open, without its quotes. */
 export function StrandedComments({ comments }) {
   return (
@@ -13,7 +17,7 @@ export function StrandedComments({ comments }) {
       </Notice>
       <RowCard>
         {comments.map((comment) => (
-          <CommentRow comment={{ ...comment, anchorText: null }} key={comment.id} />
+          <CommentRow comment={removeQuote(comment)} key={comment.id} />
         ))}
       </RowCard>
     </ScreenScrollView>

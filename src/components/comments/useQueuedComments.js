@@ -1,4 +1,4 @@
-import { useCommentQueue } from '../../offline/commentQueue';
+import { useCommentQueue, useQueueEntries } from '../../offline/commentQueue';
 import { useIsOnline } from '../../stores/connection';
 import { useMembership } from '../../stores/session';
 
@@ -13,9 +13,9 @@ function buildSuggestionSegments({ anchorText, suggestedText }) {
 /** The unsent comments on a document, in the shape of the server's, plus their delivery state. */
 export function useQueuedComments(documentId) {
   const { memberId, displayName } = useMembership();
-  const { scope, entries, isStalled } = useCommentQueue();
+  const entries = useQueueEntries();
+  const isStalled = useCommentQueue((state) => state.isStalled);
   const isWaitingForConnection = !useIsOnline() || isStalled;
-  if (scope !== memberId) return [];
   return entries
     .filter((entry) => entry.documentId === documentId)
     .map(({ comment, mentions, failureMessage }) => ({

@@ -10,10 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sheaf.models.approvals import ApprovalRequest, Approver
 from sheaf.models.companies import Member
 from sheaf.schemas.approvals import ApprovalDetail, ApprovalList, ApproverDetail
-from sheaf.schemas.common import Person
 from sheaf.services.access import DocumentAccess, get_document_access
 from sheaf.services.approvals.permissions import get_approval_access, get_approval_actions
 from sheaf.services.comments.listing import CREATION_CURSOR
+from sheaf.services.document_members import get_participants
 from sheaf.services.pagination import decode_cursor, encode_cursor
 
 
@@ -34,8 +34,7 @@ async def _describe_approvals(
     for approver in await session.scalars(statement):
         approvers[approver.approval_id].append(approver)
         member_ids.add(approver.member_id)
-    members = await session.scalars(select(Member).where(Member.id.in_(member_ids)))
-    names = {member.id: member.display_name for member in members}
+    people = await get_participants(session, viewer, access, member_ids)
     return [
         ApprovalDetail(
             id=approval.id,
@@ -43,12 +42,12 @@ async def _describe_approvals(
             version_number=approval.version_number,
             status=approval.status,
             cancel_reason=approval.cancel_reason,
-            requester=Person(id=approval.requester_id, display_name=names[approval.requester_id]),
+            requester=people[approval.requester_id],
             note=approval.note,
             approvers=[
                 ApproverDetail(
                     id=approver.member_id,
-                    display_name=names[approver.member_id],
+                    display_name=people[approver.member_id].display_name,
                     decision=approver.decision,
                     decided_at=approver.decided_at,
                     comment_id=approver.comment_id,

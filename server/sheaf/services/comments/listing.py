@@ -13,10 +13,11 @@ from sheaf.content.diff.words import diff_words
 from sheaf.models.comments import Comment
 from sheaf.models.companies import Member
 from sheaf.schemas.comments import CommentDetail, SuggestionSegment
-from sheaf.schemas.common import Page, Person, Timestamp
+from sheaf.schemas.common import Page, Timestamp
 from sheaf.services.access import DocumentAccess, get_document_access
 from sheaf.services.comments.anchoring import get_outdated_comment_ids
 from sheaf.services.comments.permissions import get_comment_actions
+from sheaf.services.document_members import get_participants
 from sheaf.services.pagination import decode_cursor, encode_cursor
 
 CREATION_CURSOR: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[Timestamp, UUID])
@@ -32,15 +33,13 @@ def is_comment_listed() -> ColumnElement[bool]:
     )
 
 
-async def _get_people(session: AsyncSession, comments: Sequence[Comment]) -> dict[UUID, Person]:
-    member_ids = {
+def _get_member_ids(comments: Sequence[Comment]) -> set[UUID]:
+    return {
         member_id
         for comment in comments
         for member_id in (comment.author_id, comment.resolved_by_id, *comment.mentioned_member_ids)
         if member_id is not None
     }
-    members = await session.scalars(select(Member).where(Member.id.in_(member_ids)))
-    return {member.id: Person.model_validate(member) for member in members}
 
 
 def _diff_suggestion(comment: Comment) -> list[SuggestionSegment]:
@@ -53,7 +52,7 @@ def _diff_suggestion(comment: Comment) -> list[SuggestionSegment]:
 async def describe_comments(
     session: AsyncSession, viewer: Member, access: DocumentAccess, comments: Sequence[Comment]
 ) -> list[CommentDetail]:
-    people = await _get_people(session, comments)
+    people = await get_participants(session, viewer, access, _get_member_ids(comments))
     outdated_ids = await get_outdated_comment_ids(session, access.document, comments)
     return [
         CommentDetail(

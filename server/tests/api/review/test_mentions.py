@@ -36,6 +36,16 @@ async def test_collect_upload_leaves_out_other_partners(owner):
     assert await list_member_names(owner, upload) == ["Nora Lind"]
 
 
+async def test_collect_mode_hides_name_on_earlier_comment_of_another_partner(owner):
+    folder = await owner.create_folder("Uploads")
+    nora = await owner.add_partner("Nora Lind", folder)
+    jonas = await owner.add_partner("Jonas Berg", folder)
+    path = f"/documents/{(await nora.create_document(folder=folder))['id']}/comments"
+    await jonas.post_json(path, body="Looks fine")
+    await owner.patch(f"/folders/{folder['id']}", collectMode=True)
+    assert (await nora.get_json(path))["items"][0]["author"]["displayName"] == "Another partner"
+
+
 async def test_member_list_statement_count_is_fixed(liam, document, record_statements):
     with record_statements() as statements:
         await list_member_names(liam, document)
