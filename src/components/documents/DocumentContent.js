@@ -30,23 +30,6 @@ export function DocumentContent({
   const styles = useStyles();
   const [openFile] = useAction(() => exportVersion(document, version));
   const sharedProps = { onMatchCountChange: find.setMatchCount, onScrolledChange };
-
-  if (version.file && !isTextView) {
-    return (
-      <FileViewer
-        activeMatchIndex={find.activeIndex}
-        documentType={version.documentType}
-        file={version.file}
-        initialPage={initialPage}
-        key={version.file.ref}
-        onActiveMatchChange={find.setActiveIndex}
-        onOpenFile={openFile}
-        query={find.query}
-        {...sharedProps}
-      />
-    );
-  }
-
   const { terms, isFromSearch, activeIndex } = find;
   const readerProps = {
     find: { terms, isWordStartRequired: isFromSearch, activeIndex },
@@ -56,8 +39,23 @@ export function DocumentContent({
     ...sharedProps,
     ...selectionProps,
   };
-  if (version.file) return <FileText file={version.file} readerProps={readerProps} />;
-  return <RichTextView html={version.contentHtml} {...readerProps} />;
+  if (!version.file) return <RichTextView html={version.contentHtml} {...readerProps} />;
+
+  const textView = <FileText file={version.file} readerProps={readerProps} />;
+  if (isTextView) return textView;
+  return (
+    <FileViewer
+      activeMatchIndex={activeIndex}
+      file={version.file}
+      initialPage={initialPage}
+      key={version.file.ref}
+      onActiveMatchChange={find.setActiveIndex}
+      onOpenFile={openFile}
+      query={find.query}
+      textView={textView}
+      {...sharedProps}
+    />
+  );
 }
 
 const useStyles = createStyles(() => ({

@@ -1,4 +1,4 @@
-// The page inside the WebView. docs/guide/documents.md lists the messages that drive it.
+// The page inside the WebView. docs/rich-text.md lists the messages that drive it.
 import { Editor } from '@tiptap/core';
 import { Placeholder, TrailingNode } from '@tiptap/extensions';
 
