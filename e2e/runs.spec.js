@@ -91,6 +91,20 @@ test('an abandoned run shows its reason in the work record', async ({ openApp, m
   await expect(findButton(page, /Abandoned, 1 of 2 steps.*They withdrew/)).toBeVisible();
 });
 
+test('a reminder is set from the menu of a run', async ({ openApp, mia, run }) => {
+  const page = await openApp(mia, `/runs/${run.id}`);
+  await findButton(page, 'More actions').click();
+  await findButton(page, 'Remind me').click();
+  await findButton(page, 'Set reminder').click();
+  await expect.poll(async () => JSON.stringify(await mia.get('/reminders'))).toContain(run.id);
+});
+
+test('a superior follows a report from their record', async ({ openApp, owner, mia }) => {
+  const page = await openApp(owner, `/records/${mia.id}`);
+  await findButton(page, 'Follow').click();
+  await expect(findButton(page, 'Following')).toBeVisible();
+});
+
 test('the team view shows a step as it is finished', async ({ openApp, owner, mia, template }) => {
   const run = await mia.post('/runs', { templateId: template.id });
   const page = await openApp(owner, '/team');

@@ -53,7 +53,9 @@ test('demo: the team and a work record', async ({ openApp }) => {
   await captureScreen(page, 'record-dates');
   await page.getByLabel('From').fill(`${new Date().getFullYear() - 1}-01-01`);
   await findButton(page, 'Show these dates').click();
-  await captureScreen(page, 'record-custom');
+  await findButton(page, 'Earlier weeks').waitFor();
+  // The end of the list holds the spinner of its next page.
+  await captureScreen(page, 'record-custom', { isLoading: true });
 });
 
 test('states: nothing yet', async ({ openApp, owner }) => {

@@ -1,5 +1,6 @@
 """Templates, ten weeks of Mia's finished runs, and runs in progress."""
 
+from datetime import timedelta
 from itertools import count
 
 from dev.api_user import ApiUser, Json, parse_response
@@ -35,6 +36,7 @@ STEPS_BY_TEMPLATE: dict[str, list[tuple[str, str, str, str | None]]] = {
     ],
     "Winter stocktake": [("Count every aisle", "", "Counted.", None)],
 }
+START_HOUR = 9
 # Oldest week first; the last one is the week before the current one.
 WEEKLY_RUN_COUNTS = [1, 2, 1, 3, 2, 0, 3, 4, 2, 3]
 ABANDON_REASONS_BY_DAYS_AGO = {46: "The supplier withdrew their offer.", 11: "Duplicate request."}
@@ -52,6 +54,8 @@ async def add_run(
     demo: Demo, member: ApiUser, template: Json, days_ago: float, step_hours: list[float]
 ) -> Json:
     """Log one step for each value of `step_hours`, that many hours after the start."""
+    started_at = (demo.now - timedelta(days=days_ago)).replace(hour=START_HOUR)
+    days_ago = (demo.now - started_at) / timedelta(days=1)
     with demo.travel_back(days=days_ago):
         run = await member.post_json("/runs", templateId=template["id"])
     steps = STEPS_BY_TEMPLATE[template["name"]]
@@ -68,13 +72,19 @@ async def add_history(demo: Demo, member: ApiUser, templates: dict[str, Json]) -
         days_since_monday = demo.now.weekday() + 7 * (len(WEEKLY_RUN_COUNTS) - index)
         for weekday in range(run_count):
             template = templates["Supplier onboarding" if weekday == 1 else "Goods receipt"]
-            interval_hours = 6 if weekday == 1 else 0.4 + index / 20
+            interval_hours = 1.7 if weekday == 1 else 0.4 + index / 20
             step_hours = [step["order"] * interval_hours for step in template["steps"]]
             await add_run(demo, member, template, days_since_monday - weekday, step_hours)
     for days_ago, reason in ABANDON_REASONS_BY_DAYS_AGO.items():
         run = await add_run(demo, member, templates["Supplier onboarding"], days_ago, [1])
         with demo.travel_back(days=days_ago - 1):
             await member.post_json(f"/runs/{run['id']}/abandon", reason=reason)
+
+
+async def mark_steps_read(superior: ApiUser) -> None:
+    for item in (await superior.get_json("/activity", limit=100))["items"]:
+        if item["type"] == "step_done":
+            parse_response(await superior.patch(f"/activity/{item['id']}", read=True))
 
 
 async def add_demo_data(demo: Demo) -> None:
@@ -84,5 +94,6 @@ async def add_demo_data(demo: Demo) -> None:
         stocktake_id = templates["Winter stocktake"]["id"]
         parse_response(await maya.patch(f"/templates/{stocktake_id}", active=False))
     await add_history(demo, mia, templates)
+    await mark_steps_read(maya)
     await add_run(demo, demo.people["noah"], templates["Month-end close"], 3, [2])
-    await add_run(demo, mia, templates["Supplier onboarding"], 2, [1, 24])
+    await add_run(demo, mia, templates["Supplier onboarding"], 2, [1.6, 31.9])

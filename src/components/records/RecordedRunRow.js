@@ -1,7 +1,7 @@
+import { format } from 'date-fns';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { formatDay } from '../../formatting/dates';
 import { formatRunDuration, RUN_STATUSES } from '../../formatting/runs';
 import { formatCount, joinDetails } from '../../formatting/text';
 import { routes } from '../../navigation/routes';
@@ -31,7 +31,7 @@ export function RecordedRunRow({ run, isExpanded, onToggle }) {
         aria-expanded={isExpanded}
         leading={<IconTile icon={icon} tone={tone} />}
         onPress={onToggle}
-        subtitle={joinDetails(formatDay(run.startedAt), describeOutcome(run))}
+        subtitle={joinDetails(format(run.startedAt, 'EEE d MMM'), describeOutcome(run))}
         title={run.name}
       >
         {run.abandonReason ? (
