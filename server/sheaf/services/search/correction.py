@@ -14,7 +14,7 @@ from sheaf.models.companies import Member
 from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 from sheaf.services.search.matches import PreparedQuery
 from sheaf.services.search.plan import Requirement, TermRange, match_term
-from sheaf.services.search.prefilters import unnest_term_ranges
+from sheaf.services.search.prefilters import is_in_small_scope, unnest_term_ranges
 from sheaf.services.search.ranking_inputs import get_range_parameters
 from sheaf.services.search.targets import DOCUMENTS, FOLDERS, SearchTarget
 
@@ -147,6 +147,7 @@ def _select_visible_counts(target: SearchTarget) -> Select[int, int]:
         .where(
             posting.company_id == BOUND_MEMBER.company_id,
             posting.term.between(term_range.c.first, term_range.c.last),
+            is_in_small_scope(posting.key) if target is DOCUMENTS else true(),
         )
         .limit(bindparam("max_count"))
         .lateral("visible")

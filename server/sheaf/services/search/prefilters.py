@@ -1,8 +1,4 @@
-"""Sets of document keys that let the ranking drop postings before it groups and sorts them.
-
-Each condition ends in IS TRUE, which makes its subquery a hashed filter. A bare IN would be
-planned as a join, from row estimates that are wrong for most words.
-"""
+"""Sets of document keys that let the ranking drop postings before it groups and sorts them."""
 
 from collections.abc import Collection
 from typing import Any
@@ -36,6 +32,7 @@ from sheaf.services.member_parameters import BOUND_MEMBER
 from sheaf.services.search.filters import build_conditions, select_filter_subtree
 
 AUTHOR_FILTERS = frozenset({"mine", "author_id"})
+SMALL_SCOPE_FOLDER_COUNT = 100
 
 
 def select_scope(
@@ -61,12 +58,14 @@ def select_scope(
 
 
 def is_in_scope(key: Any, filter_names: Collection[str]) -> ColumnElement[bool]:
-    condition: ColumnElement[bool] = key.in_(select_scope(filter_names)).is_(true())
-    if filter_names:
-        return condition
-    # The scope of a member with a role on the root folder would drop nothing.
-    root_role = select_folder_role(BOUND_MEMBER, BOUND_MEMBER.company.root_folder_id)
-    return or_(root_role.is_not(None), condition)
+    condition = _is_in(key, select_scope(filter_names))
+    return condition if filter_names else or_(_has_root_role(), condition)
+
+
+def is_in_small_scope(key: Any) -> ColumnElement[bool]:
+    """For a scan that stops at its first visible rows, which a large scope reaches early anyway."""
+    further_folders = select_visible_folder_ids(BOUND_MEMBER).offset(SMALL_SCOPE_FOLDER_COUNT)
+    return or_(_has_root_role(), further_folders.exists(), _is_in(key, select_scope(())))
 
 
 def unnest_term_ranges() -> TableValuedAlias:
@@ -85,6 +84,16 @@ def has_rare_word(key: Any) -> ColumnElement[bool]:
         model.term.between(term_range.c.first, term_range.c.last),
     )
     lateral = posting.offset(0).lateral()
-    keys = select(lateral.c.key).select_from(term_range.join(lateral, true()))
+    return _is_in(key, select(lateral.c.key).select_from(term_range.join(lateral, true())))
+
+
+def _has_root_role() -> ColumnElement[bool]:
+    """The scope of a member with a role on the root folder would drop nothing."""
+    return select_folder_role(BOUND_MEMBER, BOUND_MEMBER.company.root_folder_id).is_not(None)
+
+
+def _is_in(key: Any, keys: Any) -> ColumnElement[bool]:
+    # IS TRUE makes the subquery a hashed filter. A bare IN would be planned as a join, from row
+    # estimates that are wrong for most words.
     condition: ColumnElement[bool] = key.in_(keys).is_(true())
     return condition

@@ -18,6 +18,7 @@ from sqlalchemy import (
     Subquery,
     Text,
     all_,
+    and_,
     any_,
     bindparam,
     case,
@@ -30,6 +31,7 @@ from sqlalchemy import (
     true,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
+from sqlalchemy.orm import aliased
 
 from sheaf.models.documents import Document
 from sheaf.services.member_parameters import BOUND_MEMBER
@@ -71,16 +73,27 @@ class RankingBuilder:
             .lateral("item")
         )
         statement = select(candidate).join(item, true())
-        for check in self._select_text_checks(item.c[0]):
-            statement = statement.join(check.lateral(), true())
+        if self.shape.has_phrases:
+            statement = statement.join(self._select_phrase_check(item.c[0]).lateral(), true())
         return statement.order_by(candidate.c.rank.desc())
 
     def _build_filter_conditions(self) -> Conditions:
         return build_conditions(self.target.item, self.shape.filter_names)
 
-    def _is_unseen(self, key: Any) -> ColumnElement[bool]:
+    def _is_eligible(self, key: Any) -> ColumnElement[bool]:
+        """Whether the item is on no earlier page and has no excluded term."""
         seen_keys = bindparam("seen_keys", type_=ARRAY(self.target.key.type))
-        return or_(func.cardinality(seen_keys) == 0, key.not_in(select(func.unnest(seen_keys))))
+        condition = or_(
+            func.cardinality(seen_keys) == 0, key.not_in(select(func.unnest(seen_keys)))
+        )
+        if not self.shape.has_excluded_terms:
+            return condition
+        excluded = aliased(self.target.posting, name="excluded_posting")
+        excluded_keys = select(excluded.key).where(
+            excluded.company_id == BOUND_MEMBER.company_id,
+            excluded.term == any_(bindparam("excluded_terms", type_=ARRAY(Text))),
+        )
+        return and_(condition, key.not_in(excluded_keys))
 
     def _rank_all_items(self) -> Select[*tuple[Any, ...]]:
         item = self.target.item
@@ -93,7 +106,7 @@ class RankingBuilder:
             source = select(self.target.key, item.updated_at).where(*conditions).subquery()
         key, updated_at = source.c
         rank = _to_microseconds(updated_at) + COMPLETE_TIER * TIER_STEP
-        return select(key.label("key"), rank.label("rank")).where(self._is_unseen(key))
+        return select(key.label("key"), rank.label("rank")).where(self._is_eligible(key))
 
     def _rank_matches(self) -> Select[*tuple[Any, ...]]:
         match = self._group_postings()
@@ -109,11 +122,10 @@ class RankingBuilder:
         statement = select(match.c.key, (tier * literal(TIER_STEP) + value).label("rank")).where(
             match.c.mask != 0,
             match.c.mask.bitwise_and(required_mask) == required_mask,
-            self._is_unseen(match.c.key),
         )
         if self.shape.reads_best_postings:
             return statement.add_columns(func.sum(match.c.read_count).over().label("read_count"))
-        return statement
+        return statement.where(self._is_eligible(match.c.key))
 
     def _group_postings(self) -> Subquery:
         arrays: list[Any] = [
@@ -159,7 +171,7 @@ class RankingBuilder:
         is_own = model.key.in_(select_own_or_followed_keys(BOUND_MEMBER)).label("is_own")
         return (
             statement.add_columns(is_own)
-            .where(self._is_unseen(model.key))
+            .where(self._is_eligible(model.key))
             .order_by(is_own.desc(), model.weight.desc())
             .limit(bindparam("posting_limit"))
         )
@@ -175,32 +187,19 @@ class RankingBuilder:
         is_own = self.target.item.created_by_id == BOUND_MEMBER.id
         return self._look_up(match, or_(is_own, self.target.is_followed(BOUND_MEMBER)))
 
-    def _select_text_checks(self, key: Any) -> list[Select[Any]]:
-        """Each statement returns one row for an item that passes, and none otherwise."""
-        posting, passage = self.target.posting, self.target.passage
-        checks = []
-        if self.shape.has_excluded_terms:
-            checks.append(
-                select(func.count())
-                .where(
-                    posting.company_id == BOUND_MEMBER.company_id,
-                    posting.term == any_(bindparam("excluded_terms", type_=ARRAY(Text))),
-                    posting.key == key,
-                )
-                .having(func.count() == 0)
+    def _select_phrase_check(self, key: Any) -> Select[int]:
+        """Returns one row for an item that has every phrase and no excluded one, or else none."""
+        passage = self.target.passage
+        in_order = aggregate_order_by(literal(""), passage.position)
+        words = func.coalesce(func.string_agg(passage.words, in_order), "", type_=Text)
+        return (
+            select(func.count())
+            .where(passage.key == key)
+            .having(
+                words.like(all_(bindparam("phrases", type_=ARRAY(Text)))),
+                words.not_like(all_(bindparam("excluded_phrases", type_=ARRAY(Text)))),
             )
-        if self.shape.has_phrases:
-            in_order = aggregate_order_by(literal(""), passage.position)
-            words = func.coalesce(func.string_agg(passage.words, in_order), "", type_=Text)
-            checks.append(
-                select(func.count())
-                .where(passage.key == key)
-                .having(
-                    words.like(all_(bindparam("phrases", type_=ARRAY(Text)))),
-                    words.not_like(all_(bindparam("excluded_phrases", type_=ARRAY(Text)))),
-                )
-            )
-        return checks
+        )
 
 
 def _to_microseconds(timestamp: Any) -> ColumnElement[int]:
