@@ -39,7 +39,9 @@ class RequestLimitMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
             return await self.app(scope, receive, send)
-        if "\x00" in scope["path"] or b"%00" in scope["query_string"]:
+        # No search query is an error, and the tokenizer treats NUL as a separator.
+        has_nul_parameter = b"%00" in scope["query_string"] and scope["path"] != "/search"
+        if "\x00" in scope["path"] or has_nul_parameter:
             response = build_error_response(422, "invalid_input", "The URL must not contain NUL")
             return await response(scope, receive, send)
 

@@ -2,7 +2,17 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, Select, exists, func, literal, select
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Row,
+    Select,
+    bindparam,
+    exists,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.orm import aliased
 
 from sheaf.clock import get_current_time
@@ -29,6 +39,8 @@ from sheaf.services.access import (
 MAX_COUNTED_ITEMS = 1000
 
 _subfolder = aliased(Folder, name="subfolder")
+# Read at execution, because search keeps these statements.
+_execution_time = bindparam("now", callable_=get_current_time, type_=DateTime(timezone=True))
 
 
 def _is_following(member: Member, target_id: Any) -> ColumnElement[bool]:
@@ -94,7 +106,7 @@ def select_document_rows(member: Member) -> Select[*tuple[Any, ...]]:
     active_share_count = select(func.count()).where(
         ExternalShare.document_id == Document.id,
         ExternalShare.revoked_at.is_(None),
-        ExternalShare.expires_at > get_current_time(),
+        ExternalShare.expires_at > _execution_time,
         can_track_share(member),
     )
     return (

@@ -13,6 +13,7 @@ from sheaf.services.folder_tree import select_subtree_ids, set_parent
 from sheaf.services.grant_chains import reconcile_grants
 from sheaf.services.items import Item, get_item_with_role, list_people
 from sheaf.services.locks import lock_company
+from sheaf.services.search import enqueue_matching
 
 
 async def relocate_item(
@@ -24,6 +25,7 @@ async def relocate_item(
         await set_parent(session, item, destination.folder)
     else:
         item.folder_id = destination_id
+        await enqueue_matching(session, item.company_id, item.id)
     return await reconcile_grants(session, item)
 
 

@@ -59,7 +59,7 @@ async def test_renamed_upload_is_found_by_its_decomposed_file_name(owner, search
     assert (hit["title"], hit["match"]["source"]) == ("Menu", "file_name")
 
 
-@pytest.mark.parametrize("query", ["plan'", "R&D (", '"draft', "100%", "48213 \n"])
+@pytest.mark.parametrize("query", ["plan'", "R&D (", '"draft', "100%", "48213 \n", "plan\x00"])
 async def test_stray_punctuation_gives_the_obvious_hit(owner, search_titles, query):
     await owner.create_document("Notes", "<p>The R&amp;D plan, draft 48213, is 100% done</p>")
     assert await search_titles(query) == ["Notes"]

@@ -85,6 +85,15 @@ async def test_search_of_only_filters_is_followed(owner, liam, folder, count_mat
     assert await count_matches() == (1, 1)
 
 
+async def test_document_moved_into_the_searched_folder_is_reported(
+    owner, liam, folder, count_matches
+):
+    document = await owner.create_document("Termination notice")
+    await follow_search(liam, folderId=folder["id"])
+    await owner.post_json(f"/documents/{document['id']}/move", destinationId=folder["id"])
+    assert await count_matches() == (1, 1)
+
+
 async def test_hidden_document_is_not_reported(owner, liam, count_matches):
     await follow_search(liam)
     await owner.create_document("Termination notice")

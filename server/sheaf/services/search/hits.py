@@ -1,13 +1,12 @@
 """Builds the response rows of one page of matches."""
 
-from functools import lru_cache
+from functools import cache
 from typing import Any
 
 from sqlalchemy import Row, Select, any_, bindparam
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sheaf.clock import get_current_time
 from sheaf.content.highlighting import Highlighter, Segment, build_snippet, split_segments
 from sheaf.content.query_parser import ParsedQuery
 from sheaf.models.companies import Member
@@ -64,13 +63,11 @@ async def _load_rows(
     if not keys:
         return {}
     parameters = get_member_parameters(member) | {"keys": keys}
-    statement = _select_rows(target, int(get_current_time().timestamp()))
-    return {row.key: row for row in await session.execute(statement, parameters)}
+    return {row.key: row for row in await session.execute(_select_rows(target), parameters)}
 
 
-@lru_cache(maxsize=2)
-def _select_rows(target: SearchTarget, current_second: int) -> Select[*tuple[Any, ...]]:
-    """`current_second` expires the cached statement, which compares shares with the time."""
+@cache
+def _select_rows(target: SearchTarget) -> Select[*tuple[Any, ...]]:
     select_rows = select_document_rows if target is DOCUMENTS else select_folder_rows
     return (
         select_rows(BOUND_MEMBER)
