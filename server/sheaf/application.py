@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -14,6 +15,8 @@ from sheaf.services.realtime.listener import open_listener
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Otherwise each full collection walks every imported module, and stalls all requests.
+    gc.freeze()
     async with open_listener(app.state.runtime) as app.state.listener:
         yield
     await app.state.runtime.engine.dispose()

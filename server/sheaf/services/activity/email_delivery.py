@@ -25,7 +25,7 @@ from sheaf.services.activity.email_content import build_activity_email
 from sheaf.services.activity.feed import IS_AWAKE, NEWEST_FIRST
 from sheaf.services.activity.items import LoadedItem, load_items
 from sheaf.services.activity.preferences import get_preferences, is_quiet_time, load_preferences
-from sheaf.services.activity.statements import TO_VERSION, is_item_visible, select_item_rows
+from sheaf.services.activity.statements import TO_VERSION, can_read_item, select_item_rows
 from sheaf.services.reminders.recurrence import convert_to_wall_clock, get_next_occurrence
 
 logger = structlog.get_logger()
@@ -78,7 +78,7 @@ async def _load_unreported_items(
         event_count=event_count,
         actor_ids=item.email_actor_ids,
         from_version=case((is_continued, TO_VERSION - event_count), else_=item.from_version),
-    ).where(item.member_id == member.id, _is_ready(mode), is_item_visible(member))
+    ).where(_is_ready(mode), can_read_item(member))
     return await load_items(session, statement.order_by(*NEWEST_FIRST))
 
 

@@ -96,13 +96,12 @@ def _build_progress(row: Any) -> Progress | None:
 
 
 def build_entry_fields(row: Any, actors_by_id: dict[UUID, Person]) -> dict[str, Any]:
+    """Every field but `at`."""
     actors = [actors_by_id[actor_id] for actor_id in row.actor_ids]
     text_parts = build_sentence(row, actors)
     version_change = _build_version_change(row)
     return {
-        "id": row.id,
         "type": row.type,
-        "at": row.at,
         "event_count": row.event_count,
         "text": "".join(part.text for part in text_parts),
         "text_parts": text_parts,

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, and_, func, select, true, tuple_
+from sqlalchemy import ColumnElement, and_, any_, func, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.clock import get_current_time
@@ -13,7 +13,7 @@ from sheaf.models.companies import Member
 from sheaf.schemas.activity import ActivityFilter, Feed, FeedItemUpdate
 from sheaf.schemas.common import Timestamp
 from sheaf.services.activity.items import load_items
-from sheaf.services.activity.statements import is_item_visible, select_item_rows
+from sheaf.services.activity.statements import can_read_item, select_item_rows
 from sheaf.services.events.messages import (
     SnoozeEndedMessage,
     publish_message,
@@ -57,16 +57,20 @@ def _build_filter_condition(activity_filter: ActivityFilter) -> ColumnElement[bo
     return and_(IS_AWAKE, ActivityItem.type.in_(types) if types else true())
 
 
-async def count_unread_items(session: AsyncSession, member: Member) -> int:
-    """Counting stops at `MAX_UNREAD_COUNT`. `member.company` must be loaded."""
+async def _count_unread(session: AsyncSession, is_readable: ColumnElement[bool]) -> int:
     unread_items = (
         select(ActivityItem.id)
-        .where(ActivityItem.member_id == member.id, IS_UNREAD, IS_AWAKE, is_item_visible(member))
+        .where(is_readable, IS_UNREAD, IS_AWAKE)
         .order_by(*NEWEST_FIRST)
         .limit(MAX_UNREAD_COUNT)
         .subquery()
     )
     return (await session.execute(select(func.count()).select_from(unread_items))).scalar_one()
+
+
+async def count_unread_items(session: AsyncSession, member: Member) -> int:
+    """Counting stops at `MAX_UNREAD_COUNT`. `member.company` must be loaded."""
+    return await _count_unread(session, can_read_item(member))
 
 
 async def get_feed(
@@ -76,13 +80,10 @@ async def get_feed(
     cursor: str | None,
     limit: int,
 ) -> Feed:
+    is_readable = can_read_item(member)
     page_ids = (
         select(ActivityItem.id)
-        .where(
-            ActivityItem.member_id == member.id,
-            _build_filter_condition(activity_filter),
-            is_item_visible(member),
-        )
+        .where(is_readable, _build_filter_condition(activity_filter))
         .order_by(*NEWEST_FIRST)
         .limit(limit + 1)
         .correlate(None)
@@ -90,13 +91,15 @@ async def get_feed(
     if cursor:
         key = tuple_(ActivityItem.at, ActivityItem.id)
         page_ids = page_ids.where(key < decode_cursor(cursor, FEED_CURSOR))
-    statement = select_item_rows(member).where(ActivityItem.id.in_(page_ids))
+    # With IN, the planner joins every item to its details before it applies the page.
+    is_on_page = ActivityItem.id == any_(func.array(page_ids.scalar_subquery()))
+    statement = select_item_rows(member).where(is_on_page)
     items = [loaded.item for loaded in await load_items(session, statement.order_by(*NEWEST_FIRST))]
     last_item = items[limit - 1] if len(items) > limit else None
     return Feed(
         items=items[:limit],
         next_cursor=encode_cursor(last_item.at, last_item.id) if last_item else None,
-        unread_count=await count_unread_items(session, member),
+        unread_count=await _count_unread(session, is_readable),
     )
 
 

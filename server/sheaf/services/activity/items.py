@@ -56,11 +56,18 @@ async def load_items(
 ) -> list[LoadedItem]:
     rows = (await session.execute(statement, parameters)).all()
     actors_by_id = await load_actors(session, rows)
+    # The followers of one event mostly have the same entry, so each distinct one is built once.
+    entries: dict[tuple[Any, ...], dict[str, Any]] = {}
     loaded_items = []
     for row in rows:
+        key = (row.last_event_id, row.type, row.event_count, row.from_version, *row.actor_ids)
+        if key not in entries:
+            entries[key] = build_entry_fields(row, actors_by_id)
         rule = _build_rule(row)
         item = FeedItem(
-            **build_entry_fields(row, actors_by_id),
+            **entries[key],
+            id=row.id,
+            at=row.at,
             ref_id=row.ref_id,
             read=row.read_sequence == row.last_sequence,
             sequence=row.last_sequence,

@@ -12,7 +12,7 @@ from sheaf.schemas.notifications import Notification, NotificationChannel, Notif
 from sheaf.services.activity.feed import IS_AWAKE, NEWEST_FIRST, count_unread_items
 from sheaf.services.activity.items import LoadedItem, load_items
 from sheaf.services.activity.preferences import is_quiet_time, load_preferences
-from sheaf.services.activity.statements import is_item_visible, select_item_rows
+from sheaf.services.activity.statements import can_read_item, select_item_rows
 from sheaf.services.events.read_state import IS_UNREAD
 from sheaf.services.reminders.recurrence import get_occurrence_identifier
 
@@ -67,12 +67,11 @@ async def list_missed_notifications(
     statement = (
         select_item_rows(member)
         .where(
-            ActivityItem.member_id == member.id,
             ActivityItem.at > since,
             ActivityItem.alerted_at > since,
             IS_UNREAD,
             IS_AWAKE,
-            is_item_visible(member),
+            can_read_item(member),
         )
         .order_by(*NEWEST_FIRST)
         .limit(MAX_MISSED_NOTIFICATIONS)

@@ -56,18 +56,19 @@ def can_see_event(member: MemberSource) -> ColumnElement[bool]:
     )
 
 
-def is_item_visible(member: MemberSource) -> ColumnElement[bool]:
+def can_read_item(member: Member) -> ColumnElement[bool]:
     """A scalar subquery, so the planner checks only the items that a page actually reaches."""
     has_content = or_(
         Event.type != "comment", Comment.deleted_at.is_(None), ActivityItem.event_count > 1
     )
     statement = select(and_(can_see_event(member), has_content)).select_from(Event)
-    return (
+    is_visible = (
         _join_event_targets(statement)
         .where(Event.id == ActivityItem.last_event_id)
-        .correlate(ActivityItem, Member)
+        .correlate(ActivityItem)
         .scalar_subquery()
     )
+    return and_(ActivityItem.member_id == member.id, is_visible)
 
 
 def add_entry_columns(
@@ -130,7 +131,7 @@ def add_entry_columns(
 
 
 def select_item_rows(member: MemberSource, **entry_columns: Any) -> AnySelect:
-    """The rows of `items.load_items`. The caller restricts them with `is_item_visible`."""
+    """The rows of `items.load_items`. The caller restricts them with `can_read_item`."""
     rule_title = case(
         (FollowRule.target_type == "document", Document.title),
         (FollowRule.target_type == "member", _rule_member.display_name),
@@ -147,6 +148,7 @@ def select_item_rows(member: MemberSource, **entry_columns: Any) -> AnySelect:
             ActivityItem.member_id,
             ActivityItem.ref_id,
             ActivityItem.at,
+            ActivityItem.last_event_id,
             ActivityItem.last_sequence,
             ActivityItem.read_sequence,
             ActivityItem.snoozed_until,

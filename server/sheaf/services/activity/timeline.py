@@ -67,6 +67,9 @@ async def get_timeline(
     rows = (await session.execute(statement)).all()
     actors_by_id = await load_actors(session, rows)
     return Page(
-        items=[TimelineEntry(**build_entry_fields(row, actors_by_id)) for row in rows[:limit]],
+        items=[
+            TimelineEntry(id=row.id, at=row.at, **build_entry_fields(row, actors_by_id))
+            for row in rows[:limit]
+        ],
         next_cursor=encode_cursor(rows[limit - 1].id) if len(rows) > limit else None,
     )

@@ -123,39 +123,57 @@ def _select_candidates(event_type: EventType) -> Subquery:
     return union_all(direct, rules).subquery("candidate")
 
 
-def _require_access(statement: AnySelect, candidate: Subquery, scope: Scope) -> AnySelect:
+def _join_target(statement: AnySelect, scope: Scope) -> AnySelect:
+    if scope == "run":
+        return statement
     if scope == "folder":
-        return statement.join(Folder, Folder.id == FOLDER_ID).where(can_open_folder(Member))
+        return statement.join(Folder, Folder.id == FOLDER_ID)
+    statement = statement.join(Document, Document.id == DOCUMENT_ID).join(
+        Folder, Folder.id == Document.folder_id
+    )
+    if scope == "share":
+        return statement.join(ExternalShare, ExternalShare.id == SHARE_ID)
+    return statement
+
+
+def _can_open_target(candidate: Subquery, scope: Scope) -> ColumnElement[bool]:
     if scope == "run":
         runner_id = select(Run.member_id).where(Run.id == RUN_ID).scalar_subquery()
-        return statement.where(can_member_read_record(runner_id))
-
+        return can_member_read_record(runner_id)
+    if scope == "folder":
+        return can_open_folder(Member)
     # A rule on a folder needs a role on that folder, which implies one on the document.
     role = case(
         (candidate.c.distance >= 0, select_folder_role(Member, candidate.c.rule_target_id)),
         else_=select_document_role(Member),
     )
-    statement = (
-        statement.join(Document, Document.id == DOCUMENT_ID)
-        .join(Folder, Folder.id == Document.folder_id)
-        .where(is_document_available(Member), role.is_not(None))
-    )
-    if scope == "share":
-        return statement.join(ExternalShare, ExternalShare.id == SHARE_ID).where(
-            can_track_share(Member)
-        )
-    return statement
+    can_open = and_(is_document_available(Member), role.is_not(None))
+    return and_(can_open, can_track_share(Member)) if scope == "share" else can_open
 
 
 def select_recipients(event_type: EventType, scope: Scope) -> Subquery:
     """Of a member's matches, a direct one wins, then the most urgent rule, then the nearest."""
     candidate = _select_candidates(event_type)
-    is_other_member = and_(Member.status != "removed", Member.id.is_distinct_from(ACTOR_ID))
+    # A scalar subquery, because a join lets the planner compare every member with every candidate.
+    is_eligible = (
+        select(
+            and_(
+                Member.company_id == COMPANY_ID,
+                Member.status != "removed",
+                Member.id.is_distinct_from(ACTOR_ID),
+                _can_open_target(candidate, scope),
+            )
+        )
+        .select_from(Member)
+        .where(Member.id == candidate.c.member_id)
+        .correlate_except(Member)
+        .scalar_subquery()
+    )
     statement = (
         select(candidate.c.member_id, candidate.c.rule_target_id, candidate.c.delivery_mode)
-        .join_from(candidate, Member, Member.id == candidate.c.member_id)
-        .where(Member.company_id == COMPANY_ID, is_other_member)
+        .select_from(candidate)
+        .where(is_eligible)
         .ext(distinct_on(candidate.c.member_id))
         .order_by(candidate.c.member_id, candidate.c.delivery_mode, candidate.c.distance)
     )
-    return _require_access(statement, candidate, scope).subquery("recipient")
+    return _join_target(statement, scope).subquery("recipient")

@@ -18,7 +18,7 @@ from sheaf.services.access import can_open_document, can_open_folder, can_track_
 from sheaf.services.activity.feed import IS_AWAKE
 from sheaf.services.activity.items import LoadedItem, load_items
 from sheaf.services.activity.notifications import build_notifications
-from sheaf.services.activity.statements import can_see_event, is_item_visible, select_item_rows
+from sheaf.services.activity.statements import can_read_item, can_see_event, select_item_rows
 from sheaf.services.events.messages import (
     ChangeMessage,
     ChangeTopic,
@@ -114,7 +114,7 @@ async def _dispatch_snooze_end(
         options = [joinedload(Member.company)]
         member = await session.get_one(Member, message.member_id, options=options)
         statement = select_item_rows(member).where(
-            ActivityItem.id == message.item_id, is_item_visible(member)
+            ActivityItem.id == message.item_id, can_read_item(member)
         )
         items = await load_items(session, statement)
         await _send_items(session, registry, items, items)
