@@ -30,7 +30,8 @@ async function tapFirstNotification(page) {
 
 test('a burst of saves alerts once', async ({ openApp, owner }) => {
   const page = await openLiveApp(openApp, liam, GRANTED);
-  for (const text of ['One', 'Two', 'Three']) await owner.saveVersion(travelPolicy, `<p>${text}</p>`);
+  for (const text of ['One', 'Two', 'Three'])
+    await owner.saveVersion(travelPolicy, `<p>${text}</p>`);
   await expect(findText(page, 'saved 3 versions')).toBeVisible();
   await pollNotifications(page, 'badgeCount').toBe(1);
   expect((await readNotifications(page)).alerts).toHaveLength(1);

@@ -26,7 +26,7 @@ async function openHomeWithNewVersion(openApp, owner) {
 
 test('a new version of a followed document arrives live on Home', async ({ openApp, owner }) => {
   const page = await openLiveApp(openApp, liam, { href: `/folders/${policies.id}` });
-  await findButton(page, /(Options|actions).*Travel policy/).click();
+  await findButton(page, 'More for Travel policy').click();
   await findButton(page, 'Follow').click();
   await expect(findText(page, 'Following Travel policy')).toBeVisible();
   await openTab(page, 'Home');
@@ -122,6 +122,19 @@ test('Undo restores a deleted rule', async ({ openApp }) => {
   await expect(findText(page, 'Not following anything yet')).toBeVisible();
   await findButton(page, 'Undo').click();
   await expect(page.getByRole('switch', { name: 'Follow Policies' })).toBeChecked();
+});
+
+test('scrolling loads the older pages of the feed', async ({ openApp, owner }) => {
+  await followItem(liam, policies);
+  for (let index = 0; index < 55; index++) {
+    await owner.createDocument(`Memo ${index}`, undefined, policies);
+  }
+  const page = await openApp(liam);
+  await findUnreadRow(page, 'Maya added Memo 54').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(findText(page, 'gave you view access')).toBeVisible({ timeout: 500 });
+  }).toPass();
 });
 
 test('the feed is shown from the cache while the server is unreachable', async ({

@@ -55,7 +55,11 @@ async function addActivity(maya) {
   const priya = await maya.addMember('Priya Shah');
   const policies = await maya.createFolder('Policies');
   for (const member of [liam, priya]) await maya.grantRole(member, 'edit', policies);
-  const travel = await liam.createDocument('Travel policy', '<p>Book by train or bus</p>', policies);
+  const travel = await liam.createDocument(
+    'Travel policy',
+    '<p>Book by train or bus</p>',
+    policies,
+  );
   const agreement = await priya.createDocument('Supply agreement 2027', undefined, policies);
   await maya.put(`/documents/${travel.id}/read-mark`, { versionNumber: 1 });
 

@@ -16,7 +16,12 @@ export const PHONE = {
 function prepareApp({ apiUrl, token }) {
   globalThis.sheafApiUrl = apiUrl;
   // Only on the first load, so that a sign-out survives a reload.
-  if (token && window === window.top && location.protocol !== 'about:' && localStorage.length === 0) {
+  if (
+    token &&
+    window === window.top &&
+    location.protocol !== 'about:' &&
+    localStorage.length === 0
+  ) {
     localStorage.setItem('sessionToken', token);
   }
 }

@@ -34,8 +34,13 @@ async function registerPhone() {
   }
 }
 
+function synchronizeNow() {
+  // The screens can be mounted in the background, as when iOS launches the app for its task.
+  const showsMissed = AppState.currentState === 'background';
+  synchronizeNotifications({ showsMissed }).catch(logFailure);
+}
+
 function startNotifications() {
-  const synchronizeNow = () => synchronizeNotifications().catch(logFailure);
   const synchronization = createThrottle(synchronizeNow, SYNCHRONIZATION_INTERVAL_MS);
   synchronizeNow();
 

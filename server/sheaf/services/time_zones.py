@@ -25,5 +25,5 @@ def list_time_zones() -> list[TimeZone]:
     names = (name for name in TIME_ZONE_NAMES if name.startswith(LISTED_PREFIXES))
     return [
         TimeZone(id=name, utc_offset=now.astimezone(ZoneInfo(name)).isoformat()[-len("+00:00") :])
-        for name in sorted(names, key=lambda name: name.split("/")[::-1])
+        for name in sorted(names, key=lambda name: name.lower().split("/")[::-1])
     ]

@@ -108,7 +108,7 @@ export function ActivityRow({ entry, onShowMenu, ...rowProps }) {
       trailing={trailing}
       {...rowProps}
     >
-      <Text numberOfLines={4}>
+      <Text>
         {entry.textParts.map(({ text, isStrong }, index) => (
           <Text isBold={isStrong} key={index}>
             {text}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '../../api/errors';
 import { getFollowStateResource, saveRule } from '../../api/followRules';
+import { getSettingsResource, updateSettings } from '../../api/notifications';
 import { useAction } from '../../hooks/useAction';
 import { requestPermissionOnce } from '../../notifications/permission';
 import { showOverlay } from '../../stores/overlays';
@@ -28,6 +29,21 @@ function getSavedFields({ rule, defaultTriggers }) {
     triggers: rule?.triggers.length > 0 ? rule.triggers : defaultTriggers,
     deliveryMode: rule?.deliveryMode ?? 'immediate',
   };
+}
+
+function EmailOffNotice() {
+  const { data: settings } = useActiveResource(getSettingsResource());
+  const [enableEmail, isBusy] = useAction(() => updateSettings({ emailEnabled: true }));
+  if (!settings || settings.emailEnabled) return null;
+  return (
+    <Notice
+      action={{ label: 'Turn on', onPress: enableEmail, isBusy }}
+      icon="email-off-outline"
+      tone="warning"
+    >
+      Your emails are turned off, so this shows only on Home.
+    </Notice>
+  );
 }
 
 function RuleButtons({ state: { rule, target }, onRun }) {
@@ -135,6 +151,7 @@ export function FollowSheet({ target, onClose }) {
         options={DELIVERY_MODES}
         value={fields.deliveryMode}
       />
+      {fields.deliveryMode === 'digest' ? <EmailOffNotice /> : null}
       <InheritanceNotice state={state} />
       <RuleButtons onRun={runChange} state={state} />
     </Sheet>

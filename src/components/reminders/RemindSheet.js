@@ -138,7 +138,7 @@ export function RemindSheet({ target, reminder, onClose }) {
         label="Note"
         maxLength={MAX_NOTE_LENGTH}
         onChangeText={createSetter('note')}
-        placeholder="Add a note (optional)"
+        placeholder="Note (optional)"
         returnKeyType="done"
         value={fields.note}
       />

@@ -1,4 +1,4 @@
-import { isPast } from 'date-fns';
+import { format, isPast } from 'date-fns';
 import { useState } from 'react';
 
 import { requireOnline } from '../../hooks/useAction';
@@ -8,7 +8,6 @@ import { Sheet } from '../overlays/Sheet';
 import { Button } from '../ui/Button';
 import { DueDateField } from './DueDateField';
 import { getDefaultDueDate, listDuePresets } from './dueDates';
-import { formatDueTime } from './labels';
 
 function SnoozeSheet({ subtitle, onClose }) {
   const [date, setDate] = useState(getDefaultDueDate);
@@ -26,7 +25,7 @@ export async function showSnoozeMenu(subtitle, onSnooze) {
   const presetActions = listDuePresets().map(({ label, icon, date }) => ({
     label,
     icon,
-    description: formatDueTime(date),
+    description: format(date, 'EEE d MMM, H:mm'),
     onPress: () => onSnooze(date),
   }));
   async function pickDate() {

@@ -27,7 +27,11 @@ export function listDuePresets(now = new Date()) {
     isLaterToday && { label: 'Later today', icon: 'weather-sunset', date: laterToday },
     { label: 'Tomorrow', icon: 'weather-sunny', date: getMorning(addDays(now, 1)) },
     { label: 'In 3 days', icon: 'calendar-blank-outline', date: getMorning(addDays(now, 3)) },
-    { label: 'Next week', icon: 'calendar-arrow-right', date: getMorning(nextMonday(now)) },
+    {
+      label: 'Next week',
+      icon: 'calendar-arrow-right',
+      date: getMorning(nextMonday(addDays(now, 1))),
+    },
     { label: 'In a month', icon: 'calendar-month-outline', date: getMorning(addMonths(now, 1)) },
   ].filter(Boolean);
   return presets

@@ -62,7 +62,7 @@ function RulesEmptyState({ filterLabel }) {
     <EmptyState
       action={{ label: 'Follow something', onPress: showAddMenu }}
       icon="bell-plus-outline"
-      message="Follow it to hear once about each change, and see how it is progressing."
+      message="Hear once about each change to what you follow, and see its progress here."
       title={
         filterLabel ? `No ${filterLabel.toLowerCase()} followed` : 'Not following anything yet'
       }

@@ -80,7 +80,12 @@ export function showAddMenu() {
         icon: 'file-document-outline',
         onPress: () => followItem('document'),
       },
-      { label: 'Follow a folder', icon: 'folder-outline', onPress: () => followItem('folder') },
+      {
+        label: 'Follow a folder',
+        description: 'Or mute one inside a folder you follow',
+        icon: 'folder-outline',
+        onPress: () => followItem('folder'),
+      },
       isStaff && {
         label: 'Follow a person',
         icon: 'account-outline',
