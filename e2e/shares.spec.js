@@ -92,7 +92,7 @@ test('a confirmation cancels the reminder set at setup', async ({ owner, openApp
   await findSwitch(page, 'Require confirmation').click();
   await findSwitch(page, 'Remind me unless confirmed').click();
   await findButton(page, 'Create link').click();
-  await expect(findText(page, 'Your link is ready')).toBeVisible();
+  await expect(findText(page, 'Link ready')).toBeVisible();
   const [reminder] = (await owner.get('/reminders')).items;
   const share = await owner.get(`/shares/${reminder.targetId}`);
   await confirmDocument(await openAsRecipient(openApp, share.url));

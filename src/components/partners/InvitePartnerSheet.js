@@ -2,10 +2,12 @@ import { useState } from 'react';
 
 import { createInvite } from '../../api/companies';
 import { getErrorMessage } from '../../api/errors';
+import { getPartnersResource } from '../../api/partners';
 import { requireOnline, useAction } from '../../hooks/useAction';
 import { confirmDiscard } from '../../hooks/useUnsavedGuard';
 import { showOverlay } from '../../stores/overlays';
 import { showSnackbar } from '../../stores/snackbar';
+import { useActiveResource } from '../../stores/useResource';
 import { Sheet } from '../overlays/Sheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -23,8 +25,8 @@ function getInviteErrorMessage(error) {
   return getErrorMessage(error);
 }
 
-function InvitePartnerSheet({ partners, onClose }) {
-  const { folder } = partners;
+function InvitePartnerSheet({ folder, onClose }) {
+  const partners = useActiveResource(getPartnersResource(folder.id)).data;
   const [email, setEmail] = useState('');
   const [role, setRole] = useState('edit');
   const [error, setError] = useState(null);
@@ -57,16 +59,18 @@ function InvitePartnerSheet({ partners, onClose }) {
         value={email}
       />
       <SegmentedControl label="Role" onChange={setRole} options={ROLE_OPTIONS} value={role} />
-      <Notice icon="eye-outline" tone="neutral">
-        {describeInviteAccess(partners)}
-      </Notice>
+      {partners ? (
+        <Notice icon="eye-outline" tone="neutral">
+          {describeInviteAccess(partners)}
+        </Notice>
+      ) : null}
     </Sheet>
   );
 }
 
-export async function invitePartner(partners) {
+export async function invitePartner(folder) {
   if (!requireOnline()) return;
-  const invite = await showOverlay(InvitePartnerSheet, { partners });
+  const invite = await showOverlay(InvitePartnerSheet, { folder });
   if (!invite) return;
   showSnackbar(invite.id ? `Invite sent to ${invite.email}` : `${invite.email} now has access`);
 }

@@ -1,25 +1,12 @@
 import { View } from 'react-native';
 
-import { createStyles, radii, spacing } from '../../theme';
+import { createStyles, spacing } from '../../theme';
 import { Card } from '../ui/Card';
+import { Figure, FigureRow } from '../ui/Figure';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { describeEnd, describeSettings, describeStatus, isShareLive } from './describeShare';
 import { ShareLink } from './ShareLink';
-
-function Figure({ label, value }) {
-  const styles = useStyles();
-  return (
-    <View accessible aria-label={`${label}: ${value}`} style={styles.figure}>
-      <Text role="none" variant="heading">
-        {value}
-      </Text>
-      <Text color="textSecondary" variant="metadata">
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 export function ShareSummaryCard({ share }) {
   const styles = useStyles();
@@ -31,11 +18,11 @@ export function ShareSummaryCard({ share }) {
           {describeEnd(share)}
         </Text>
       </View>
-      <View style={styles.row}>
+      <FigureRow>
         <Figure label="Opens" value={`${share.openerCount}/${share.maxOpeners}`} />
         <Figure label="Read" value={share.readCount} />
         <Figure label="Confirmed" value={share.confirmCount} />
-      </View>
+      </FigureRow>
       {isShareLive(share) ? <ShareLink share={share} /> : null}
       <Text color="textSecondary" variant="caption">
         {describeSettings(share)}
@@ -44,20 +31,12 @@ export function ShareSummaryCard({ share }) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const useStyles = createStyles(() => ({
   row: {
     alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.gap,
     justifyContent: 'space-between',
-  },
-  figure: {
-    backgroundColor: colors.surfaceInset,
-    borderRadius: radii.control,
-    flexGrow: 1,
-    minWidth: '30%',
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: 10,
   },
 }));

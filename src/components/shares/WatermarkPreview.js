@@ -6,7 +6,7 @@ import { createStyles, radii, spacing } from '../../theme';
 import { Text } from '../ui/Text';
 
 const LINE_WIDTHS = ['45%', '92%', '84%', '66%'];
-const ROW_OFFSETS = [0, 120, 40, 160, 80];
+const ROW_OFFSETS = [-60, -130, 20, -110, -30];
 
 /** A miniature page under the watermark as the recipient gets it. */
 export function WatermarkPreview({ watermark }) {
@@ -27,7 +27,7 @@ export function WatermarkPreview({ watermark }) {
             isBold
             key={offset}
             numberOfLines={1}
-            style={{ marginLeft: -offset }}
+            style={{ transform: [{ translateX: offset }] }}
             variant="metadata"
           >
             {tile.repeat(4)}
@@ -52,11 +52,13 @@ const useStyles = createStyles((colors) => ({
   tiles: {
     bottom: -60,
     justifyContent: 'space-around',
-    left: -30,
-    opacity: 0.7,
+    left: 0,
+    opacity: 0.6,
     position: 'absolute',
-    right: -30,
+    // Wider than the page, so that the end of each row is clipped.
+    right: -200,
     top: -60,
-    transform: [{ rotate: '-18deg' }],
+    transform: [{ rotate: '-14deg' }],
+    transformOrigin: '25% 50%',
   },
 }));

@@ -143,7 +143,7 @@ export function PartnersScreen() {
       <Button
         icon="account-plus-outline"
         label="Invite partner"
-        onPress={() => invitePartner(partners)}
+        onPress={() => invitePartner(folder)}
       />
     </Footer>
   ) : null;

@@ -33,7 +33,7 @@ export function ShareReadyScreen() {
       backIcon="close"
       backLabel="Done"
       subtitle={share && `For ${share.recipientLabel}`}
-      title="Your link is ready"
+      title="Link ready"
     />
   );
   const footer = share && (

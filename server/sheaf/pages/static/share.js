@@ -130,10 +130,16 @@ function bindPageRetry(page) {
   });
 }
 
-function bindVideoError(video) {
+function bindVideo(video) {
   const showError = () => (getElement('video-error').hidden = false);
   video.addEventListener('error', showError);
   if (video.error) showError();
+  // Safari and Firefox ignore controlslist, and full screen would leave the watermark behind.
+  video.addEventListener(
+    'fullscreenchange',
+    () => document.fullscreenElement && document.exitFullscreen(),
+  );
+  video.addEventListener('webkitbeginfullscreen', () => video.webkitExitFullscreen());
 }
 
 const pages = document.querySelectorAll('.page');
@@ -141,4 +147,4 @@ watchStatus();
 bindMarks();
 trackFurthestPage(pages);
 pages.forEach(bindPageRetry);
-document.querySelectorAll('video').forEach(bindVideoError);
+document.querySelectorAll('video').forEach(bindVideo);

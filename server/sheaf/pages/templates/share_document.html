@@ -6,7 +6,8 @@
 {% set confirmed_version = opener.confirmed_version if opener else none %}
 {% set is_read = opener and opener.read_version == version_number %}
 {% set is_confirmed = confirmed_version == version_number %}
-{% set can_mark = opener and content.kind != "processing" %}
+{% set has_content = content.kind not in ("processing", "none") %}
+{% set can_mark = opener and has_content %}
 {% block title %}{{ visit.document.title }}{% endblock %}
 {% block head %}
 <link rel="stylesheet" href="/static/share.css" />
@@ -36,7 +37,7 @@
         You confirmed this version.
         {%- elif confirmed_version -%}
         You confirmed version {{ confirmed_version }}. The document has changed since.
-        {%- elif visit.share.require_confirm -%}
+        {%- elif visit.share.require_confirm and has_content -%}
         The sender asks you to confirm this document.
         {%- endif -%}
       </p>
