@@ -146,7 +146,8 @@ it('names the effects of accepting a suggestion', async () => {
   const impact = { currentVersion: 7, outsideLinkCount: 2, cancelsApproval: true };
   mockRequest('GET /documents/terms/save-impact', impact);
   openComments([SUGGESTION]);
-  await pressButton('Accept change');
+  // pressButton would wait for the handler, which lasts until the sheet closes.
+  fireEvent.press(await screen.findByRole('button', { name: 'Accept change' }));
   expect(await screen.findByText(/cancels the pending approval/)).toBeOnTheScreen();
 });
 
