@@ -24,6 +24,7 @@ STOP_WORDS = frozenset(
 STEMMED_SUFFIXES = (
     *("ing", "ed", "ies", "ation", "ization", "ator", "ment", "ness", "ity", "ance", "ence"),
     *("able", "ible", "ive", "ize", "ism", "ous", "ful", "ally", "ant", "ent", "ical"),
+    *("ion", "ly", "ability", "ibility", "ative", "alize", "ality", "ivity", "icate", "icity"),
 )
 ALPHABETS = (ascii_lowercase, "абвгдежзиклмнопрстуфхцчшщъыьэюяієґ", "αβγδεζηθικλμνξοπρστυφχψω")
 
@@ -40,11 +41,7 @@ def list_completion_stems(prefix: str) -> set[str]:
         if prefix.endswith(suffix[:typed_length])
     ]
     completions.append(prefix + "ing")
-    return {
-        stem
-        for stem in stem_words(completions)
-        if len(stem) >= MIN_PREFIX_LENGTH and not stem.startswith(prefix)
-    }
+    return {stem for stem in stem_words(completions) if not stem.startswith(prefix)}
 
 
 def is_correctable(word: str) -> bool:
