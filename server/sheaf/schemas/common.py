@@ -59,9 +59,6 @@ def validate_time_zone(name: str) -> str:
     return name
 
 
-SingleLine = Annotated[
-    str, StringConstraints(strip_whitespace=True), AfterValidator(normalize_line)
-]
 
 
 def limit_length(max_length: int) -> StringConstraints:
