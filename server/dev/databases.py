@@ -58,10 +58,12 @@ async def prepare_database(database_url: str) -> None:
 
 
 @asynccontextmanager
-async def open_throwaway_database() -> AsyncIterator[str]:
+async def open_throwaway_database(*, is_migrated: bool = True) -> AsyncIterator[str]:
     database_url = get_database_url(f"sheaf_throwaway_{secrets.token_hex(6)}")
     try:
-        await prepare_database(database_url)
+        await create_database(database_url)
+        if is_migrated:
+            await migrate_database(database_url)
         yield database_url
     finally:
         await drop_database(database_url)

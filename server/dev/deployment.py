@@ -7,6 +7,7 @@ import socket
 import subprocess
 import sys
 import tempfile
+from collections import deque
 from collections.abc import AsyncIterator
 from pathlib import Path
 
@@ -19,6 +20,7 @@ from sheaf.runtime import create_production_runtime
 from sheaf.settings import Settings
 
 STARTUP_TIMEOUT_SECONDS = 90
+MAX_LOG_LINE_COUNT = 1000
 
 
 def find_free_port() -> int:
@@ -31,6 +33,7 @@ class ServerProcess:
         self.arguments = arguments
         self.environment = environment
         self.url = url
+        self.log_lines: deque[str] = deque(maxlen=MAX_LOG_LINE_COUNT)
 
     async def start(self) -> None:
         self.process = await asyncio.create_subprocess_exec(
@@ -38,10 +41,17 @@ class ServerProcess:
             *self.arguments,
             cwd=SERVER_DIRECTORY,
             env=os.environ | self.environment,
-            stdout=subprocess.DEVNULL,
+            stdout=subprocess.PIPE,
         )
+        self._log_reader = asyncio.create_task(self._read_log())
         if self.url:
             await self._wait_until_healthy()
+
+    async def _read_log(self) -> None:
+        async for line in self.process.stdout:
+            self.log_lines.append(line.decode())
+            if b'"exception"' in line:
+                sys.stderr.write(line.decode())
 
     async def _wait_until_healthy(self) -> None:
         async with asyncio.timeout(STARTUP_TIMEOUT_SECONDS), httpx.AsyncClient() as client:
@@ -56,6 +66,7 @@ class ServerProcess:
         with contextlib.suppress(ProcessLookupError):
             self.process.kill()
         await self.process.wait()
+        self._log_reader.cancel()
 
 
 class Deployment:

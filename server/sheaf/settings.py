@@ -23,6 +23,8 @@ class Settings(DatabaseSettings):
     sign_in_requests_per_ip_per_hour: int = Field(default=300, ge=1)
     ocr_languages: str = Field(default="eng", pattern=r"^\w+(\+\w+)*$")
     text_encodings: str = "cp1252,cp1251,cp1253,cp1255,cp1256,cp932,gb18030,big5,cp949"
+    metrics_port: int | None = Field(default=None, ge=1, le=65535)
+    metrics_host: str = "127.0.0.1"
     ios_app_id: str | None = None
     android_package_name: str | None = None
     android_certificate_fingerprint: str | None = None

@@ -12,6 +12,7 @@ from sheaf.clock import get_current_time
 from sheaf.discovery import collect_attributes
 from sheaf.jobs.definitions import JobHandler, PeriodicTask
 from sheaf.models.jobs import Job, QueueName
+from sheaf.observability import JOB_COUNT, JOB_DELAY
 from sheaf.runtime import Runtime
 from sheaf.services import job_queue
 
@@ -65,13 +66,17 @@ async def run_next_job(runtime: Runtime, queue: QueueName) -> bool:
         job = await job_queue.claim_job(session, queue)
     if job is None:
         return False
+    if job.attempt_count == 1:
+        JOB_DELAY.labels(queue).observe((get_current_time() - job.created_at).total_seconds())
     try:
         await _run_claimed_job(runtime, job)
     except Exception as error:
+        JOB_COUNT.labels(job.kind, "failed").inc()
         error.add_note(f"job {job.id} of kind {job.kind}, attempt {job.attempt_count}")
         async with runtime.sessions.begin() as session:
             await job_queue.schedule_retry(session, job, type(error).__name__)
         raise
+    JOB_COUNT.labels(job.kind, "finished").inc()
     return True
 
 

@@ -1,0 +1,50 @@
+import json
+
+import pytest
+from sqlalchemy import select
+
+from dev.backups import RELEASES_DIRECTORY, count_rows, create_backup, restore_backup
+from dev.deployment import open_deployment
+from sheaf.models.documents import Version
+from sheaf.models.files import StoredFile
+
+release_directories = pytest.mark.parametrize(
+    "release_directory", sorted(RELEASES_DIRECTORY.glob("*")), ids=lambda path: path.name
+)
+
+
+async def test_restored_backup_serves_the_same_file(owner, runtime, tmp_path):
+    document = await owner.upload_document("notes.txt", b"Notes")
+    await create_backup(runtime.settings.database_url, runtime.settings.storage_directory, tmp_path)
+    async with (
+        restore_backup(tmp_path) as (database_url, storage_directory),
+        open_deployment(1, 0, database_url, storage_directory) as deployment,
+    ):
+        restored_owner = await deployment.sign_in(owner.email)
+        response = await restored_owner.get(f"/files/{document['file']['ref']}")
+    assert response.content == b"Notes"
+
+
+@release_directories
+async def test_migrations_keep_every_row_of_release(release_directory):
+    expected_counts = json.loads((release_directory / "row_counts.json").read_text())
+    async with restore_backup(release_directory) as (database_url, _):
+        row_counts = await count_rows(database_url)
+    assert {name: row_counts.get(name) for name in expected_counts} == expected_counts
+
+
+@release_directories
+async def test_every_version_and_file_of_release_opens(release_directory):
+    async with (
+        restore_backup(release_directory) as (database_url, storage_directory),
+        open_deployment(1, 0, database_url, storage_directory) as deployment,
+    ):
+        owner = await deployment.sign_in("maya@example.com")
+        async with deployment.runtime.sessions() as session:
+            versions = (await session.execute(select(Version.document_id, Version.number))).all()
+            sizes = (await session.execute(select(StoredFile.id, StoredFile.size_bytes))).all()
+        assert versions
+        for document_id, number in versions:
+            await owner.get_json(f"/documents/{document_id}/versions/{number}")
+        for ref, size_bytes in sizes:
+            assert len((await owner.get(f"/files/{ref}")).content) == size_bytes
