@@ -64,10 +64,10 @@ test('a tap opens the comment', async ({ openApp, owner }) => {
 });
 
 test('a tap that launches the app opens its item above Home', async ({ openApp }) => {
-  const destination = { screen: 'comment', documentId: travelPolicy.id };
-  const notificationOptions = { launchTap: { memberId: liam.id, destination } };
+  const href = `/documents/${travelPolicy.id}/comments`;
+  const notificationOptions = { launchTap: { memberId: liam.id, href } };
   const page = await openLiveApp(openApp, liam, { notificationOptions });
-  await expect(page).toHaveURL(new RegExp(`/documents/${travelPolicy.id}/comments`));
+  await expect(page).toHaveURL(href);
   await findButton(page, 'Back').click();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });

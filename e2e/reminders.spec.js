@@ -114,6 +114,24 @@ test('a document muted from its item is listed as muted', async ({ openApp, owne
   await expect(findButton(page, 'Unmute Travel policy')).toBeVisible();
 });
 
+test('a subfolder muted from the Reminders tab stays silent', async ({ openApp, owner }) => {
+  const logs = await owner.createFolder('Logs', policies);
+  await followItem(liam, policies);
+  const page = await openLiveApp(openApp, liam, { href: '/reminders' });
+  await findButton(page, 'Add a reminder').click();
+  await findButton(page, 'Follow a folder').click();
+  await findButton(page, 'Logs').click();
+  await findButton(page, 'Mute').click();
+  await expect(findButton(page, 'Unmute Logs')).toBeVisible();
+  await openTab(page, 'Home');
+
+  await owner.createDocument('Monday log', undefined, logs);
+  await owner.saveVersion(travelPolicy, '<p>Book by bus</p>');
+
+  await expect(findUnreadRow(page, VERSION_TEXT)).toBeVisible();
+  await expect(findText(page, 'Monday log')).toBeHidden();
+});
+
 test('Undo restores a deleted rule', async ({ openApp }) => {
   await followItem(liam, policies);
   const page = await openApp(liam, '/reminders');

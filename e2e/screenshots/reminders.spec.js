@@ -1,5 +1,5 @@
 import { expect, findButton, findText, openTab, test } from '../support/fixtures';
-import { captureScreen } from '../support/gallery';
+import { captureScreen, loadDemo } from '../support/gallery';
 import { followItem, remindAfter, startSwipe } from '../support/reminders';
 import { getApiUrl } from '../support/server';
 
@@ -90,6 +90,15 @@ async function addActivity(maya) {
 
 const closeSheet = (page) => findButton(page, 'Close').click();
 
+test('the demo company', async ({ openApp }) => {
+  const page = await openApp(loadDemo().people.maya);
+  await expect(findText(page, 'Waiting for you')).toBeVisible();
+  await captureScreen(page, 'home-demo');
+  await openTab(page, 'Reminders');
+  await expect(findText(page, 'Coming up')).toBeVisible();
+  await captureScreen(page, 'reminders-demo');
+});
+
 test('Home with activity', async ({ openApp, owner }) => {
   await addActivity(owner);
   const page = await openApp(owner);
@@ -138,7 +147,17 @@ test('Reminders with rules', async ({ openApp, owner }) => {
   await findButton(page, 'Options for Chase the price list').click();
   await captureScreen(page, 'reminders-timed-menu');
 
+  await closeSheet(page);
+  await page.getByRole('radio', { name: 'Done' }).click();
+  await captureScreen(page, 'reminders-timed-empty');
+
   await page.goto('/reminders');
+  await findButton(page, /^Policies/).click();
+  await findButton(page, 'Follow settings').click();
+  await findButton(page, 'Mute').click();
+  await expect(findButton(page, 'Unmute Policies')).toBeVisible();
+  await captureScreen(page, 'reminders-muted');
+  await findButton(page, 'Back').click();
   await findButton(page, 'Add a reminder').click();
   await captureScreen(page, 'reminders-add');
   await findButton(page, 'Follow a person').click();

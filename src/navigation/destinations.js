@@ -15,9 +15,9 @@ const HREF_BUILDERS = {
 };
 
 /** @param {import('../api/schema').components['schemas']['Destination']} destination */
-export function openDestination(destination) {
-  router.push(HREF_BUILDERS[destination.screen](destination));
-}
+export const getDestinationHref = (destination) => HREF_BUILDERS[destination.screen](destination);
+
+export const openDestination = (destination) => router.push(getDestinationHref(destination));
 
 const TARGET_HREF_BUILDERS = {
   document: routes.document,

@@ -1,8 +1,10 @@
 /**
  * Every change to the phone's notifications. The `data` of a notification is its `memberId` and
- * `destination`, and the `itemId` of its Home item if the server sent it.
+ * `href`, and the `itemId` of its Home item if the server sent it. These are all strings, since iOS
+ * stores them as a property list, which has no null.
  */
 import { adapters } from '../adapters/registry';
+import { getDestinationHref } from '../navigation/destinations';
 import { useSession } from '../stores/session';
 import { isExpired, readAlertLog, writeAlertLog } from './alertLog';
 import { refreshPermission } from './permission';
@@ -55,7 +57,7 @@ export function showNotification(memberId, notification) {
       return;
     }
     await dismissMatching((data) => data.itemId === itemId);
-    const data = { memberId, itemId, destination };
+    const data = { memberId, itemId, href: getDestinationHref(destination) };
     await adapters.notifications.postNotification({ identifier, channel, title, body, data });
     alertLog.set(identifier, at);
   });
@@ -87,7 +89,7 @@ export function scheduleReminders(memberId, reminders) {
         ...REMINDER_TEXT,
         identifier,
         channel: 'reminders',
-        data: { memberId, destination },
+        data: { memberId, href: getDestinationHref(destination) },
         date,
       });
       alertLog.set(identifier, dueAt);

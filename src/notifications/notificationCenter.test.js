@@ -12,6 +12,7 @@ const buildNotification = (fields) => ({
   title: 'Liam saved Travel policy',
   at: new Date().toISOString(),
   itemId: 'item',
+  destination: { screen: 'document', documentId: 'travel' },
   ...fields,
 });
 const dueNotification = () => buildNotification({ identifier: 'reminder:1' });

@@ -11,8 +11,9 @@ const NEXT_SINCE = '2027-01-10T09:00:00Z';
 beforeEach(() => {
   adapters.notifications.permission = 'granted';
   defineBackgroundSync();
+  const { id, at, destination } = buildFeedItem();
   mockRequest('GET /notifications', {
-    items: [{ identifier: 'activity:1', itemId: 'item', at: new Date().toISOString() }],
+    items: [{ identifier: 'activity:1', itemId: id, at, destination }],
     unreadCount: 2,
     nextSince: NEXT_SINCE,
   });

@@ -23,11 +23,6 @@ export function ResourceList({ resource, empty, ...listProps }) {
   );
 }
 
-/** `resource`, with a pull to refresh that also fetches `otherResource`. */
-export function combineRefresh(resource, otherResource) {
-  return { ...resource, refresh: () => Promise.all([resource.refresh(), otherResource.refresh()]) };
-}
-
 const useStyles = createStyles(() => ({
   // `ResourceView` brings its own gutters.
   loadingState: { flexGrow: 1, marginHorizontal: -spacing.gutter },

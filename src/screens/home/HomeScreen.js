@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { getFeedResource, getWaitingResource } from '../../api/activity';
 import { groupByDay } from '../../components/activity/groupByDay';
 import { TabHeader } from '../../components/layout/Headers';
-import { combineRefresh, ResourceList } from '../../components/layout/ResourceList';
+import { ResourceList } from '../../components/layout/ResourceList';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { FilterChips } from '../../components/ui/FilterChips';
@@ -13,6 +13,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { joinDetails } from '../../formatting/text';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
 import { routes } from '../../navigation/routes';
+import { combineResources } from '../../stores/combineResources';
 import { useMembership } from '../../stores/session';
 import { useResource } from '../../stores/useResource';
 import { readAllItems } from './feedActions';
@@ -80,8 +81,8 @@ export function HomeScreen() {
   const { companyName, kind } = useMembership();
   const [filter, setFilter] = useState('all');
   const feedResource = getFeedResource(filter);
-  const feed = useResource(feedResource);
   const waiting = useResource(getWaitingResource());
+  const feed = combineResources(useResource(feedResource), waiting);
   const unreadCount = useUnreadCount();
 
   // An empty feed hides the filters, unless they lead to snoozed items.
@@ -119,7 +120,7 @@ export function HomeScreen() {
         empty={<FeedEmptyState filter={filter} onClearFilter={() => setFilter('all')} />}
         header={listHeader}
         renderItem={(item) => <FeedRow feedResource={feedResource} item={item} />}
-        resource={combineRefresh(feed, waiting)}
+        resource={feed}
         sections={groupByDay(feed.data?.items ?? [])}
       />
     </Screen>

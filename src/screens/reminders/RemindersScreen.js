@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { getRulesResource } from '../../api/followRules';
 import { getRemindersResource } from '../../api/reminders';
 import { TabHeader } from '../../components/layout/Headers';
-import { combineRefresh, ResourceList } from '../../components/layout/ResourceList';
+import { ResourceList } from '../../components/layout/ResourceList';
 import { Screen } from '../../components/layout/Screen';
 import { ReminderRow } from '../../components/reminders/ReminderRow';
 import { RowCard } from '../../components/ui/Card';
@@ -16,6 +16,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { IconTile } from '../../components/ui/Tiles';
 import { routes } from '../../navigation/routes';
+import { combineResources } from '../../stores/combineResources';
 import { useMembership } from '../../stores/session';
 import { useResource } from '../../stores/useResource';
 import { addReminder, showAddMenu } from './addMenu';
@@ -74,8 +75,8 @@ export function RemindersScreen() {
   const isStaff = useMembership().kind === 'staff';
   const [targetType, setTargetType] = useState(null);
   const rulesResource = getRulesResource(targetType);
-  const rules = useResource(rulesResource);
   const reminders = useResource(getRemindersResource());
+  const rules = combineResources(useResource(rulesResource), reminders);
   const ruleCount = rules.data?.totalCount;
   const filterOptions = [
     { value: null, label: ruleCount ? `All ${ruleCount}` : 'All' },
@@ -110,7 +111,7 @@ export function RemindersScreen() {
         empty={<RulesEmptyState filterLabel={selectedFilter?.label} />}
         header={listHeader}
         renderItem={(rule) => <RuleRow rule={rule} rulesResource={rulesResource} />}
-        resource={combineRefresh(rules, reminders)}
+        resource={rules}
         sections={[{ key: 'rules', items: rules.data?.items ?? [] }]}
       />
     </Screen>

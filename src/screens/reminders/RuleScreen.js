@@ -6,7 +6,7 @@ import { groupByDay } from '../../components/activity/groupByDay';
 import { ProgressLines } from '../../components/activity/ProgressLines';
 import { ButtonRow } from '../../components/layout/Footer';
 import { DetailHeader } from '../../components/layout/Headers';
-import { combineRefresh, ResourceList } from '../../components/layout/ResourceList';
+import { ResourceList } from '../../components/layout/ResourceList';
 import { ResourceView } from '../../components/layout/ResourceView';
 import { Screen } from '../../components/layout/Screen';
 import { openFollowSheet } from '../../components/reminders/following';
@@ -21,6 +21,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { useAction } from '../../hooks/useAction';
 import { openDestination, openTarget } from '../../navigation/destinations';
 import { goBack } from '../../navigation/routes';
+import { combineResources } from '../../stores/combineResources';
 import { useResource } from '../../stores/useResource';
 import { createStyles, spacing } from '../../theme';
 import { RuleSwitch } from './RuleSwitch';
@@ -70,7 +71,7 @@ function RuleCard({ rule }) {
 export function RuleScreen() {
   const { id } = useLocalSearchParams();
   const ruleResource = useResource(getRuleResource(id));
-  const timeline = useResource(getTimelineResource(id));
+  const timeline = combineResources(useResource(getTimelineResource(id)), ruleResource);
   const rule = ruleResource.data;
   const [deleteRule, isDeleting] = useAction(async () => {
     await unfollowWithUndo(rule, rule.target.title);
@@ -105,7 +106,7 @@ export function RuleScreen() {
           renderItem={(entry) => (
             <ActivityRow entry={entry} onPress={() => openDestination(entry.destination)} />
           )}
-          resource={combineRefresh(timeline, ruleResource)}
+          resource={timeline}
           sections={groupByDay(timeline.data?.items ?? [])}
         />
       ) : (
