@@ -18,5 +18,8 @@ export function renderScreen(element, params = {}) {
 
 export async function pressButton(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not awaited: one that opens a sheet settles only when the sheet closes.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
