@@ -1,5 +1,7 @@
 /** The persisted copy of the resource cache. `scope` is a member id. */
 import { adapters } from '../adapters/registry';
+import { getDocumentId, listNamedItemIds, listSearchableItems } from './resourceItems';
+import { buildItemUpsert } from './search/itemIndex';
 
 /** @returns {Promise<{ data: object, savedAt: number } | null>} */
 export async function readStoredResource(scope, key) {
@@ -10,23 +12,32 @@ export async function readStoredResource(scope, key) {
   return row ? { data: JSON.parse(row.json), savedAt: row.saved_at } : null;
 }
 
-export function writeStoredResource(scope, key, { data, savedAt }) {
-  return adapters.database.runStatements([
+export async function writeStoredResource(scope, key, { data, savedAt }) {
+  const itemIds = JSON.stringify(listNamedItemIds(key, data));
+  await adapters.database.runStatements([
     [
-      'INSERT OR REPLACE INTO resource VALUES (?, ?, ?, ?)',
-      [scope, key, JSON.stringify(data), savedAt],
+      'INSERT OR REPLACE INTO resource VALUES (?, ?, ?, ?, ?)',
+      [scope, key, savedAt, itemIds, JSON.stringify(data)],
     ],
+    buildItemUpsert(scope, listSearchableItems(key, data, savedAt)),
   ]);
 }
 
+/** Deleting a document's response also removes the document from offline search. */
 export function deleteStoredResource(scope, key) {
   return adapters.database.runStatements([
     ['DELETE FROM resource WHERE scope = ? AND key = ?', [scope, key]],
+    ['DELETE FROM cached_item WHERE scope = ? AND id = ?', [scope, getDocumentId(key) ?? null]],
   ]);
 }
 
 /** Erases what can be fetched again. Cached files are under "<scope>/cache". */
 export async function eraseCachedData(scope) {
-  await adapters.database.runStatements([['DELETE FROM resource WHERE scope = ?', [scope]]]);
+  await adapters.database.runStatements(
+    ['resource', 'cached_item', 'cached_file'].map((table) => [
+      `DELETE FROM ${table} WHERE scope = ?`,
+      [scope],
+    ]),
+  );
   await adapters.fileSystem.deleteDirectory(`${scope}/cache`);
 }

@@ -170,3 +170,18 @@ export function watchResource(resource) {
     watches.delete(key);
   };
 }
+
+/**
+ * Replaces the data of each entry with `transform(key, data)`, and drops the entry if that is null.
+ * Watched entries are left to their own refetch, so that the screen does not flicker.
+ */
+export function transformIdleEntries(transform) {
+  const entries = new Map(useResources.getState().entries);
+  for (const [key, entry] of entries) {
+    if (watches.has(key) || entry.data === undefined) continue;
+    const data = transform(key, entry.data);
+    if (data === null) entries.delete(key);
+    else if (data !== entry.data) entries.set(key, { ...entry, data });
+  }
+  useResources.setState({ entries });
+}

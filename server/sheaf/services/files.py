@@ -80,23 +80,28 @@ def _is_unreferenced() -> ColumnElement[bool]:
     )
 
 
-async def get_readable_file(session: AsyncSession, member: Member, ref: UUID) -> StoredFile:
+def can_read_file(member: Member) -> ColumnElement[bool]:
     in_visible_version = exists().where(
-        Version.file_ref == ref,
+        Version.file_ref == StoredFile.id,
         Document.id == Version.document_id,
         Folder.id == Document.folder_id,
         can_open_document(member),
     )
     in_visible_step_log = exists().where(
-        StepLog.file_ref == ref, Run.id == StepLog.run_id, can_read_record(member, Run.member_id)
+        StepLog.file_ref == StoredFile.id,
+        Run.id == StepLog.run_id,
+        can_read_record(member, Run.member_id),
     )
     is_own_upload = and_(StoredFile.uploader_id == member.id, _is_unreferenced())
+    return and_(
+        StoredFile.company_id == member.company_id,
+        or_(in_visible_version, in_visible_step_log, is_own_upload),
+    )
+
+
+async def get_readable_file(session: AsyncSession, member: Member, ref: UUID) -> StoredFile:
     file = await session.scalar(
-        select(StoredFile).where(
-            StoredFile.id == ref,
-            StoredFile.company_id == member.company_id,
-            or_(in_visible_version, in_visible_step_log, is_own_upload),
-        )
+        select(StoredFile).where(StoredFile.id == ref, can_read_file(member))
     )
     if file is None:
         raise NoAccessError

@@ -1,0 +1,109 @@
+import { useImperativeHandle, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import { createStyles } from '../../theme';
+import { clamp, getZoomedOffset, MAX_ZOOM, MIN_ZOOM } from './pageLayout';
+
+const DOUBLE_TAP_ZOOM = 2.5;
+const DOUBLE_TAP_MAX_DISTANCE = 12;
+
+/**
+ * Scrolls `children`, whose size is `contentSize`, in both directions. A pinch scales the viewport,
+ * and on release the parent lays the content out at the new zoom. `ref` has `scrollTo({ x, y })`
+ * and `zoomTo(zoom)`.
+ */
+export function ZoomView({ ref, viewport, contentSize, zoom, onZoomChange, onScroll, children }) {
+  const styles = useStyles();
+  const horizontalRef = useRef(null);
+  const verticalRef = useRef(null);
+  const offset = useSharedValue({ x: 0, y: 0 });
+  // The offset to scroll to once the content has its new size.
+  const pendingOffset = useSharedValue(null);
+  const pinch = useSharedValue({ scale: 1, x: 0, y: 0 });
+
+  function scrollTo({ x, y }) {
+    horizontalRef.current.scrollTo({ x: Math.max(x, 0), animated: false });
+    verticalRef.current.scrollTo({ y: Math.max(y, 0), animated: false });
+  }
+
+  function zoomTo(requestedZoom, focus = { x: viewport.width / 2, y: viewport.height / 2 }) {
+    const newZoom = clamp(requestedZoom, MIN_ZOOM, MAX_ZOOM);
+    if (newZoom === zoom) return;
+    pendingOffset.set(getZoomedOffset(offset.get(), focus, newZoom / zoom));
+    onZoomChange(newZoom);
+  }
+
+  function finishZoom() {
+    if (pendingOffset.get()) scrollTo(pendingOffset.get());
+    pendingOffset.set(null);
+    pinch.set({ scale: 1, x: 0, y: 0 });
+  }
+
+  function handleVerticalScroll({ nativeEvent: { contentOffset } }) {
+    offset.set({ ...offset.get(), y: contentOffset.y });
+    onScroll(contentOffset.y);
+  }
+
+  useImperativeHandle(ref, () => ({ scrollTo, zoomTo }));
+
+  const horizontalScroll = Gesture.Native();
+  const verticalScroll = Gesture.Native();
+  const pinchGesture = Gesture.Pinch()
+    .runOnJS(true)
+    .simultaneousWithExternalGesture(horizontalScroll, verticalScroll)
+    .onStart((event) => pinch.set({ scale: 1, x: event.focalX, y: event.focalY }))
+    .onUpdate((event) => {
+      pinch.set({ ...pinch.get(), scale: clamp(zoom * event.scale, MIN_ZOOM, MAX_ZOOM) / zoom });
+    })
+    .onEnd((event) => zoomTo(zoom * event.scale, pinch.get()));
+  const doubleTapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
+    .simultaneousWithExternalGesture(horizontalScroll, verticalScroll)
+    .onStart((event) => zoomTo(zoom > MIN_ZOOM ? MIN_ZOOM : DOUBLE_TAP_ZOOM, event));
+
+  const pinchStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = pinch.get();
+    const translateX = (x - viewport.width / 2) * (1 - scale);
+    const translateY = (y - viewport.height / 2) * (1 - scale);
+    return { transform: [{ translateX }, { translateY }, { scale }] };
+  });
+
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, doubleTapGesture)}>
+      <View collapsable={false} style={styles.viewport}>
+        <Animated.View style={[styles.viewport, pinchStyle]}>
+          <GestureDetector gesture={horizontalScroll}>
+            <ScrollView
+              bounces={false}
+              horizontal
+              onScroll={(event) =>
+                offset.set({ ...offset.get(), x: event.nativeEvent.contentOffset.x })
+              }
+              ref={horizontalRef}
+              scrollEventThrottle={16}
+            >
+              <GestureDetector gesture={verticalScroll}>
+                <ScrollView
+                  keyboardDismissMode="on-drag"
+                  onContentSizeChange={finishZoom}
+                  onScroll={handleVerticalScroll}
+                  ref={verticalRef}
+                  scrollEventThrottle={16}
+                  style={{ height: viewport.height, width: contentSize.width }}
+                >
+                  <View style={{ height: contentSize.height }}>{children}</View>
+                </ScrollView>
+              </GestureDetector>
+            </ScrollView>
+          </GestureDetector>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStyles(() => ({ viewport: { flex: 1, overflow: 'hidden' } }));

@@ -1,0 +1,59 @@
+/** Saves what a document needs in order to open, and to be found by its text, offline. */
+import { getApprovalsResource } from '../api/approvals';
+import { getCommentsResource, getDocumentMembersResource } from '../api/comments';
+import { getLinksResource } from '../api/links';
+import { getFileTextResource, getPreviewResource } from '../api/previews';
+import { getVersionsResource } from '../api/versions';
+import { getOriginalEntry, getPageEntry, loadCachedFile } from './fileCache';
+import { prefetchResource } from './prefetch';
+import { indexText, readTextSource, removeText } from './search/itemIndex';
+import { convertHtmlToText } from './search/passages';
+
+const VIEWED_LIMITS = { pageCount: 20, originalBytes: 5 * 1024 ** 2, maxAgeMs: 60 * 60 * 1000 };
+const PINNED_LIMITS = { pageCount: Infinity, originalBytes: Infinity, maxAgeMs: 0 };
+
+async function saveRichText(scope, { id, currentVersion, contentHtml }) {
+  const source = `v${currentVersion}`;
+  if ((await readTextSource(scope, id)) === source) return;
+  await indexText(scope, id, source, { text: convertHtmlToText(contentHtml) });
+}
+
+async function saveFile(scope, { id, file }, limits, onProgress) {
+  const isIndexed = (await readTextSource(scope, id)) === file.ref;
+  if (!isIndexed) await removeText(scope, id);
+  const preview = await prefetchResource(scope, getPreviewResource(file.ref));
+  // While the file is being processed, OCR can still add to its text.
+  if (preview.hasText && preview.processingStatus !== 'pending') {
+    const maxAgeMs = isIndexed ? Infinity : 0;
+    const content = await prefetchResource(scope, getFileTextResource(file.ref), maxAgeMs);
+    if (!isIndexed) await indexText(scope, id, file.ref, content);
+  }
+  const pages = preview.pages.slice(0, limits.pageCount);
+  const entries = pages.map((page, index) => getPageEntry(file.ref, index + 1));
+  if (file.sizeBytes <= limits.originalBytes) entries.push(getOriginalEntry(file));
+  for (const [index, entry] of entries.entries()) {
+    onProgress?.(index / entries.length);
+    await loadCachedFile(entry, scope);
+  }
+}
+
+async function saveDocument(scope, document, limits, onProgress) {
+  if (document.file) await saveFile(scope, document, limits, onProgress);
+  else await saveRichText(scope, document);
+  const relatedResources = [
+    getCommentsResource,
+    getApprovalsResource,
+    getDocumentMembersResource,
+    getVersionsResource,
+    getLinksResource,
+  ];
+  for (const getResource of relatedResources) {
+    await prefetchResource(scope, getResource(document.id), limits.maxAgeMs);
+  }
+}
+
+export const saveViewedDocument = (scope, document) => saveDocument(scope, document, VIEWED_LIMITS);
+
+/** Saves every page and the original file. `onProgress` receives a fraction and can throw to stop. */
+export const saveWholeDocument = (scope, document, onProgress) =>
+  saveDocument(scope, document, PINNED_LIMITS, onProgress);

@@ -1,0 +1,86 @@
+/** Page images and original files on the phone, in one directory per file ref. */
+import { adapters } from '../adapters/registry';
+import { getAuthorizedSource } from '../api/client';
+import { ApiError } from '../api/errors';
+import { getOriginalFilePath, getPageImagePath } from '../api/previews';
+import { useConnection } from '../stores/connection';
+import { useResources } from '../stores/resources';
+
+export const PAGE_WIDTH = 1400;
+export const ZOOMED_PAGE_WIDTH = 2400;
+
+// By local path, so that the viewer and a background save share one download.
+const pendingDownloads = new Map();
+
+const getScope = () => useResources.getState().scope;
+const getDirectory = (scope, ref) => `${scope}/cache/files/${ref}`;
+
+/** @typedef {{ ref: string, name: string, apiPath: string }} CacheEntry */
+
+/** @returns {CacheEntry} */
+export const getPageEntry = (ref, pageNumber, width = PAGE_WIDTH) => ({
+  ref,
+  name: `page-${pageNumber}-${width}.jpg`,
+  apiPath: getPageImagePath(ref, pageNumber, width),
+});
+
+/** @returns {CacheEntry} */
+export const getOriginalEntry = ({ ref, name }) => ({
+  ref,
+  // The iOS video player recognizes a local file by its extension.
+  name: `original${name.match(/\.\w{1,10}$/)?.[0] ?? ''}`,
+  apiPath: getOriginalFilePath(ref),
+});
+
+function recordUse(scope, { ref, name }, { size }) {
+  return adapters.database.runStatements([
+    [
+      'INSERT OR REPLACE INTO cached_file VALUES (?, ?, ?, ?, ?)',
+      [scope, ref, name, size, Date.now()],
+    ],
+  ]);
+}
+
+/** @returns {Promise<{ uri: string, size: number } | null>} */
+export async function findCachedFile(entry, scope = getScope()) {
+  const file = await adapters.fileSystem.findFile(`${getDirectory(scope, entry.ref)}/${entry.name}`);
+  if (file) await recordUse(scope, entry, file);
+  return file;
+}
+
+export const findOriginalFile = (file) => findCachedFile(getOriginalEntry(file));
+
+export async function deleteCachedFiles(scope, ref) {
+  await adapters.fileSystem.deleteDirectory(getDirectory(scope, ref));
+  await adapters.database.runStatements([
+    ['DELETE FROM cached_file WHERE scope = ? AND ref = ?', [scope, ref]],
+  ]);
+}
+
+async function downloadEntry(scope, entry, path) {
+  if (!useConnection.getState().isOnline) throw new ApiError('offline', "You're offline.");
+  if (scope !== getScope()) throw new ApiError('cancelled', 'Cancelled');
+  const { uri, headers } = getAuthorizedSource(entry.apiPath);
+  const file = await adapters.fileSystem.downloadFile(uri, path, { headers }).catch(() => {
+    throw new ApiError('download_failed', "Couldn't download the file. Check your connection.");
+  });
+  // After a sign-out, the download would otherwise outlive the erased cache.
+  if (getScope() === null) {
+    await deleteCachedFiles(scope, entry.ref);
+    throw new ApiError('cancelled', 'Cancelled');
+  }
+  await recordUse(scope, entry, file);
+  return file;
+}
+
+/** Returns the phone's copy, and downloads it first if there is none. */
+export function loadCachedFile(entry, scope = getScope()) {
+  const path = `${getDirectory(scope, entry.ref)}/${entry.name}`;
+  if (!pendingDownloads.has(path)) {
+    const download = findCachedFile(entry, scope)
+      .then((file) => file ?? downloadEntry(scope, entry, path))
+      .finally(() => pendingDownloads.delete(path));
+    pendingDownloads.set(path, download);
+  }
+  return pendingDownloads.get(path);
+}

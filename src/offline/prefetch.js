@@ -1,0 +1,43 @@
+/** Saves responses that no screen is showing, so that they open offline. */
+import { api } from '../api/client';
+import { ApiError } from '../api/errors';
+import { getFolderResource } from '../api/items';
+import { getRecentlyViewedResource, getSavedSearchesResource } from '../api/search';
+import { usePreferences } from '../stores/preferences';
+import { getResourceKey, useResources } from '../stores/resources';
+import { readStoredResource, writeStoredResource } from './resourceStorage';
+
+const MAX_PREFETCHED_FOLDERS = 100;
+const FOLDER_MAX_AGE_MS = 6 * 60 * 60 * 1000;
+
+function assertCurrentScope(scope) {
+  if (scope !== useResources.getState().scope) throw new ApiError('cancelled', 'Cancelled');
+}
+
+/** Returns the response, from storage if it was saved less than `maxAgeMs` ago. */
+export async function prefetchResource(scope, resource, maxAgeMs = 0) {
+  const key = getResourceKey(resource);
+  const stored = maxAgeMs > 0 ? await readStoredResource(scope, key) : null;
+  if (stored && Date.now() - stored.savedAt < maxAgeMs) return stored.data;
+  assertCurrentScope(scope);
+  const data = await api.get(resource.path, { params: resource.params });
+  assertCurrentScope(scope);
+  await writeStoredResource(scope, key, { data, savedAt: Date.now() });
+  return data;
+}
+
+/** Saves the first page of each folder, breadth first. */
+export async function prefetchFolderTree({ memberId, rootFolderId }) {
+  const { folderOrder } = usePreferences.getState();
+  const folderIds = [rootFolderId];
+  for (let index = 0; index < Math.min(folderIds.length, MAX_PREFETCHED_FOLDERS); index++) {
+    const resource = getFolderResource(folderIds[index], folderOrder);
+    const { items } = await prefetchResource(memberId, resource, FOLDER_MAX_AGE_MS);
+    folderIds.push(...items.filter((item) => item.type === 'folder').map((item) => item.id));
+  }
+}
+
+export async function prefetchSearchHome({ memberId }) {
+  await prefetchResource(memberId, getRecentlyViewedResource());
+  await prefetchResource(memberId, getSavedSearchesResource());
+}

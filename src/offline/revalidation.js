@@ -1,0 +1,107 @@
+/** Asks the server what the member can still open, and evicts everything else from the phone. */
+import { adapters } from '../adapters/registry';
+import { checkCache, MAX_CHECKED_IDS } from '../api/offline';
+import { transformIdleEntries, useResources } from '../stores/resources';
+import { deleteCachedFiles } from './fileCache';
+import { loadPins, unpinDocuments } from './pins';
+import { getFileRef, listNamedItemIds, redactResponse } from './resourceItems';
+import { deleteStoredResource, readStoredResource } from './resourceStorage';
+import { buildItemUpdate } from './search/itemIndex';
+
+async function selectValues(sql, parameters) {
+  return (await adapters.database.selectRows(sql, parameters)).map((row) => row.value);
+}
+
+const isCurrentScope = (scope) => scope === useResources.getState().scope;
+const removeDuplicates = (values) => [...new Set(values.filter(Boolean))];
+
+async function listCachedIds(scope) {
+  const storedIds = await selectValues(
+    `SELECT value FROM resource, json_each(item_ids) WHERE scope = ?1
+     UNION SELECT id FROM cached_item WHERE scope = ?1`,
+    [scope],
+  );
+  const fileKeys = await selectValues(
+    `SELECT key AS value FROM resource WHERE scope = ?1 AND key LIKE '/files/%'
+     UNION SELECT '/files/' || ref FROM cached_file WHERE scope = ?1`,
+    [scope],
+  );
+  const entries = isCurrentScope(scope) ? [...useResources.getState().entries] : [];
+  const loadedIds = entries.flatMap(([key, { data }]) => (data ? listNamedItemIds(key, data) : []));
+  const pinnedIds = (await loadPins(scope)).map((pin) => pin.id);
+  return {
+    itemIds: removeDuplicates([...storedIds, ...loadedIds, ...pinnedIds]),
+    fileRefs: removeDuplicates(fileKeys.map(getFileRef)),
+  };
+}
+
+async function redactStoredResource(scope, key, revokedIds) {
+  const stored = await readStoredResource(scope, key);
+  const data = stored && redactResponse(key, stored.data, revokedIds);
+  if (!data) return deleteStoredResource(scope, key);
+  return adapters.database.runStatements([
+    [
+      'UPDATE resource SET json = ?, item_ids = ? WHERE scope = ? AND key = ? AND saved_at = ?',
+      [
+        JSON.stringify(data),
+        JSON.stringify(listNamedItemIds(key, data)),
+        scope,
+        key,
+        stored.savedAt,
+      ],
+    ],
+  ]);
+}
+
+async function evictRevoked(scope, itemIds, fileRefs) {
+  const revokedIds = new Set([...itemIds, ...fileRefs]);
+  if (revokedIds.size === 0) return;
+  if (isCurrentScope(scope)) {
+    transformIdleEntries((key, data) => redactResponse(key, data, revokedIds));
+  }
+  const keys = await selectValues(
+    `SELECT key AS value FROM resource WHERE scope = ?1 AND (
+       EXISTS (SELECT 1 FROM json_each(item_ids) WHERE value IN (SELECT value FROM json_each(?2)))
+       OR EXISTS (SELECT 1 FROM json_each(?3) WHERE resource.key LIKE '/files/' || value || '/%')
+     )`,
+    [scope, JSON.stringify(itemIds), JSON.stringify(fileRefs)],
+  );
+  for (const key of keys) await redactStoredResource(scope, key, revokedIds);
+  await adapters.database.runStatements([
+    [
+      'DELETE FROM cached_item WHERE scope = ? AND id IN (SELECT value FROM json_each(?))',
+      [scope, JSON.stringify(itemIds)],
+    ],
+  ]);
+  for (const ref of fileRefs) await deleteCachedFiles(scope, ref);
+  await unpinDocuments(scope, itemIds);
+  // The last file that was handed to another app can be one of the revoked ones.
+  await adapters.fileSystem.deleteDirectory(`${scope}/export`);
+}
+
+async function checkIds({ memberId, companyId }, { itemIds, fileRefs }) {
+  for (let start = 0; start < Math.max(itemIds.length, fileRefs.length); start += MAX_CHECKED_IDS) {
+    const batch = {
+      itemIds: itemIds.slice(start, start + MAX_CHECKED_IDS),
+      fileRefs: fileRefs.slice(start, start + MAX_CHECKED_IDS),
+    };
+    const result = await checkCache(companyId, batch);
+    const openIds = new Set([...result.items.map((item) => item.id), ...result.fileRefs]);
+    const isRevoked = (id) => !openIds.has(id);
+    await evictRevoked(memberId, batch.itemIds.filter(isRevoked), batch.fileRefs.filter(isRevoked));
+    await adapters.database.runStatements([buildItemUpdate(memberId, result.items)]);
+  }
+}
+
+export async function revalidateCache(membership) {
+  await checkIds(membership, await listCachedIds(membership.memberId));
+}
+
+/** Checks only the items that have not been checked yet, which offline filters know too little of. */
+export async function checkNewItems(membership) {
+  const itemIds = await selectValues(
+    "SELECT id AS value FROM cached_item WHERE scope = ? AND json ->> 'isFollowed' IS NULL",
+    [membership.memberId],
+  );
+  await checkIds(membership, { itemIds, fileRefs: [] });
+}

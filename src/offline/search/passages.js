@@ -1,0 +1,32 @@
+/** Cuts a document's text into the passages that snippets are taken from. */
+
+const MAX_PASSAGE_LENGTH = 1200;
+const MAX_INDEXED_LENGTH = 1_000_000;
+// Up to the maximum length, and ending between two words wherever the text has spaces.
+const PASSAGE_PATTERN = new RegExp(
+  `\\S.{0,${MAX_PASSAGE_LENGTH}}(?= |$)|\\S.{0,${MAX_PASSAGE_LENGTH}}`,
+  'gu',
+);
+const INLINE_TAG_PATTERN = /<\/?(?:a|b|code|em|i|s|span|strong|u)(?:\s(?:"[^"]*"|[^">])*)?>/g;
+const ENTITIES = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&quot;': '"', '&nbsp;': ' ' };
+
+/** `html` comes from the server's sanitizer, which escapes only the characters of `ENTITIES`. */
+export function convertHtmlToText(html) {
+  return html
+    .replace(INLINE_TAG_PATTERN, '')
+    .replace(/<[^>]*>/g, ' ')
+    .replace(/&\w+;/g, (entity) => ENTITIES[entity] ?? entity);
+}
+
+/** @returns {{ text: string, pageNumber: number | null }[]} */
+export function splitPassages({ text, pageOffsets = [] }) {
+  const indexedText = text.slice(0, MAX_INDEXED_LENGTH);
+  const hasPages = pageOffsets.length > 1;
+  return (hasPages ? pageOffsets : [0]).flatMap((start, index, starts) => {
+    const pageText = indexedText.slice(start, starts[index + 1]).replace(/[\s\p{Cc}]+/gu, ' ');
+    return (pageText.trim().match(PASSAGE_PATTERN) ?? []).map((passageText) => ({
+      text: passageText,
+      pageNumber: hasPages ? index + 1 : null,
+    }));
+  });
+}
