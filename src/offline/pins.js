@@ -27,7 +27,10 @@ function setPins(scope, pins) {
 }
 
 export async function loadPins(scope) {
-  setPins(scope, (await readLocalValue(scope, PINS_KEY)) ?? NO_PINS);
+  const pinsBeforeRead = getPins(scope);
+  const storedPins = await readLocalValue(scope, PINS_KEY);
+  // A change made during the read is newer than what was read.
+  if (getPins(scope) === pinsBeforeRead) setPins(scope, storedPins ?? NO_PINS);
   return getPins(scope);
 }
 

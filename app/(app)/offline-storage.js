@@ -1,0 +1,1 @@
+export { OfflineStorageScreen as default } from '../../src/screens/offline/OfflineStorageScreen';
