@@ -72,7 +72,10 @@ test('offline search and storage', async ({ openApp }) => {
 
 test('files of each kind', async ({ openApp, owner }) => {
   const { people, documents } = loadDemo();
-  const scanPage = await openApp(people.maya, `/documents/${documents['Insurance certificate'].id}`);
+  const scanPage = await openApp(
+    people.maya,
+    `/documents/${documents['Insurance certificate'].id}`,
+  );
   await expect(findPageImage(scanPage, 1)).toBeVisible();
   await captureScreen(scanPage, 'file-image');
 

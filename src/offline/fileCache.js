@@ -43,7 +43,9 @@ function recordUse(scope, { ref, name }, { size }) {
 
 /** @returns {Promise<{ uri: string, size: number } | null>} */
 export async function findCachedFile(entry, scope = getScope()) {
-  const file = await adapters.fileSystem.findFile(`${getDirectory(scope, entry.ref)}/${entry.name}`);
+  const file = await adapters.fileSystem.findFile(
+    `${getDirectory(scope, entry.ref)}/${entry.name}`,
+  );
   if (file) await recordUse(scope, entry, file);
   return file;
 }

@@ -1,7 +1,8 @@
 /** Finds the folders and documents in a cached response, by the field names that the API uses. */
 
 const ITEM_TYPES = ['folder', 'document'];
-const KEY_ID_PATTERN = /^\/(?:folders|documents)\/([^/?]+)|targetId=([^&]+)&targetType=(?:folder|document)/;
+const KEY_ID_PATTERN =
+  /^\/(?:folders|documents)\/([^/?]+)|targetId=([^&]+)&targetType=(?:folder|document)/;
 const DOCUMENT_KEY_PATTERN = /^\/documents\/([^/?]+)$/;
 const FOLDER_KEY_PATTERN = /^\/folders\/[^/?]+(\?|$)/;
 

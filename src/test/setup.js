@@ -10,6 +10,10 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-video', () => {
+  const player = { status: 'readyToPlay', addListener: () => ({ remove() {} }) };
+  return { useVideoPlayer: jest.fn(() => player), VideoView: 'VideoView' };
+});
 jest.mock('expo-router', () => require('./routerMock'));
 jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');

@@ -2,18 +2,14 @@ import { Database } from 'node-sqlite3-wasm';
 
 import { createBackgroundTask } from '../../dev/fakes/backgroundTask';
 import { createNotifications } from '../../dev/fakes/notifications';
+import { createSqliteAdapter } from './sqliteAdapter';
 
 let connection;
 
 function createDatabase() {
   connection?.close();
   connection = new Database();
-  return {
-    selectRows: async (sql, parameters) => connection.all(sql, parameters),
-    async runStatements(statements) {
-      for (const [sql, parameters] of statements) connection.run(sql, parameters);
-    },
-  };
+  return createSqliteAdapter(connection);
 }
 
 function createFileSystem() {

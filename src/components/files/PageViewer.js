@@ -95,7 +95,9 @@ export function PageViewer({ initialPage = 1, ...props }) {
 
   return (
     <View onLayout={handleLayout} style={styles.container} testID="page-viewer">
-      {viewport ? <Pages initialPage={Math.max(initialPage, 1)} viewport={viewport} {...props} /> : null}
+      {viewport ? (
+        <Pages initialPage={Math.max(initialPage, 1)} viewport={viewport} {...props} />
+      ) : null}
     </View>
   );
 }

@@ -54,7 +54,9 @@ export function VideoViewer({ file, onOpenFile }) {
 
   if (stage === 'local') {
     const source = { uri: playback.uri };
-    return <Player key={stage} onFailure={() => setPlayback({ stage: 'failed' })} source={source} />;
+    return (
+      <Player key={stage} onFailure={() => setPlayback({ stage: 'failed' })} source={source} />
+    );
   }
   if (stage === 'failed') {
     return <NoPreview file={file} onOpenFile={onOpenFile} reason="unplayable" />;

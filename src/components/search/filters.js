@@ -28,7 +28,9 @@ export const TYPE_LABELS = {
 };
 
 export const APPROVAL_LABELS = {
-  ...Object.fromEntries(Object.entries(APPROVAL_STATUSES).map(([name, { label }]) => [name, label])),
+  ...Object.fromEntries(
+    Object.entries(APPROVAL_STATUSES).map(([name, { label }]) => [name, label]),
+  ),
   none: 'No approval asked',
 };
 

@@ -52,7 +52,10 @@ export function indexText(scope, documentId, source, content) {
        FROM cached_item AS item, json_each(?3) WHERE item.scope = ?1 AND item.id = ?2`,
       [scope, documentId, JSON.stringify(passages)],
     ],
-    [`UPDATE cached_item SET text_source = ?3 WHERE key = ${ITEM_KEY}`, [scope, documentId, source]],
+    [
+      `UPDATE cached_item SET text_source = ?3 WHERE key = ${ITEM_KEY}`,
+      [scope, documentId, source],
+    ],
   ]);
 }
 

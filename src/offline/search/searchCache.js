@@ -58,7 +58,9 @@ function buildHit(row, passage, phrases, memberId) {
   const item = JSON.parse(row.json);
   const snippetSegments = passage ? buildSnippet(passage.text, phrases) : [];
   const isInText = snippetSegments.some((segment) => segment.isMatch);
-  const match = isInText ? { source: 'text', pageNumber: passage.page_number } : { source: 'title' };
+  const match = isInText
+    ? { source: 'text', pageNumber: passage.page_number }
+    : { source: 'title' };
   const group = row.is_yours ? 'yours' : 'other';
   return {
     ...item,

@@ -38,9 +38,7 @@ function UsageCard({ usage, onCleared }) {
   });
   return (
     <Card>
-      <Text variant="subheading">
-        {formatCount(usage.documentCount, 'document')} on this phone
-      </Text>
+      <Text variant="subheading">{formatCount(usage.documentCount, 'document')} on this phone</Text>
       <ProgressBar
         fraction={usage.evictableBytes / MAX_CACHE_BYTES}
         label={`${formatBytes(usage.evictableBytes)} of ${CAP_TEXT}`}

@@ -24,7 +24,8 @@ const EMPTY_SEARCH = { query: '', filters: {}, sort: 'relevance', asTyped: false
 function useRouteSearch(savedResource, { startSearch, openSavedSearch }) {
   const { folderId, folderName, savedSearchId } = useLocalSearchParams();
   const savedSearch = savedResource.data?.items.find(({ id }) => id === savedSearchId);
-  const isListSettled = Boolean(savedResource.data || savedResource.error) && !savedResource.isFetching;
+  const isListSettled =
+    Boolean(savedResource.data || savedResource.error) && !savedResource.isFetching;
   const isReady = Boolean(folderId || savedSearch || (savedSearchId && isListSettled));
 
   const applyParams = useEffectEvent(() => {
@@ -80,7 +81,9 @@ export function SearchScreen() {
             onChangeText={(text) => changeSearch({ query: text, asTyped: false })}
             onFocus={() => changeSearch({})}
             onSubmitEditing={() => recentSearches.addQuery(query)}
-            placeholder={filters.folderId ? `Search in ${filters.folderName}` : 'Titles, text, comments'}
+            placeholder={
+              filters.folderId ? `Search in ${filters.folderName}` : 'Titles, text, comments'
+            }
             style={styles.field}
             value={query}
           />

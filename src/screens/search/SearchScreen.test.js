@@ -1,0 +1,133 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { findRequests, mockRequest } from '../../test/mockServer';
+import { cacheDocument, createDocumentDetail } from '../../test/offlineFixtures';
+import { pressButton, renderScreen } from '../../test/renderScreen';
+import { SearchScreen } from './SearchScreen';
+
+const SAVED_SEARCH = { id: 'saved', query: 'notice', filters: { type: ['pdf'] }, newMatchCount: 2 };
+
+function createHit(title, fields) {
+  return {
+    ...createDocumentDetail(title),
+    type: 'document',
+    group: 'other',
+    titleSegments: [{ text: title, isMatch: false }],
+    snippetSegments: [],
+    match: { source: 'title' },
+    ...fields,
+  };
+}
+
+const createResults = (items, fields) => ({
+  items,
+  totalCount: items.length,
+  filtersToDrop: [],
+  ...fields,
+});
+
+const typeQuery = (query) => fireEvent.changeText(screen.getByLabelText('Search'), query);
+const getLastParams = () => findRequests('GET /search').at(-1)?.params;
+
+beforeEach(() => {
+  mockRequest('GET /saved-searches', { items: [SAVED_SEARCH] });
+  mockRequest('GET /recently-viewed', { items: [] });
+  mockRequest('GET /search', createResults([createHit('Lease')]));
+});
+
+it('keeps the previous results until the next ones arrive', async () => {
+  renderScreen(<SearchScreen />);
+  typeQuery('lea');
+  await screen.findByText('Lease');
+  mockRequest('GET /search', () => new Promise(() => {}));
+  typeQuery('leaf');
+  await waitFor(() => expect(getLastParams().q).toBe('leaf'));
+  expect(screen.getByText('Lease')).toBeOnTheScreen();
+});
+
+it('ignores a late answer to an earlier query', async () => {
+  const resolvers = {};
+  mockRequest(
+    'GET /search',
+    ({ params }) => new Promise((resolve) => (resolvers[params.q] = resolve)),
+  );
+  renderScreen(<SearchScreen />);
+  for (const query of ['old', 'new']) {
+    typeQuery(query);
+    await waitFor(() => expect(resolvers[query]).toBeDefined());
+  }
+  resolvers.new(createResults([createHit('Current')]));
+  resolvers.old(createResults([createHit('Stale')]));
+  await screen.findByText('Current');
+  expect(screen.queryByText('Stale')).toBeNull();
+});
+
+it('opens a hit at its page, with the words as the document spells them', async () => {
+  const snippetSegments = [{ text: 'payments', isMatch: true }];
+  const hit = createHit('Lease', { snippetSegments, match: { source: 'text', pageNumber: 7 } });
+  mockRequest('GET /search', createResults([hit]));
+  renderScreen(<SearchScreen />);
+  typeQuery('paymnt');
+  fireEvent.press(await screen.findByText('Lease'));
+  expect(router.push).toHaveBeenCalledWith('/documents/Lease?query=payments&page=7');
+});
+
+it('shows the item menu on a long press', async () => {
+  mockRequest('GET /search', createResults([createHit('Lease', { allowedActions: ['rename'] })]));
+  renderScreen(<SearchScreen />);
+  typeQuery('lease');
+  fireEvent(await screen.findByText('Lease'), 'longPress');
+  expect(await screen.findByRole('button', { name: 'Rename' })).toBeOnTheScreen();
+});
+
+it('combines filters without a query', async () => {
+  renderScreen(<SearchScreen />);
+  fireEvent(screen.getByLabelText('Search'), 'focus');
+  await pressButton('Mine');
+  await pressButton('Date');
+  await pressButton('Last 7 days');
+  await waitFor(() =>
+    expect(getLastParams()).toMatchObject({ q: '', filters: 'mine', updatedWithinDays: 7 }),
+  );
+});
+
+it('sorts by date', async () => {
+  renderScreen(<SearchScreen />);
+  typeQuery('lease');
+  await pressButton('Sort and save');
+  await pressButton('Newest first');
+  await waitFor(() => expect(getLastParams().sort).toBe('date'));
+});
+
+it('saves the corrected query', async () => {
+  mockRequest('GET /search', createResults([createHit('Lease')], { correctedQuery: 'lease' }));
+  mockRequest('POST /saved-searches', SAVED_SEARCH);
+  renderScreen(<SearchScreen />);
+  typeQuery('laese');
+  await pressButton('Sort and save');
+  await pressButton('Save search');
+  await screen.findByText('Search saved');
+  expect(findRequests('POST /saved-searches')[0].body.query).toBe('lease');
+});
+
+it('runs the saved search that the route names', async () => {
+  renderScreen(<SearchScreen />, { savedSearchId: 'saved' });
+  await waitFor(() => expect(getLastParams()).toMatchObject({ q: 'notice', type: 'pdf' }));
+});
+
+it('lists a submitted query under recent searches', async () => {
+  renderScreen(<SearchScreen />);
+  typeQuery('per diem');
+  fireEvent(screen.getByLabelText('Search'), 'submitEditing');
+  typeQuery('');
+  expect(await screen.findByRole('button', { name: 'per diem' })).toBeOnTheScreen();
+});
+
+it('searches the phone when the server is unreachable', async () => {
+  await cacheDocument('Travel policy', 'per diem');
+  mockRequest('GET /search', () => Promise.reject(new Error('Network Error')));
+  renderScreen(<SearchScreen />);
+  typeQuery('diem');
+  expect(await screen.findByText('Travel policy')).toBeOnTheScreen();
+});
