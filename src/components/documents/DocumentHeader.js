@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { getPreviewResource } from '../../api/previews';
 import { useAction } from '../../hooks/useAction';
 import { goBack, routes } from '../../navigation/routes';
+import { useOfflineCopy } from '../../offline/useOfflineCopy';
 import { useResource } from '../../stores/useResource';
 import { showItemMenu } from '../items/itemMenu';
 import { DetailHeader } from '../layout/Headers';
@@ -53,16 +54,18 @@ export function DocumentHeader({
   const preview = useResource(version.file && getPreviewResource(version.file.ref)).data;
   const hasText = !version.file || Boolean(preview?.hasText);
   const [followDocument] = useAction(() => followOrEditRule(item));
+  const keepOfflineAction = useOfflineCopy(document);
 
   function showMenu() {
     const extraActions = [
       hasText && { label: 'Find in document', icon: 'magnify', onPress: onFind },
-      version.file &&
+      preview?.kind === 'pages' &&
         hasText && {
           label: isTextView ? 'Show the file' : 'Select text to comment',
           icon: isTextView ? 'file-outline' : 'format-text',
           onPress: () => onTextViewChange(!isTextView),
         },
+      keepOfflineAction,
       { label: 'Remind me', icon: 'alarm-plus', onPress: () => openRemindSheet(item) },
       document.allowedActions.includes('request_approval') &&
         document.approvalStatus !== 'pending' && {

@@ -4,6 +4,7 @@ import { adapters } from '../../adapters/registry';
 import { fetchVersion } from '../../api/versions';
 import { buildPrintHtml } from '../../editor/printHtml';
 import { joinDetails } from '../../formatting/text';
+import { findOriginalFile } from '../../offline/fileCache';
 import { downloadTemporaryFile, prepareTemporaryPath } from '../../offline/temporaryDownload';
 
 async function copyForSharing(sourceUri, { name, mimeType }) {
@@ -11,8 +12,11 @@ async function copyForSharing(sourceUri, { name, mimeType }) {
   return { uri, name, mimeType };
 }
 
-function downloadFile(file) {
-  return downloadTemporaryFile(`/files/${file.ref}`, { name: file.name, mimeType: file.mime });
+async function downloadFile(file) {
+  const description = { name: file.name, mimeType: file.mime };
+  const savedCopy = await findOriginalFile(file);
+  if (savedCopy) return copyForSharing(savedCopy.uri, description);
+  return downloadTemporaryFile(`/files/${file.ref}`, description);
 }
 
 async function printVersion(document, version) {
