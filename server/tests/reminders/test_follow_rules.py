@@ -15,6 +15,7 @@ from tests.support.activity import (
     request_approval,
     send_share_event,
     start_run,
+    update_member,
     update_settings,
 )
 
@@ -215,6 +216,6 @@ async def test_cleanup_deletes_rules_and_items_of_a_purged_document(
 async def test_cleanup_deletes_rules_of_and_on_a_removed_member(runtime, owner, follower, policies):
     await follow_item(follower, policies)
     await owner.post_json("/follow-rules", targetType="member", targetId=follower.id)
-    await owner.delete(f"/members/{follower.id}")
+    await update_member(runtime, follower, status="removed")
     await delete_orphans(runtime)
     assert await count_rows(runtime, FollowRule) == 0

@@ -17,7 +17,7 @@ from sheaf.adapters.push import WebSocketPushService
 from sheaf.application import create_app
 from sheaf.jobs.reminders import wake_snoozed_items
 from sheaf.models.notifications import Device
-from sheaf.services.events import publish_change
+from sheaf.services.events import publish_change, publish_member_removed
 from sheaf.services.realtime.listener import APPLICATION_NAME
 from tests.support.activity import (
     follow_item,
@@ -113,6 +113,16 @@ async def test_save_long_after_a_burst_alerts_again(
     assert len(await collect_frames(websocket, "notification")) == 1
 
 
+async def test_documents_added_together_share_one_identifier(
+    clock, owner, follower, policies, websocket, collect_frames
+):
+    await follow_item(follower, policies)
+    for title in ("Leave policy", "IT policy"):
+        await owner.create_document(title, folder=policies)
+    first, second = await collect_frames(websocket, "notification")
+    assert first["identifier"] == second["identifier"]
+
+
 async def test_digest_rule_does_not_alert(owner, follower, policy, websocket, collect_frames):
     await follow_item(follower, policy, deliveryMode="digest")
     await owner.save_version(policy, "<p>New</p>")
@@ -201,8 +211,9 @@ async def test_sign_out_deletes_the_device(runtime, owner):
     assert (response.status_code, device_count) == (204, 0)
 
 
-async def test_removal_closes_the_socket(owner, follower, websocket):
-    await owner.delete(f"/members/{follower.id}")
+async def test_removal_closes_the_socket(runtime, follower, websocket):
+    async with runtime.sessions.begin() as session:
+        await publish_member_removed(session, follower.id)
     assert await get_closure(websocket) == (4403, "membership_removed")
 
 

@@ -17,21 +17,30 @@ from sheaf.services.events.read_state import IS_UNREAD
 from sheaf.services.reminders.recurrence import get_occurrence_identifier
 
 MAX_MISSED_NOTIFICATIONS = 20
+UPLOAD_WINDOW_SECONDS = 300
 DEFAULT_LOOKBACK = timedelta(days=1)
 # An event is stamped before its transaction commits, so consecutive windows overlap.
 COMMIT_DELAY_MARGIN = timedelta(minutes=1)
 
 
+def _get_identifier(loaded: LoadedItem) -> str:
+    item, row = loaded.item, loaded.row
+    if item.type == "reminder_due":
+        return get_occurrence_identifier(item.ref_id, datetime.fromisoformat(row.payload["due_at"]))
+    if item.type == "new_version" and item.version_change is None:
+        # Files uploaded together are separate items. A shared identifier makes them alert once.
+        window_index = int(row.alerted_at.timestamp()) // UPLOAD_WINDOW_SECONDS
+        return f"added:{row.rule_target_id}:{row.actor_id}:{window_index}"
+    return f"activity:{item.id}:{int(row.alerted_at.timestamp() * 1_000_000)}"
+
+
 def _build_notification(loaded: LoadedItem) -> Notification:
     item, row = loaded.item, loaded.row
     channel: NotificationChannel = "following" if row.rule_target_id else "direct"
-    identifier = f"activity:{item.id}:{int(row.alerted_at.timestamp() * 1_000_000)}"
     if item.type == "reminder_due":
         channel = "reminders"
-        due_at = datetime.fromisoformat(row.payload["due_at"])
-        identifier = get_occurrence_identifier(item.ref_id, due_at)
     return Notification(
-        identifier=identifier,
+        identifier=_get_identifier(loaded),
         channel=channel,
         title=item.text,
         body=item.quote or item.detail or item.reason,
