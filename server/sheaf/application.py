@@ -12,11 +12,18 @@ from sheaf.runtime import Runtime
 from sheaf.schemas.common import ErrorResponse
 from sheaf.services.realtime.listener import open_listener
 
+GC_ALLOCATION_THRESHOLD = 50_000
+
+
+def tune_garbage_collector() -> None:
+    """With the defaults, one fan-out causes a full collection that walks every imported module."""
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    # Otherwise each full collection walks every imported module, and stalls all requests.
-    gc.freeze()
+    tune_garbage_collector()
     async with open_listener(app.state.runtime) as app.state.listener:
         yield
     await app.state.runtime.engine.dispose()
