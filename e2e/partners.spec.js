@@ -1,5 +1,7 @@
 import { ApiUser, createEmailAddress } from './support/ApiUser';
+import { findReader, saveEdit, typeAtEnd } from './support/documents';
 import { expect, findButton, findText, openTab, test } from './support/fixtures';
+import { sendComment } from './support/review';
 import { listEmails } from './support/server';
 import { chooseFiles } from './support/steps';
 
@@ -81,4 +83,20 @@ test("removing a partner closes the folder on the partner's phone", async ({ own
   await findButton(page, 'Remove from folder').click();
   await findButton(page, 'Remove').click();
   await expect(findText(partnerPage, "You can't open this")).toBeVisible();
+});
+
+test('a partner with edit saves a version and comments on it', async ({ owner, openApp }) => {
+  const folder = await owner.createFolder('Joint project');
+  const path = `/documents/${(await owner.createDocument('Plan', '<p>Start in May</p>', folder)).id}`;
+  const page = await openApp(await owner.addPartner('Nora Lind', folder), path);
+  await findButton(page, 'Edit').click();
+  await typeAtEnd(page, ' or June');
+  await saveEdit(page);
+  await expect(findReader(page)).toContainText('Start in May or June');
+  await findButton(page, /^Comments/).click();
+  await sendComment(page, 'June suits us');
+  const listAuthors = async (list) =>
+    (await owner.get(`${path}/${list}`)).items.map((item) => item.author.displayName);
+  await expect.poll(() => listAuthors('comments')).toEqual(['Nora Lind']);
+  expect(await listAuthors('versions')).toEqual(['Nora Lind', 'Maya Chen']);
 });
