@@ -23,3 +23,19 @@ async def accept_invite(
 ) -> Membership:
     member = await invites.accept_invite(session, identity.user, invite_id, body)
     return await describe_membership(session, member)
+
+
+@router.post("/{invite_id}/decline", status_code=204)
+async def decline_invite(invite_id: UUID, session: Session, identity: CurrentIdentity) -> None:
+    await invites.decline_invite(session, identity.user, invite_id)
+
+
+@router.post("/{invite_id}/resend", status_code=204)
+async def resend_invite(invite_id: UUID, session: Session, member: CurrentMember) -> None:
+    """Sends the email again and restarts the invite's 14 days."""
+    await invites.resend_invite(session, member, invite_id)
+
+
+@router.delete("/{invite_id}", status_code=204)
+async def cancel_invite(invite_id: UUID, session: Session, member: CurrentMember) -> None:
+    await invites.cancel_invite(session, member, invite_id)

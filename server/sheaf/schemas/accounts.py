@@ -31,6 +31,8 @@ class Membership(Schema):
     time_zone: str
     is_owner: bool
     is_admin: bool
+    # Unread Home items; counting stops at 100.
+    unread_count: int
 
 
 class ReceivedInvite(Schema):

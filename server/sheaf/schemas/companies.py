@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sheaf.schemas.common import Name, RequestSchema, TimeZoneName
 
 
@@ -8,3 +10,11 @@ class MemberProfile(RequestSchema):
 
 class CompanyCreate(MemberProfile):
     name: Name
+
+
+class CompanyUpdate(RequestSchema):
+    name: Name
+
+
+class OwnershipTransfer(RequestSchema):
+    member_id: UUID

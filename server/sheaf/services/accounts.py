@@ -3,10 +3,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from sheaf.clock import get_current_time
+from sheaf.models.accounts import User, UserSession
 from sheaf.models.companies import Company, Invite, Member
 from sheaf.schemas.accounts import Account, Membership, ReceivedInvite
 from sheaf.services.access import is_admin
-from sheaf.services.sessions import Identity
+from sheaf.services.activity.feed import count_unread_items
+from sheaf.services.sessions import Identity, end_sessions
 
 
 async def describe_membership(session: AsyncSession, member: Member) -> Membership:
@@ -20,6 +22,7 @@ async def describe_membership(session: AsyncSession, member: Member) -> Membersh
         time_zone=member.time_zone,
         is_owner=member.is_owner,
         is_admin=await is_admin(session, member),
+        unread_count=await count_unread_items(session, member),
     )
 
 
@@ -54,3 +57,7 @@ async def get_account(session: AsyncSession, identity: Identity) -> Account:
         ],
         invites=await _list_received_invites(session, identity.user.email),
     )
+
+
+async def end_all_sessions(session: AsyncSession, user: User) -> None:
+    await end_sessions(session, UserSession.user_id == user.id)

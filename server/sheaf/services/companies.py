@@ -7,6 +7,8 @@ from sheaf.models.companies import Company, Member
 from sheaf.models.folders import Folder
 from sheaf.models.grants import Grant
 from sheaf.schemas.companies import CompanyCreate
+from sheaf.services.access import require_admin
+from sheaf.services.events import publish_change
 from sheaf.services.folder_tree import insert_folder
 
 ROOT_FOLDER_NAME = "Documents"
@@ -40,3 +42,10 @@ async def create_company(session: AsyncSession, user: User, body: CompanyCreate)
     )
     await session.flush()
     return owner
+
+
+async def rename_company(session: AsyncSession, actor: Member, name: str) -> None:
+    await require_admin(session, actor)
+    actor.company.name = name
+    # Unlike "members", this topic also reaches partners, whose app shows the name too.
+    await publish_change(session, actor.company_id, "access")

@@ -3,11 +3,10 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from sheaf.clock import get_current_time
 from sheaf.emails import render_email
-from sheaf.errors import ConflictError, GoneError, InvalidInputError, NoAccessError
+from sheaf.errors import ConflictError, GoneError, NoAccessError
 from sheaf.models.accounts import User
 from sheaf.models.companies import Invite, Member, MemberKind
 from sheaf.models.folders import Folder
@@ -16,10 +15,13 @@ from sheaf.schemas.companies import MemberProfile
 from sheaf.schemas.grants import GrantCreate
 from sheaf.schemas.invites import InviteCreate, SentInvite
 from sheaf.services.access import get_folder_access, is_admin, require_admin, select_folder_role
+from sheaf.services.events import publish_change
 from sheaf.services.grants import save_grant
 from sheaf.services.job_queue import enqueue_job
 from sheaf.services.locks import lock_company
-from sheaf.services.members import get_current_member
+from sheaf.services.member_removal import end_membership
+from sheaf.services.members import load_member
+from sheaf.services.reporting_lines import get_eligible_superior
 
 INVITE_LIFETIME = timedelta(days=14)
 
@@ -46,9 +48,8 @@ async def create_invite(session: AsyncSession, inviter: Member, body: InviteCrea
 
 async def _add_staff_member(session: AsyncSession, inviter: Member, body: InviteCreate) -> Member:
     await require_admin(session, inviter)
-    superior = await get_current_member(session, inviter.company_id, body.superior_id or inviter.id)
-    if not superior.is_staff:
-        raise InvalidInputError("invalid_superior", "A partner can't be anyone's superior.")
+    superior_id = body.superior_id or inviter.id
+    superior = await get_eligible_superior(session, inviter.company_id, superior_id)
     member = await _get_or_add_member(session, inviter, body.email, "staff")
     if member.status == "active":
         raise ConflictError("already_member", f"{member.email} is already a member.")
@@ -94,13 +95,29 @@ async def issue_invite(
     session.add(invite)
     await session.flush()
     enqueue_job(session, "delivery", "send_invite_email", {"invite_id": str(invite.id)})
+    await publish_change(session, member.company_id, "members")
     return invite
 
 
-async def _load_member(session: AsyncSession, member_id: UUID) -> Member:
-    return await session.get_one(
-        Member, member_id, options=[joinedload(Member.company)], populate_existing=True
-    )
+async def _lock_sent_invite(session: AsyncSession, admin: Member, invite_id: UUID) -> Invite:
+    await lock_company(session, admin.company_id)
+    await require_admin(session, admin)
+    invite = await session.get(Invite, invite_id)
+    if invite is None or invite.company_id != admin.company_id:
+        raise NoAccessError
+    return invite
+
+
+async def resend_invite(session: AsyncSession, admin: Member, invite_id: UUID) -> None:
+    """`admin` becomes the inviter, which revives an invite whose inviter lost their rights."""
+    invite = await _lock_sent_invite(session, admin, invite_id)
+    invitee = await load_member(session, invite.member_id)
+    await issue_invite(session, admin, invitee, invite.folder_id)
+
+
+async def cancel_invite(session: AsyncSession, admin: Member, invite_id: UUID) -> None:
+    invite = await _lock_sent_invite(session, admin, invite_id)
+    await end_membership(session, await load_member(session, invite.member_id))
 
 
 async def send_invite_email(runtime: Runtime, invite_id: UUID) -> None:
@@ -108,8 +125,8 @@ async def send_invite_email(runtime: Runtime, invite_id: UUID) -> None:
         invite = await session.get(Invite, invite_id)
         if invite is None:
             return
-        member = await _load_member(session, invite.member_id)
-        inviter = await _load_member(session, invite.invited_by_id)
+        member = await load_member(session, invite.member_id)
+        inviter = await load_member(session, invite.invited_by_id)
     email = render_email(
         "invite",
         member.email,
@@ -123,7 +140,7 @@ async def send_invite_email(runtime: Runtime, invite_id: UUID) -> None:
 
 
 async def _can_inviter_still_invite(session: AsyncSession, invite: Invite) -> bool:
-    inviter = await _load_member(session, invite.invited_by_id)
+    inviter = await load_member(session, invite.invited_by_id)
     if invite.folder_id is None:
         return await is_admin(session, inviter)
     role = await session.scalar(
@@ -134,9 +151,7 @@ async def _can_inviter_still_invite(session: AsyncSession, invite: Invite) -> bo
     return role == "manage"
 
 
-async def accept_invite(
-    session: AsyncSession, user: User, invite_id: UUID, profile: MemberProfile
-) -> Member:
+async def _lock_received_invite(session: AsyncSession, user: User, invite_id: UUID) -> Invite:
     statement = (
         select(Invite)
         .join(Member, Member.id == Invite.member_id)
@@ -148,15 +163,28 @@ async def accept_invite(
     invite = await session.scalar(statement)
     if invite is None:
         raise NoAccessError
+    return invite
+
+
+async def decline_invite(session: AsyncSession, user: User, invite_id: UUID) -> None:
+    invite = await _lock_received_invite(session, user, invite_id)
+    await end_membership(session, await load_member(session, invite.member_id))
+
+
+async def accept_invite(
+    session: AsyncSession, user: User, invite_id: UUID, profile: MemberProfile
+) -> Member:
+    invite = await _lock_received_invite(session, user, invite_id)
     is_expired = invite.expires_at <= get_current_time()
     if is_expired or not await _can_inviter_still_invite(session, invite):
         raise GoneError("invite_expired", "This invite is no longer valid. Ask for a new one.")
 
-    member = await _load_member(session, invite.member_id)
+    member = await load_member(session, invite.member_id)
     member.user_id = user.id
     member.status = "active"
     member.display_name = profile.display_name
     member.time_zone = profile.time_zone
     await session.delete(invite)
     await session.flush()
+    await publish_change(session, member.company_id, "members")
     return member

@@ -3,12 +3,15 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import func, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
 from sheaf.errors import NoAccessError
 from sheaf.models.companies import Member
 from sheaf.schemas.common import Page
 from sheaf.schemas.members import MemberSummary
 from sheaf.services.access import select_visible_members
+from sheaf.services.events import publish_change
+from sheaf.services.locks import lock_company
 from sheaf.services.pagination import decode_cursor, encode_cursor
 
 MEMBER_CURSOR = TypeAdapter(tuple[str, UUID])
@@ -23,6 +26,19 @@ def describe_member(viewer: Member, member: Member) -> MemberSummary:
         kind=member.kind,
         status=member.status,
     )
+
+
+async def load_member(session: AsyncSession, member_id: UUID) -> Member:
+    """Read the member and their company, replacing what the session has loaded of them."""
+    return await session.get_one(
+        Member, member_id, options=[joinedload(Member.company)], populate_existing=True
+    )
+
+
+async def lock_membership(session: AsyncSession, member: Member) -> None:
+    """Take the company's lock, and reload `member`, as the Owner can change during the wait."""
+    await lock_company(session, member.company_id)
+    await load_member(session, member.id)
 
 
 async def get_current_member(session: AsyncSession, company_id: UUID, member_id: UUID) -> Member:
@@ -62,3 +78,8 @@ async def list_members(
     if len(rows) > limit:
         page.next_cursor = encode_cursor(rows[limit - 1][1], rows[limit - 1][0].id)
     return page
+
+
+async def change_display_name(session: AsyncSession, member: Member, display_name: str) -> None:
+    member.display_name = display_name
+    await publish_change(session, member.company_id, "members")

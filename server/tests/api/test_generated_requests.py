@@ -14,6 +14,10 @@ GROUP_COUNT = 8
 # These would end the session, or trash the items, that the later examples need.
 EXCLUDED_ROUTES = {
     "POST /auth/sign-out",
+    "DELETE /me",
+    "DELETE /me/sessions",
+    "PUT /company/owner",
+    "DELETE /members/{member_id}",
     "DELETE /folders/{folder_id}",
     "DELETE /documents/{document_id}",
 }

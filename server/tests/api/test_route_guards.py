@@ -15,6 +15,8 @@ PUBLIC_ROUTES = {
 # These act on the caller's own account, and take no company and none of its ids.
 ACCOUNT_ROUTES = {
     "DELETE /devices/current",
+    "DELETE /me",
+    "DELETE /me/sessions",
     "GET /me",
     # Answers 204 for every slug, so that it reveals nothing; test_addresses covers its effect.
     "POST /addresses/{slug}/access-requests",

@@ -10,6 +10,7 @@ from sheaf.models.approvals import ApprovalRequest, Approver
 from sheaf.models.comments import Comment
 from sheaf.models.companies import Member
 from sheaf.models.documents import Document, Version
+from sheaf.models.folders import Folder
 from sheaf.models.grants import Grant
 from sheaf.services.access.conditions import select_visible_documents
 
@@ -40,14 +41,9 @@ def can_read_record(member: Member, subject_id: Any) -> ColumnElement[bool]:
     return or_(subject_id == member.id, subject_id.in_(select_report_ids(member.id)))
 
 
-def select_visible_members(member: Member) -> Select[Member]:
-    """Staff see the whole company; a partner sees those who took part in items they can open."""
-    statement = select(Member).where(Member.company_id == member.company_id)
-    if member.is_staff:
-        return statement
-    document_ids = select_visible_documents(member).with_only_columns(Document.id)
-    participant_ids: CompoundSelect[UUID | None] = union(
-        select(Grant.granted_by_id).where(Grant.member_id == member.id),
+def _select_participant_ids(documents: Select[Document]) -> CompoundSelect[UUID | None]:
+    document_ids = documents.with_only_columns(Document.id)
+    return union(
         select(Version.author_id).where(Version.document_id.in_(document_ids)),
         select(Comment.author_id).where(Comment.document_id.in_(document_ids)),
         select(ApprovalRequest.requester_id).where(ApprovalRequest.document_id.in_(document_ids)),
@@ -55,4 +51,23 @@ def select_visible_members(member: Member) -> Select[Member]:
         .join(ApprovalRequest, ApprovalRequest.id == Approver.approval_id)
         .where(ApprovalRequest.document_id.in_(document_ids)),
     )
-    return statement.where(or_(Member.id == member.id, Member.id.in_(participant_ids)))
+
+
+def select_visible_members(member: Member) -> Select[Member]:
+    """Staff see the whole company; a partner sees those who took part in items they can open.
+
+    Collect mode hides another partner, also one who took part before it was turned on.
+    """
+    statement = select(Member).where(Member.company_id == member.company_id)
+    if member.is_staff:
+        return statement
+    documents = select_visible_documents(member)
+    return statement.where(
+        or_(
+            Member.id == member.id,
+            Member.id.in_(select(Grant.granted_by_id).where(Grant.member_id == member.id)),
+            Member.id.in_(_select_participant_ids(documents.where(~Folder.in_collect))),
+            (Member.kind == "staff")
+            & Member.id.in_(_select_participant_ids(documents.where(Folder.in_collect))),
+        )
+    )
