@@ -1,5 +1,6 @@
 /** Saves responses that no screen is showing, so that they open offline. */
 import { api } from '../api/client';
+import { getMembersResource } from '../api/companies';
 import { ApiError } from '../api/errors';
 import { getFolderResource } from '../api/items';
 import { getRecentlyViewedResource, getSavedSearchesResource } from '../api/search';
@@ -8,7 +9,7 @@ import { getResourceKey, useResources } from '../stores/resources';
 import { readStoredResource, writeStoredResource } from './resourceStorage';
 
 const MAX_PREFETCHED_FOLDERS = 100;
-const FOLDER_MAX_AGE_MS = 6 * 60 * 60 * 1000;
+const MAX_AGE_MS = 6 * 60 * 60 * 1000;
 
 function assertCurrentScope(scope) {
   if (scope !== useResources.getState().scope) throw new ApiError('cancelled', 'Cancelled');
@@ -32,12 +33,14 @@ export async function prefetchFolderTree({ memberId, rootFolderId }) {
   const folderIds = [rootFolderId];
   for (let index = 0; index < Math.min(folderIds.length, MAX_PREFETCHED_FOLDERS); index++) {
     const resource = getFolderResource(folderIds[index], folderOrder);
-    const { items } = await prefetchResource(memberId, resource, FOLDER_MAX_AGE_MS);
+    const { items } = await prefetchResource(memberId, resource, MAX_AGE_MS);
     folderIds.push(...items.filter((item) => item.type === 'folder').map((item) => item.id));
   }
 }
 
-export async function prefetchSearchHome({ memberId }) {
+/** Saves what the Search tab shows before typing, and the people of its author filter. */
+export async function prefetchSearchTab({ memberId }) {
   await prefetchResource(memberId, getRecentlyViewedResource());
   await prefetchResource(memberId, getSavedSearchesResource());
+  await prefetchResource(memberId, getMembersResource(), MAX_AGE_MS);
 }

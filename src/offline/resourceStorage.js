@@ -1,15 +1,31 @@
 /** The persisted copy of the resource cache. `scope` is a member id. */
 import { adapters } from '../adapters/registry';
+import { rearrangeListing } from './folderListing';
 import { getDocumentId, listNamedItemIds, listSearchableItems } from './resourceItems';
 import { buildItemUpsert } from './search/itemIndex';
 
-/** @returns {Promise<{ data: object, savedAt: number } | null>} */
-export async function readStoredResource(scope, key) {
+async function selectResource(condition, parameters) {
   const [row] = await adapters.database.selectRows(
-    'SELECT json, saved_at FROM resource WHERE scope = ? AND key = ?',
-    [scope, key],
+    `SELECT json, saved_at FROM resource WHERE scope = ? AND ${condition}
+     ORDER BY saved_at DESC LIMIT 1`,
+    parameters,
   );
   return row ? { data: JSON.parse(row.json), savedAt: row.saved_at } : null;
+}
+
+/**
+ * A folder that was saved in another order is rearranged, so that it opens offline in any.
+ * @returns {Promise<{ data: object, savedAt: number } | null>}
+ */
+export async function readStoredResource(scope, key) {
+  const stored = await selectResource('key = ?', [scope, key]);
+  const [, folderPath, query] = key.match(/^(\/folders\/[^/?]+)\?(.*)/) ?? [];
+  if (stored || !folderPath) return stored;
+  const listing = await selectResource("key LIKE ? AND key NOT LIKE '%foldersOnly%'", [
+    scope,
+    `${folderPath}?%`,
+  ]);
+  return listing && { ...listing, data: rearrangeListing(listing.data, query) };
 }
 
 export async function writeStoredResource(scope, key, { data, savedAt }) {

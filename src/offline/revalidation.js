@@ -3,7 +3,7 @@ import { adapters } from '../adapters/registry';
 import { checkCache, MAX_CHECKED_IDS } from '../api/offline';
 import { transformIdleEntries, useResources } from '../stores/resources';
 import { deleteCachedFiles } from './fileCache';
-import { loadPins, unpinDocuments } from './pins';
+import { isPinned, loadPins, unpinDocuments } from './pins';
 import { getFileRef, listNamedItemIds, redactResponse } from './resourceItems';
 import { deleteStoredResource, readStoredResource } from './resourceStorage';
 import { buildItemUpdate } from './search/itemIndex';
@@ -74,7 +74,7 @@ async function evictRevoked(scope, itemIds, fileRefs) {
     ],
   ]);
   for (const ref of fileRefs) await deleteCachedFiles(scope, ref);
-  await unpinDocuments(scope, itemIds);
+  if (itemIds.some((id) => isPinned(scope, id))) await unpinDocuments(scope, itemIds);
   // The last file that was handed to another app can be one of the revoked ones.
   await adapters.fileSystem.deleteDirectory(`${scope}/export`);
 }

@@ -7,7 +7,7 @@ import { useResources } from '../stores/resources';
 import { useMembership, useSession } from '../stores/session';
 import { trimCache } from './cacheSize';
 import { downloadPin, isPinned, loadPins } from './pins';
-import { prefetchFolderTree, prefetchSearchHome } from './prefetch';
+import { prefetchFolderTree, prefetchSearchTab } from './prefetch';
 import { checkNewItems, revalidateCache } from './revalidation';
 
 const REVALIDATION_INTERVAL_MS = 2000;
@@ -36,7 +36,7 @@ async function prefetchContent(membership) {
   await runTasks([
     () => prefetchFolderTree(membership),
     () => checkNewItems(membership),
-    () => prefetchSearchHome(membership),
+    () => prefetchSearchTab(membership),
     ...pins.map((pin) => () => downloadPin(memberId, pin.id)),
   ]);
 }

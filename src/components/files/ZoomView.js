@@ -18,10 +18,11 @@ export function ZoomView({ ref, viewport, contentSize, zoom, onZoomChange, onScr
   const styles = useStyles();
   const horizontalRef = useRef(null);
   const verticalRef = useRef(null);
-  const offset = useSharedValue({ x: 0, y: 0 });
+  const offsetRef = useRef({ x: 0, y: 0 });
   // The offset to scroll to once the content has its new size.
-  const pendingOffset = useSharedValue(null);
-  const pinch = useSharedValue({ scale: 1, x: 0, y: 0 });
+  const pendingOffsetRef = useRef(null);
+  const pinchFocus = useSharedValue({ x: 0, y: 0 });
+  const pinchScale = useSharedValue(1);
 
   function scrollTo({ x, y }) {
     horizontalRef.current.scrollTo({ x: Math.max(x, 0), animated: false });
@@ -31,18 +32,22 @@ export function ZoomView({ ref, viewport, contentSize, zoom, onZoomChange, onScr
   function zoomTo(requestedZoom, focus = { x: viewport.width / 2, y: viewport.height / 2 }) {
     const newZoom = clamp(requestedZoom, MIN_ZOOM, MAX_ZOOM);
     if (newZoom === zoom) return;
-    pendingOffset.set(getZoomedOffset(offset.get(), focus, newZoom / zoom));
+    pendingOffsetRef.current = getZoomedOffset(offsetRef.current, focus, newZoom / zoom);
     onZoomChange(newZoom);
   }
 
   function finishZoom() {
-    if (pendingOffset.get()) scrollTo(pendingOffset.get());
-    pendingOffset.set(null);
-    pinch.set({ scale: 1, x: 0, y: 0 });
+    if (pendingOffsetRef.current) scrollTo(pendingOffsetRef.current);
+    pendingOffsetRef.current = null;
+    pinchScale.set(1);
+  }
+
+  function handleHorizontalScroll({ nativeEvent: { contentOffset } }) {
+    offsetRef.current.x = contentOffset.x;
   }
 
   function handleVerticalScroll({ nativeEvent: { contentOffset } }) {
-    offset.set({ ...offset.get(), y: contentOffset.y });
+    offsetRef.current.y = contentOffset.y;
     onScroll(contentOffset.y);
   }
 
@@ -53,11 +58,11 @@ export function ZoomView({ ref, viewport, contentSize, zoom, onZoomChange, onScr
   const pinchGesture = Gesture.Pinch()
     .runOnJS(true)
     .simultaneousWithExternalGesture(horizontalScroll, verticalScroll)
-    .onStart((event) => pinch.set({ scale: 1, x: event.focalX, y: event.focalY }))
+    .onStart((event) => pinchFocus.set({ x: event.focalX, y: event.focalY }))
     .onUpdate((event) => {
-      pinch.set({ ...pinch.get(), scale: clamp(zoom * event.scale, MIN_ZOOM, MAX_ZOOM) / zoom });
+      pinchScale.set(clamp(zoom * event.scale, MIN_ZOOM, MAX_ZOOM) / zoom);
     })
-    .onEnd((event) => zoomTo(zoom * event.scale, pinch.get()));
+    .onEnd((event) => zoomTo(zoom * event.scale, pinchFocus.get()));
   const doubleTapGesture = Gesture.Tap()
     .runOnJS(true)
     .numberOfTaps(2)
@@ -66,7 +71,8 @@ export function ZoomView({ ref, viewport, contentSize, zoom, onZoomChange, onScr
     .onStart((event) => zoomTo(zoom > MIN_ZOOM ? MIN_ZOOM : DOUBLE_TAP_ZOOM, event));
 
   const pinchStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = pinch.get();
+    const { x, y } = pinchFocus.get();
+    const scale = pinchScale.get();
     const translateX = (x - viewport.width / 2) * (1 - scale);
     const translateY = (y - viewport.height / 2) * (1 - scale);
     return { transform: [{ translateX }, { translateY }, { scale }] };
@@ -80,9 +86,7 @@ export function ZoomView({ ref, viewport, contentSize, zoom, onZoomChange, onScr
             <ScrollView
               bounces={false}
               horizontal
-              onScroll={(event) =>
-                offset.set({ ...offset.get(), x: event.nativeEvent.contentOffset.x })
-              }
+              onScroll={handleHorizontalScroll}
               ref={horizontalRef}
               scrollEventThrottle={16}
             >

@@ -23,11 +23,11 @@ function Segments({ segments }) {
   );
 }
 
-function describeDocument({ currentVersion, updatedAt, savedAt }) {
+function describeDocument({ currentVersion, updatedAt, savedAt, savedVersion }) {
   if (!savedAt) return `v${currentVersion} · ${formatShortMoment(updatedAt)}`;
   const moment = formatShortMoment(savedAt);
   const isRelative = isToday(savedAt) || isYesterday(savedAt);
-  return `v${currentVersion} · Saved ${isRelative ? moment.toLowerCase() : moment}`;
+  return `v${savedVersion} · Saved ${isRelative ? moment.toLowerCase() : moment}`;
 }
 
 function listPills(hit, isOffline) {

@@ -12,7 +12,7 @@ export function PinnedRow({ item, onUnpin }) {
   const progress = usePins((state) => state.progressById[item.id]);
   const title = item.title ?? 'A document';
   const details = item.isSaved
-    ? joinDetails(item.title && `v${item.currentVersion}`, formatBytes(item.byteCount))
+    ? joinDetails(item.savedVersion && `v${item.savedVersion}`, formatBytes(item.byteCount))
     : 'Not fully saved yet. It continues the next time Sheaf connects.';
   return (
     <ListRow

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { getRecentlyViewedResource } from '../../api/search';
 import { showItemMenu } from '../../components/items/itemMenu';
-import { combineRefresh } from '../../components/layout/ResourceList';
 import { StaleDataNotice } from '../../components/layout/ResourceView';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { RowCard } from '../../components/ui/Card';
@@ -16,6 +15,7 @@ import { ListSkeleton } from '../../components/ui/Skeleton';
 import { ItemTile } from '../../components/ui/Tiles';
 import { formatPath } from '../../formatting/text';
 import { routes } from '../../navigation/routes';
+import { combineResources } from '../../stores/combineResources';
 import { showSnackbar } from '../../stores/snackbar';
 import { useResource } from '../../stores/useResource';
 import { SavedSearchRow } from './SavedSearchRow';
@@ -92,7 +92,7 @@ export function SearchHome({ savedResource, recentSearches, onOpenSaved, onOpenQ
   return (
     <>
       {viewedResource.data ? <StaleDataNotice resource={viewedResource} /> : null}
-      <ScreenScrollView resource={combineRefresh(viewedResource, savedResource)}>
+      <ScreenScrollView resource={combineResources(viewedResource, savedResource)}>
         <SavedSearches
           items={savedSearches.filter((saved) => saved.isFollowing)}
           onOpen={onOpenSaved}

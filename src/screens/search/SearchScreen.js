@@ -1,5 +1,5 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 
 import { getSavedSearchesResource, markMatchesRead } from '../../api/search';
@@ -51,10 +51,11 @@ export function SearchScreen() {
   const changeSearch = (changes) =>
     setSearch((current) => ({ ...(current ?? EMPTY_SEARCH), ...changes }));
 
-  function endSearch() {
+  const endSearch = useCallback(() => {
     Keyboard.dismiss();
     setSearch(null);
-  }
+    return true;
+  }, []);
 
   function openSavedSearch(saved) {
     startSearch({ query: saved.query, filters: getSavedFilters(saved) });
@@ -63,13 +64,15 @@ export function SearchScreen() {
   }
 
   useRouteSearch(savedResource, { startSearch, openSavedSearch });
-  useFocusEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (search) endSearch();
-      return Boolean(search);
-    });
-    return () => subscription.remove();
-  });
+  // Android's back button ends the search before it leaves the tab.
+  const isSearching = search !== null;
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSearching) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', endSearch);
+      return () => subscription.remove();
+    }, [isSearching, endSearch]),
+  );
 
   return (
     <Screen header={search ? null : <TabHeader title="Search" />}>

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { listActiveFilters, dropFilter } from '../../components/search/filters';
+import { dropFilter, listActiveFilters } from '../../components/search/filters';
 import { PAGE_SIZE, searchCache } from '../../offline/search/searchCache';
 import { useMembership } from '../../stores/session';
 

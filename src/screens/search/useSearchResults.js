@@ -20,16 +20,16 @@ function getServerResource({ query, filters, sort, asTyped }) {
 }
 
 /** Stays true from a missed answer until the next one arrives, so that later queries do not wait. */
-function useIsUnanswered({ data, error }) {
+function useIsUnanswered({ data, error }, isOnline) {
   const [isUnanswered, setIsUnanswered] = useState(false);
-  const isAnswered = data !== undefined || (Boolean(error) && !isConnectionError(error));
-  if (isAnswered && isUnanswered) setIsUnanswered(false);
-  if (!isAnswered && error && !isUnanswered) setIsUnanswered(true);
+  const isWaiting = isOnline && data === undefined && (!error || isConnectionError(error));
+  if (!isWaiting && isUnanswered) setIsUnanswered(false);
+  if (isWaiting && error && !isUnanswered) setIsUnanswered(true);
   useEffect(() => {
-    if (isAnswered) return undefined;
+    if (!isWaiting) return undefined;
     const timer = setTimeout(() => setIsUnanswered(true), TAKEOVER_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isAnswered]);
+  }, [isWaiting]);
   return isUnanswered;
 }
 
@@ -42,13 +42,16 @@ export function useSearchResults(typedSearch) {
   const search = { ...typedSearch, query: useDebouncedValue(typedSearch.query, TYPING_DELAY_MS) };
   const serverResource = getServerResource(search);
   const key = getResourceKey(serverResource);
-  const server = useResource(serverResource);
-  const isUnanswered = useIsUnanswered(server);
+  const response = useResource(serverResource);
+  const isCursorExpired = response.error?.code === 'cursor_expired';
+  // After either of these errors the search is fetched again, so neither is shown.
+  const isTransient = isCursorExpired || response.error?.code === 'offline';
+  const server = isTransient ? { ...response, error: null } : response;
   const isOnline = useIsOnline();
+  const isUnanswered = useIsUnanswered(server, isOnline);
   const usesCache = !isOnline || isUnanswered;
   const cache = useCacheSearch(usesCache ? search : null);
 
-  const isCursorExpired = server.error?.code === 'cursor_expired';
   const refetchPages = useEffectEvent(() => void fetchResource(serverResource));
   useEffect(() => {
     if (isCursorExpired) refetchPages();
@@ -56,7 +59,7 @@ export function useSearchResults(typedSearch) {
 
   const cacheReason = isOnline ? 'unanswered' : 'offline';
   const source = usesCache ? cacheReason : 'server';
-  const resource = { ...server, ...(isCursorExpired && { error: null }), ...(usesCache && cache) };
+  const resource = usesCache ? { ...server, ...cache } : server;
   const [previous, setPrevious] = useState(null);
   if (resource.data && resource.data !== previous?.data) {
     setPrevious({ key, source, search, data: resource.data });
