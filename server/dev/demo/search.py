@@ -1,4 +1,4 @@
-"""Maya's saved searches. The followed one gets its new matches as the worker reads the files."""
+"""Maya's saved searches, one of them followed."""
 
 from dev.api_user import parse_response
 from dev.demo.state import Demo
