@@ -6,7 +6,7 @@ import {
   typeAtEnd,
 } from '../support/documents';
 import { expect, findButton, findText, test } from '../support/fixtures';
-import { captureScreen } from '../support/gallery';
+import { captureScreen, loadDemo } from '../support/gallery';
 import { chooseFiles } from '../support/steps';
 
 const OLD_HTML = `<h3>1. Parties</h3><p>This agreement is between Acme and Northwind.</p>
@@ -142,14 +142,21 @@ test('file', async ({ owner, openApp }) => {
     .toBe(true);
 
   await page.reload();
-  await page.waitForResponse(/\/preview$/);
-  await captureScreen(page, 'document-file');
-  await chooseMenuAction(page, 'More actions', 'Select text to comment');
   await expect(findReader(page)).toContainText('Deliver');
-  await captureScreen(page, 'document-file-text');
+  await captureScreen(page, 'document-file');
   await page.goto(`${path}/compare`);
   await findButton(page, 'Compare text').waitFor();
   await captureScreen(page, 'compare-files');
+});
+
+test('text of a PDF', async ({ openApp }) => {
+  const { people, documents } = loadDemo();
+  const page = await openApp(people.maya, `/documents/${documents['Framework contract'].id}`);
+  await page.waitForResponse(/\/pages\/1/);
+  await captureScreen(page, 'document-pdf');
+  await chooseMenuAction(page, 'More actions', 'Select text to comment');
+  await findReader(page).waitFor();
+  await captureScreen(page, 'document-pdf-text');
 });
 
 test('links and fixed address', async ({ owner, openApp }) => {

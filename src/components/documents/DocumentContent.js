@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 
 import { getFileTextResource } from '../../api/previews';
 import { RichTextView } from '../../editor/RichTextView';
+import { joinWrappedLines } from '../../editor/wrappedLines';
 import { useAction } from '../../hooks/useAction';
 import { routes } from '../../navigation/routes';
 import { useResource } from '../../stores/useResource';
@@ -11,10 +13,15 @@ import { ResourceView } from '../layout/ResourceView';
 import { TextSkeleton } from '../ui/Skeleton';
 import { exportVersion } from './exportVersion';
 
-function FileText({ file, readerProps }) {
+function FileText({ version: { file, documentType }, readerProps }) {
   const resource = useResource(getFileTextResource(file.ref));
-  if (resource.data) return <RichTextView plainText={resource.data.text} {...readerProps} />;
-  return <ResourceView resource={resource} skeleton={<TextSkeleton />} />;
+  const text = resource.data?.text;
+  const plainText = useMemo(
+    () => (text && documentType === 'pdf' ? joinWrappedLines(text) : text),
+    [text, documentType],
+  );
+  if (!resource.data) return <ResourceView resource={resource} skeleton={<TextSkeleton />} />;
+  return <RichTextView plainText={plainText} {...readerProps} />;
 }
 
 /** The rich text, the file, or with `isTextView` the file's extracted text, of `version`. */
@@ -41,7 +48,7 @@ export function DocumentContent({
   };
   if (!version.file) return <RichTextView html={version.contentHtml} {...readerProps} />;
 
-  const textView = <FileText file={version.file} readerProps={readerProps} />;
+  const textView = <FileText readerProps={readerProps} version={version} />;
   if (isTextView) return textView;
   return (
     <FileViewer

@@ -12,6 +12,9 @@ import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+// A longer title is set smaller, so that the banner and the text stay on screen.
+const LONG_TITLE_LENGTH = 50;
+
 export async function copyAddress(address) {
   await Clipboard.setStringAsync(address);
   playSuccessHaptic();
@@ -29,9 +32,10 @@ function ApprovalPill({ status, progress }) {
 export function DocumentHeading({ document, version }) {
   const styles = useStyles();
   const isCurrent = version.number === document.currentVersion;
+  const titleVariant = document.title.length > LONG_TITLE_LENGTH ? 'subheading' : 'title';
   return (
     <View style={styles.heading}>
-      <Text maxFontSizeMultiplier={1.3} variant="title">
+      <Text maxFontSizeMultiplier={1.3} variant={titleVariant}>
         {document.title}
       </Text>
       <View style={styles.details}>

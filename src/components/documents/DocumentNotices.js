@@ -17,7 +17,7 @@ export function DocumentNotices({ document, version, unreadRange }) {
         icon="history"
         tone="warning"
       >
-        This is an older version. The latest is v{currentVersion}.
+        Older version. The latest is v{currentVersion}.
       </Notice>
     );
   }

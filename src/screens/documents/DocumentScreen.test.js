@@ -53,7 +53,7 @@ it('marks nothing read while an older version is shown', async () => {
 
   await openDocument({ lastViewedVersion: 2 }, { version: '3' });
 
-  expect(screen.getByText(/This is an older version/)).toBeOnTheScreen();
+  expect(screen.getByText(/Older version/)).toBeOnTheScreen();
   expect(findRequests(READ_MARK)).toEqual([]);
 });
 
