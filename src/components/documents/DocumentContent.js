@@ -50,6 +50,8 @@ export function DocumentContent({
 
   const textView = <FileText readerProps={readerProps} version={version} />;
   if (isTextView) return textView;
+  // In the search syntax, an unclosed quote is a phrase whose last word can be incomplete.
+  const fileQuery = isFromSearch || !find.query ? find.query : `"${find.query}`;
   return (
     <FileViewer
       activeMatchIndex={activeIndex}
@@ -58,7 +60,7 @@ export function DocumentContent({
       key={version.file.ref}
       onActiveMatchChange={find.setActiveIndex}
       onOpenFile={openFile}
-      query={find.query}
+      query={fileQuery}
       textView={textView}
       {...sharedProps}
     />
