@@ -14,7 +14,6 @@ from tests.support.activity import (
     request_approval,
     send_share_event,
     start_run,
-    update_member,
 )
 
 
@@ -165,11 +164,11 @@ async def test_step_reaches_higher_superior_who_follows_the_member(owner, liam):
     assert (item["progress"]["label"], item["reason"]) == ("1 of 2", "You follow Mia Torres")
 
 
-async def test_former_superior_no_longer_sees_steps(runtime, owner, liam):
+async def test_former_superior_no_longer_sees_steps(owner, liam):
     mia = await owner.add_member("Mia Torres", superiorId=liam.id)
     await complete_step(mia, await start_run(owner, mia), 1)
     assert len(await list_items(liam)) == 1
-    await update_member(runtime, mia, superior_id=owner.id)
+    await owner.patch(f"/members/{mia.id}", superiorId=owner.id)
     assert await list_items(liam) == []
 
 

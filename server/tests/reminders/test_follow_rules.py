@@ -15,7 +15,6 @@ from tests.support.activity import (
     request_approval,
     send_share_event,
     start_run,
-    update_member,
     update_settings,
 )
 
@@ -216,6 +215,6 @@ async def test_cleanup_deletes_rules_and_items_of_a_purged_document(
 async def test_cleanup_deletes_rules_of_and_on_a_removed_member(runtime, owner, follower, policies):
     await follow_item(follower, policies)
     await owner.post_json("/follow-rules", targetType="member", targetId=follower.id)
-    await update_member(runtime, follower, status="removed")
+    await owner.delete(f"/members/{follower.id}")
     await delete_orphans(runtime)
     assert await count_rows(runtime, FollowRule) == 0

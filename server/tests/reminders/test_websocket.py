@@ -17,7 +17,7 @@ from sheaf.adapters.push import WebSocketPushService
 from sheaf.application import create_app
 from sheaf.jobs.reminders import wake_snoozed_items
 from sheaf.models.notifications import Device
-from sheaf.services.events import publish_change, publish_member_removed
+from sheaf.services.events import publish_change
 from sheaf.services.realtime.listener import APPLICATION_NAME
 from tests.support.activity import (
     follow_item,
@@ -211,9 +211,8 @@ async def test_sign_out_deletes_the_device(runtime, owner):
     assert (response.status_code, device_count) == (204, 0)
 
 
-async def test_removal_closes_the_socket(runtime, follower, websocket):
-    async with runtime.sessions.begin() as session:
-        await publish_member_removed(session, follower.id)
+async def test_removal_closes_the_socket(owner, follower, websocket):
+    await owner.delete(f"/members/{follower.id}")
     assert await get_closure(websocket) == (4403, "membership_removed")
 
 

@@ -2,11 +2,8 @@
 
 from datetime import timedelta
 
-from sqlalchemy import update
-
 from dev.api_user import parse_response
 from sheaf.clock import get_current_time
-from sheaf.models.companies import Member
 
 
 def get_target(item):
@@ -54,11 +51,6 @@ async def read_document(member, document, version_number):
 
 async def update_settings(member, **fields):
     return parse_response(await member.patch("/notification-settings", **fields))
-
-
-async def update_member(runtime, member, **values):
-    async with runtime.sessions.begin() as session:
-        await session.execute(update(Member).where(Member.id == member.id).values(values))
 
 
 def format_future_time(**duration):
