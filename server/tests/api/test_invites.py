@@ -5,6 +5,7 @@ import time_machine
 
 from dev.api_user import ApiUser
 from sheaf.clock import get_current_time
+from tests.support.members import get_member, list_invited_emails
 
 EMAIL = "noah@example.com"
 
@@ -69,3 +70,47 @@ async def test_active_member_cannot_be_invited_again(owner, liam):
 async def test_superior_defaults_to_inviter(owner, liam):
     members = (await owner.get_json("/members", q="Liam"))["items"]
     assert [member["superiorId"] for member in members] == [owner.id]
+
+
+async def test_resending_mails_invite_again(owner, runtime, run_jobs):
+    invite = await owner.post_json("/invites", email=EMAIL)
+    await owner.post_json(f"/invites/{invite['id']}/resend")
+    await run_jobs()
+    assert [email.recipient for email in runtime.mailer.emails] == [EMAIL, EMAIL]
+
+
+async def test_resending_renews_expired_invite(owner, noah):
+    invite = await owner.post_json("/invites", email=EMAIL)
+    with time_machine.travel(get_current_time() + timedelta(days=15)):
+        await owner.post_json(f"/invites/{invite['id']}/resend")
+        assert (await accept_invite(noah, invite)).status_code == 200
+
+
+async def test_cancelled_invite_cannot_be_accepted(owner, noah):
+    invite = await owner.post_json("/invites", email=EMAIL)
+    await owner.delete(f"/invites/{invite['id']}")
+    assert (await accept_invite(noah, invite)).status_code == 403
+
+
+async def test_cancelling_invite_moves_its_reports_up(owner):
+    invite = await owner.post_json("/invites", email=EMAIL)
+    mia = await owner.add_member("Mia Torres", superiorId=invite["memberId"])
+    await owner.delete(f"/invites/{invite['id']}")
+    assert (await get_member(owner, mia))["superiorId"] == owner.id
+
+
+async def test_member_who_is_no_admin_can_neither_resend_nor_cancel(owner, liam):
+    path = f"/invites/{(await owner.post_json('/invites', email=EMAIL))['id']}"
+    responses = [await liam.post(f"{path}/resend"), await liam.delete(path)]
+    assert [response.status_code for response in responses] == [403, 403]
+
+
+async def test_declined_invite_leaves_directory(owner, noah):
+    invite = await owner.post_json("/invites", email=EMAIL)
+    await noah.post_json(f"/invites/{invite['id']}/decline")
+    assert await list_invited_emails(owner) == []
+
+
+async def test_only_invitee_can_decline(owner, liam):
+    invite = await owner.post_json("/invites", email=EMAIL)
+    assert (await liam.post(f"/invites/{invite['id']}/decline")).status_code == 403
