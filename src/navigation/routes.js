@@ -47,6 +47,7 @@ export const routes = {
   team: () => '/team',
   profile: () => '/profile',
   company: () => '/company',
+  member: (id) => `/members/${id}`,
   inviteStaff: () => '/company/invite',
   followRule: (id) => `/follow-rules/${id}`,
   timedReminders: () => '/timed-reminders',

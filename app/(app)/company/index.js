@@ -1,0 +1,1 @@
+export { CompanyScreen as default } from '../../../src/screens/company/CompanyScreen';

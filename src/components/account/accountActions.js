@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+
+import { deleteAccount, endAllSessions } from '../../api/account';
+import { formatList } from '../../formatting/text';
+import { requireOnline } from '../../hooks/useAction';
+import { routes } from '../../navigation/routes';
+import { hasUnsentWork } from '../../offline/localValues';
+import { signOut, useSession } from '../../stores/session';
+import { showSnackbar } from '../../stores/snackbar';
+import { confirmAction } from '../overlays/ConfirmDialog';
+
+const UNSENT_WORK_WARNING =
+  'You have unsent comments or drafts on this phone. Signing out deletes them.';
+
+export async function confirmSignOut() {
+  const isWorkUnsent = await hasUnsentWork();
+  const isConfirmed = await confirmAction({
+    title: 'Sign out?',
+    message: isWorkUnsent
+      ? UNSENT_WORK_WARNING
+      : 'The copies saved on this phone will be erased. Your documents stay in Sheaf.',
+    confirmLabel: isWorkUnsent ? 'Sign out anyway' : 'Sign out',
+    isDestructive: isWorkUnsent,
+  });
+  if (isConfirmed) await signOut();
+}
+
+export async function confirmSignOutEverywhere() {
+  if (!requireOnline()) return;
+  const warning = (await hasUnsentWork()) ? ` ${UNSENT_WORK_WARNING}` : '';
+  const isConfirmed = await confirmAction({
+    title: 'Sign out of all devices?',
+    message: `Every device, including this one, will need a new code to sign in.${warning}`,
+    confirmLabel: 'Sign out',
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  await endAllSessions();
+  await signOut();
+}
+
+async function explainRequiredTransfer(ownedMemberships) {
+  const names = formatList(ownedMemberships.map(({ companyName }) => companyName));
+  const title = 'Transfer ownership first';
+  const message = `You own ${names}. In the company’s people list, open a colleague and choose Transfer ownership. Then you can delete your account.`;
+  const { membership } = useSession.getState();
+  const confirmLabel = membership.isOwner ? 'Choose someone' : 'OK';
+  const isConfirmed = await confirmAction({ title, message, confirmLabel });
+  if (isConfirmed && membership.isOwner) router.push(routes.company());
+}
+
+export async function confirmAccountDeletion() {
+  if (!requireOnline()) return;
+  const { memberships } = useSession.getState().account;
+  const ownedMemberships = memberships.filter(({ isOwner }) => isOwner);
+  if (ownedMemberships.length > 0) {
+    await explainRequiredTransfer(ownedMemberships);
+    return;
+  }
+  const names = formatList(memberships.map(({ companyName }) => companyName));
+  const consequence = names
+    ? `You will leave ${names}. Your versions, comments and work record stay there under your name. `
+    : '';
+  const isConfirmed = await confirmAction({
+    title: 'Delete your account?',
+    message: `${consequence}Your email address and everything saved on this phone will be erased. This can’t be undone.`,
+    confirmLabel: 'Delete account',
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  await deleteAccount();
+  await signOut();
+  showSnackbar('Your account is deleted');
+}
