@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { adapters } from '../../adapters/registry';
+import { getPhoneTimeZone } from '../../formatting/dates';
 import { createStyles, spacing } from '../../theme';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Text } from '../ui/Text';
@@ -20,7 +21,7 @@ export function ExpiryField({ label, value, start, onChange }) {
   const styles = useStyles();
   const date = getExpiryDate(value, start);
   const error = getExpiryError(date);
-  const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone.replaceAll('_', ' ');
+  const timeZone = getPhoneTimeZone().replaceAll('_', ' ');
   const pickerProps = { value: date, onChange: (chosenDate) => onChange({ date: chosenDate }) };
 
   return (

@@ -88,3 +88,14 @@ it('offers a new link in place of a revoked one', async () => {
   await screen.findByRole('button', { name: 'Create a new link' });
   expect(screen.queryByRole('button', { name: 'Copy link' })).toBeNull();
 });
+
+it('sets a reminder on the share', async () => {
+  mockRequest('POST /reminders', ({ body }) => body);
+  renderTracking();
+  await pressButton('Remind me');
+  await pressButton('Set reminder');
+  expect(findRequests('POST /reminders')[0].body).toMatchObject({
+    targetType: 'share',
+    targetId: 'share',
+  });
+});
