@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import and_
+from sqlalchemy import and_, bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -13,6 +13,7 @@ from sheaf.schemas.documents import DocumentDetail
 from sheaf.schemas.files import FileSummary
 from sheaf.services.access import get_document_actions, get_grantable_roles, get_visible_paths
 from sheaf.services.item_rows import select_document_rows
+from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 from sheaf.services.review_summary import get_review_summary
 from sheaf.settings import Settings
 
@@ -21,22 +22,24 @@ _version = aliased(Version, name="current_version_row")
 _author = aliased(Member, name="author")
 _file = aliased(StoredFile, name="current_file")
 
+DETAIL_STATEMENT = (
+    select_document_rows(BOUND_MEMBER)
+    .add_columns(_version.content_html, _author, _file)
+    .join(
+        _version,
+        and_(_version.document_id == Document.id, _version.number == Document.current_version),
+    )
+    .join(_author, _author.id == _version.author_id)
+    .outerjoin(_file, _file.id == _version.file_ref)
+    .where(Document.id == bindparam("document_id"))
+)
+
 
 async def get_document(
     session: AsyncSession, settings: Settings, member: Member, document_id: UUID
 ) -> DocumentDetail:
-    statement = (
-        select_document_rows(member)
-        .add_columns(_version.content_html, _author, _file)
-        .join(
-            _version,
-            and_(_version.document_id == Document.id, _version.number == Document.current_version),
-        )
-        .join(_author, _author.id == _version.author_id)
-        .outerjoin(_file, _file.id == _version.file_ref)
-        .where(Document.id == document_id)
-    )
-    row = (await session.execute(statement)).one_or_none()
+    parameters = get_member_parameters(member) | {"document_id": document_id}
+    row = (await session.execute(DETAIL_STATEMENT, parameters)).one_or_none()
     if row is None:
         raise NoAccessError
     document, file = row.Document, row.current_file

@@ -2,11 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Row, Select, select, tuple_
+from sqlalchemy import Row, Select, Uuid, bindparam, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.models.companies import Member
@@ -25,9 +26,11 @@ from sheaf.services.item_rows import (
     select_folder_rows,
 )
 from sheaf.services.items import list_people
+from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 from sheaf.services.pagination import decode_cursor, encode_cursor
 
 AnySelect = Select[*tuple[Any, ...]]
+ItemModel = type[Folder] | type[Document]
 CursorKey = tuple[ItemType, datetime | str, UUID]
 
 SORT_ATTRIBUTES = {"updated": "updated_at", "name": "sort_key"}
@@ -46,64 +49,75 @@ class ListingOptions:
     folders_only: bool = False
 
 
-def _select_children(member: Member, folder_id: UUID) -> tuple[AnySelect, AnySelect]:
-    return (
-        select_folder_rows(member).where(Folder.parent_id == folder_id),
-        select_document_rows(member).where(Document.folder_id == folder_id),
-    )
+FOLDER_ROWS = select_folder_rows(BOUND_MEMBER)
+DOCUMENT_ROWS = select_document_rows(BOUND_MEMBER)
+CHILD_ROWS: dict[ItemModel, AnySelect] = {
+    Folder: FOLDER_ROWS.where(Folder.parent_id == bindparam("folder_id")),
+    Document: DOCUMENT_ROWS.where(Document.folder_id == bindparam("folder_id")),
+}
+# For a member without a role on the root: the granted items whose parent is hidden.
+TOP_LEVEL_ROWS: dict[ItemModel, AnySelect] = {
+    Folder: FOLDER_ROWS.where(
+        Folder.id.in_(select(Grant.folder_id).where(Grant.member_id == BOUND_MEMBER.id)),
+        select_folder_role(BOUND_MEMBER, Folder.parent_id).is_(None),
+    ),
+    Document: DOCUMENT_ROWS.where(
+        Document.id.in_(select_granted_document_ids(BOUND_MEMBER)),
+        select_folder_role(BOUND_MEMBER).is_(None),
+    ),
+}
 
 
-def _select_top_level_items(member: Member) -> tuple[AnySelect, AnySelect]:
-    """For a member without a role on the root: the granted items whose parent is hidden."""
-    granted_folder_ids = select(Grant.folder_id).where(Grant.member_id == member.id)
-    return (
-        select_folder_rows(member).where(
-            Folder.id.in_(granted_folder_ids),
-            select_folder_role(member, Folder.parent_id).is_(None),
-        ),
-        select_document_rows(member).where(
-            Document.id.in_(select_granted_document_ids(member)),
-            select_folder_role(member).is_(None),
-        ),
-    )
-
-
-async def _fetch_rows(
-    session: AsyncSession,
-    statement: AnySelect,
-    model: type[Folder] | type[Document],
-    options: ListingOptions,
-    after: CursorKey | None,
-    row_count: int,
-) -> list[Row[*tuple[Any, ...]]]:
-    columns = (getattr(model, SORT_ATTRIBUTES[options.sort]), model.id)
-    is_ascending = options.direction == "asc"
-    if after is not None:
+@cache
+def _select_page(
+    model: ItemModel,
+    is_top_level: bool,
+    sort: FolderSort,
+    direction: SortDirection,
+    has_cursor: bool,
+) -> AnySelect:
+    statement = (TOP_LEVEL_ROWS if is_top_level else CHILD_ROWS)[model]
+    sort_column = getattr(model, SORT_ATTRIBUTES[sort])
+    columns = (sort_column, model.id)
+    if has_cursor:
         key = tuple_(*columns)
-        statement = statement.where(key > after[1:] if is_ascending else key < after[1:])
-    order = [column if is_ascending else column.desc() for column in columns]
-    return list(await session.execute(statement.order_by(*order).limit(row_count)))
+        after = tuple_(
+            bindparam("after_value", type_=sort_column.type), bindparam("after_id", type_=Uuid)
+        )
+        statement = statement.where(key > after if direction == "asc" else key < after)
+    order = [column if direction == "asc" else column.desc() for column in columns]
+    return statement.order_by(*order).limit(bindparam("row_count"))
 
 
 async def list_folder(
     session: AsyncSession, member: Member, folder_id: UUID, options: ListingOptions
 ) -> FolderListing:
     detail = await get_folder(session, member, folder_id)
-    folders, documents = (
-        _select_children(member, folder_id) if detail.role else _select_top_level_items(member)
-    )
+
+    async def fetch_rows(
+        model: ItemModel, after: CursorKey | None, row_count: int
+    ) -> list[Row[*tuple[Any, ...]]]:
+        statement = _select_page(
+            model, detail.role is None, options.sort, options.direction, after is not None
+        )
+        parameters = get_member_parameters(member) | {
+            "folder_id": folder_id,
+            "row_count": row_count,
+        }
+        if after is not None:
+            parameters |= {"after_value": after[1], "after_id": after[2]}
+        return list(await session.execute(statement, parameters))
+
     after = decode_cursor(options.cursor, CURSOR_ADAPTERS[options.sort]) if options.cursor else None
 
     # One row beyond the page shows whether another page follows.
     row_count = options.limit + 1
     rows = []
     if after is None or after[0] == "folder":
-        rows += await _fetch_rows(session, folders, Folder, options, after, row_count)
+        rows += await fetch_rows(Folder, after, row_count)
         after = None
     if len(rows) < row_count and not options.folders_only:
-        rows += await _fetch_rows(
-            session, documents, Document, options, after, row_count - len(rows)
-        )
+        rows += await fetch_rows(Document, after, row_count - len(rows))
 
     items: list[FolderItem | DocumentItem] = [
         build_folder_item(member, row)

@@ -4,10 +4,8 @@ from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
-    DateTime,
     Row,
     Select,
-    bindparam,
     exists,
     func,
     literal,
@@ -15,7 +13,6 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import aliased
 
-from sheaf.clock import get_current_time
 from sheaf.content.file_types import get_extension
 from sheaf.models.companies import Member
 from sheaf.models.documents import Document, ReadMark, Version
@@ -35,12 +32,11 @@ from sheaf.services.access import (
     select_document_role,
     select_folder_role,
 )
+from sheaf.services.member_parameters import BOUND_NOW
 
 MAX_COUNTED_ITEMS = 1000
 
 _subfolder = aliased(Folder, name="subfolder")
-# Read at execution, because search keeps these statements.
-_execution_time = bindparam("now", callable_=get_current_time, type_=DateTime(timezone=True))
 
 
 def _is_following(member: Member, target_id: Any) -> ColumnElement[bool]:
@@ -106,7 +102,7 @@ def select_document_rows(member: Member) -> Select[*tuple[Any, ...]]:
     active_share_count = select(func.count()).where(
         ExternalShare.document_id == Document.id,
         ExternalShare.revoked_at.is_(None),
-        ExternalShare.expires_at > _execution_time,
+        ExternalShare.expires_at > BOUND_NOW,
         can_track_share(member),
     )
     return (

@@ -7,8 +7,9 @@ run it. Build it with `BOUND_MEMBER`, keep it, and execute it with `get_member_p
 from types import SimpleNamespace
 from typing import Any, cast
 
-from sqlalchemy import Text, Uuid, bindparam
+from sqlalchemy import DateTime, Text, Uuid, bindparam
 
+from sheaf.clock import get_current_time
 from sheaf.models.companies import Member
 
 # It has only the attributes that SQL can use, so a Python branch on `is_staff` fails at once.
@@ -24,6 +25,8 @@ BOUND_MEMBER = cast(
         ),
     ),
 )
+# The time of each execution, for statements that are kept.
+BOUND_NOW = bindparam("now", callable_=get_current_time, type_=DateTime(timezone=True))
 
 
 def get_member_parameters(member: Member) -> dict[str, Any]:

@@ -1,6 +1,6 @@
 """The comments and approval of a document, summarized for its detail response."""
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.models.approvals import ApprovalRequest, Approver
@@ -12,6 +12,17 @@ from sheaf.services.comments.anchoring import get_outdated_comment_ids
 from sheaf.services.comments.listing import is_comment_listed
 
 MAX_QUOTE_COUNT = 200
+OPEN_THREADS_STATEMENT = (
+    select(Comment, func.count().over())
+    .where(
+        Comment.document_id == bindparam("document_id"),
+        Comment.parent_id.is_(None),
+        Comment.resolution.is_(None),
+        is_comment_listed(),
+    )
+    .order_by(Comment.anchor_text.is_(None), Comment.created_at.desc())
+    .limit(MAX_QUOTE_COUNT)
+)
 
 
 async def _get_approval_progress(
@@ -41,18 +52,7 @@ async def get_review_summary(
     session: AsyncSession, viewer: Member, document: Document
 ) -> ReviewSummary:
     """One statement, plus one if an open thread has a quote and one if an approval is pending."""
-    statement = (
-        select(Comment, func.count().over())
-        .where(
-            Comment.document_id == document.id,
-            Comment.parent_id.is_(None),
-            Comment.resolution.is_(None),
-            is_comment_listed(),
-        )
-        .order_by(Comment.anchor_text.is_(None), Comment.created_at.desc())
-        .limit(MAX_QUOTE_COUNT)
-    )
-    rows = (await session.execute(statement)).all()
+    rows = (await session.execute(OPEN_THREADS_STATEMENT, {"document_id": document.id})).all()
     quoting_comments = [comment for comment, _ in rows if comment.anchor_text is not None]
     outdated_ids = await get_outdated_comment_ids(session, document, quoting_comments)
     return ReviewSummary(

@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, and_, delete, select, update
+from sqlalchemy import ColumnElement, and_, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -14,6 +14,7 @@ from sheaf.errors import ForbiddenError, ProductError, UnauthorizedError
 from sheaf.models.accounts import User, UserSession
 from sheaf.models.companies import Member
 from sheaf.services.events import publish_sessions_ended
+from sheaf.services.member_parameters import BOUND_NOW
 from sheaf.settings import Settings
 
 IDLE_TIMEOUT = timedelta(days=30)
@@ -39,11 +40,19 @@ async def create_session_token(session: AsyncSession, settings: Settings, user: 
 
 
 def is_session_valid() -> ColumnElement[bool]:
-    now = get_current_time()
     return and_(
-        UserSession.last_used_at > now - IDLE_TIMEOUT,
-        UserSession.created_at > now - MAX_SESSION_AGE,
+        UserSession.last_used_at > BOUND_NOW - IDLE_TIMEOUT,
+        UserSession.created_at > BOUND_NOW - MAX_SESSION_AGE,
     )
+
+
+IDENTITY_STATEMENT = (
+    select(User, UserSession.last_used_at, Member)
+    .join(UserSession, UserSession.user_id == User.id)
+    .outerjoin(Member, Member.user_id == User.id)
+    .options(joinedload(Member.company))
+    .where(UserSession.id == bindparam("session_id"), is_session_valid())
+)
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Identity:
@@ -55,14 +64,7 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
         raise error from None
 
     session_id = UUID(claims["sid"])
-    statement = (
-        select(User, UserSession.last_used_at, Member)
-        .join(UserSession, UserSession.user_id == User.id)
-        .outerjoin(Member, Member.user_id == User.id)
-        .options(joinedload(Member.company))
-        .where(UserSession.id == session_id, is_session_valid())
-    )
-    rows = (await session.execute(statement)).all()
+    rows = (await session.execute(IDENTITY_STATEMENT, {"session_id": session_id})).all()
     if not rows:
         raise error
     user, last_used_at, _ = rows[0]

@@ -1,3 +1,4 @@
+from functools import cache
 from zoneinfo import ZoneInfo
 
 from sheaf.clock import get_current_time
@@ -19,11 +20,19 @@ LISTED_PREFIXES = (
 )
 
 
+@cache
+def _load_listed_zones() -> list[ZoneInfo]:
+    """`ZoneInfo` itself keeps only eight zones, and reads any other from disk again."""
+    names = (name for name in TIME_ZONE_NAMES if name.startswith(LISTED_PREFIXES))
+    return [
+        ZoneInfo(name) for name in sorted(names, key=lambda name: name.lower().split("/")[::-1])
+    ]
+
+
 def list_time_zones() -> list[TimeZone]:
     """In the order of their city names."""
     now = get_current_time()
-    names = (name for name in TIME_ZONE_NAMES if name.startswith(LISTED_PREFIXES))
     return [
-        TimeZone(id=name, utc_offset=now.astimezone(ZoneInfo(name)).isoformat()[-len("+00:00") :])
-        for name in sorted(names, key=lambda name: name.lower().split("/")[::-1])
+        TimeZone(id=zone.key, utc_offset=now.astimezone(zone).isoformat()[-len("+00:00") :])
+        for zone in _load_listed_zones()
     ]

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy import ColumnElement, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -18,6 +18,7 @@ from sheaf.services.access.conditions import (
     select_document_role,
     select_folder_role,
 )
+from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 
 _child = aliased(Folder, name="child_folder")
 
@@ -46,16 +47,30 @@ def has_content() -> ColumnElement[bool]:
     )
 
 
+FOLDER_STATEMENT = (
+    select(Folder, select_folder_role(BOUND_MEMBER), has_content())
+    .where(
+        Folder.id == bindparam("folder_id"),
+        Folder.company_id == BOUND_MEMBER.company_id,
+        ~Folder.in_trash,
+    )
+    .execution_options(populate_existing=True)
+)
+DOCUMENT_STATEMENT = (
+    select(Document, Folder, select_document_role(BOUND_MEMBER))
+    .join(Folder, Folder.id == Document.folder_id)
+    .where(Document.id == bindparam("document_id"), can_open_document(BOUND_MEMBER))
+    .execution_options(populate_existing=True)
+)
+LOCKING_DOCUMENT_STATEMENT = DOCUMENT_STATEMENT.with_for_update(of=Document, key_share=True)
+
+
 async def get_folder_access(
     session: AsyncSession, member: Member, folder_id: UUID, action: Action | None = None
 ) -> FolderAccess:
     """Raise `NoAccessError` for a hidden folder, and `NotAllowedError` for a refused `action`."""
-    statement = (
-        select(Folder, select_folder_role(member), has_content())
-        .where(Folder.id == folder_id, Folder.company_id == member.company_id, ~Folder.in_trash)
-        .execution_options(populate_existing=True)
-    )
-    row = (await session.execute(statement)).one_or_none()
+    parameters = get_member_parameters(member) | {"folder_id": folder_id}
+    row = (await session.execute(FOLDER_STATEMENT, parameters)).one_or_none()
     if row is None:
         raise NoAccessError
     folder, role, is_occupied = row
@@ -79,15 +94,9 @@ async def get_document_access(
 
     `for_update` locks the document's row, which serializes its saves and approval decisions.
     """
-    statement = (
-        select(Document, Folder, select_document_role(member))
-        .join(Folder, Folder.id == Document.folder_id)
-        .where(Document.id == document_id, can_open_document(member))
-        .execution_options(populate_existing=True)
-    )
-    if for_update:
-        statement = statement.with_for_update(of=Document, key_share=True)
-    row = (await session.execute(statement)).one_or_none()
+    statement = LOCKING_DOCUMENT_STATEMENT if for_update else DOCUMENT_STATEMENT
+    parameters = get_member_parameters(member) | {"document_id": document_id}
+    row = (await session.execute(statement, parameters)).one_or_none()
     if row is None:
         raise NoAccessError
     document, folder, role = row
