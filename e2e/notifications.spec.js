@@ -1,6 +1,7 @@
 import { ApiUser } from './support/ApiUser';
 import { expect, findButton, findText, test } from './support/fixtures';
 import { followItem, openLiveApp, readNotifications, remindAfter } from './support/reminders';
+import { signInWithCode } from './support/steps';
 
 const HOUR_MS = 60 * 60 * 1000;
 const GRANTED = { notificationOptions: { permission: 'granted' } };
@@ -129,4 +130,34 @@ test('the end of a session leaves nothing on the phone', async ({ openApp, owner
   await expect
     .poll(() => readNotifications(page))
     .toMatchObject({ presented: [], scheduled: [], badgeCount: 0 });
+});
+
+test('nothing of a signed-out member reaches the next one on the phone', async ({
+  openApp,
+  owner,
+}) => {
+  const priya = await owner.addMember('Priya Shah');
+  await remindLiamAfter(HOUR_MS);
+  const page = await openLiveApp(openApp, liam, { ...GRANTED, href: '/profile' });
+  await pollNotifications(page, 'scheduled').toHaveLength(1);
+  await findButton(page, 'Sign out').click();
+  await page.getByLabel('Sign out?').getByRole('button', { name: 'Sign out' }).click();
+  await signInWithCode(page, priya.email);
+  await expect(findText(page, 'No activity yet.')).toBeVisible();
+
+  await owner.saveVersion(travelPolicy, '<p>Book by bus</p>');
+  await owner.grantRole(priya, 'view', await owner.createFolder('Finance'));
+  await page.evaluate(() => globalThis.sheafBackgroundTask.runTask());
+
+  await expect
+    .poll(() => readNotifications(page))
+    .toMatchObject({ alerts: [{ data: { memberId: priya.id } }], scheduled: [] });
+});
+
+test('the first follow asks for the permission', async ({ openApp, owner }) => {
+  const memo = await owner.createDocument('Memo');
+  await owner.grantRole(liam, 'view', memo);
+  const page = await openApp(liam, `/documents/${memo.id}`);
+  await findButton(page, 'Follow').click();
+  await pollNotifications(page, 'promptCount').toBe(1);
 });
