@@ -1,13 +1,18 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { usePreferences } from '../stores/preferences';
 import { colorSchemes, tileColors } from './tokens';
 
 export * from './tokens';
 
+// One listener for the whole app: every text and icon reads the theme.
+const useAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ colorScheme }));
+
 /** @returns {'light' | 'dark'} */
 export function useThemeName() {
-  const systemScheme = useColorScheme();
+  const systemScheme = useAppearance((appearance) => appearance.colorScheme);
   const preference = usePreferences((preferences) => preferences.theme);
   if (preference !== 'system') return preference;
   return systemScheme === 'dark' ? 'dark' : 'light';
