@@ -3,9 +3,9 @@
 import asyncio
 import json
 import sys
-from unittest.mock import patch
 
 import httpx
+from sqlalchemy import update
 
 from dev import demo as demo_package
 from dev.demo import company
@@ -15,8 +15,8 @@ from dev.push import FakePushService
 from sheaf.adapters.storage import DiskStorage
 from sheaf.application import create_app
 from sheaf.discovery import collect_attributes
+from sheaf.models.accounts import UserSession
 from sheaf.runtime import create_runtime
-from sheaf.services import sessions
 from sheaf.settings import Settings, load_settings
 
 
@@ -26,17 +26,16 @@ async def seed_demo(settings: Settings) -> Demo:
     transport = httpx.ASGITransport(create_app(runtime))
     demo = Demo()
     async with httpx.AsyncClient(transport=transport, base_url=settings.public_url) as client:
+        await company.create_company(demo, runtime, client)
         # The demo's history jumps over more days than a session may be idle.
-        with patch.object(sessions, "IDLE_TIMEOUT", sessions.MAX_SESSION_AGE):
-            await company.create_company(demo, runtime, client)
-            await company.create_documents(demo)
-            for prepare_demo_data in collect_attributes(demo_package, "prepare_demo_data"):
-                await prepare_demo_data(demo)
-            await company.save_edits(demo)
-            for add_demo_data in collect_attributes(demo_package, "add_demo_data"):
-                await add_demo_data(demo)
-            for person in demo.people.values():
-                await person.get_json("/me")
+        async with runtime.sessions.begin() as session:
+            await session.execute(update(UserSession).values(last_used_at=demo.now))
+        await company.create_documents(demo)
+        for prepare_demo_data in collect_attributes(demo_package, "prepare_demo_data"):
+            await prepare_demo_data(demo)
+        await company.save_edits(demo)
+        for add_demo_data in collect_attributes(demo_package, "add_demo_data"):
+            await add_demo_data(demo)
     await runtime.engine.dispose()
     return demo
 
