@@ -1,6 +1,7 @@
 import { inviteToSecondCompany, joinSecondCompany } from '../support/company';
 import { findButton, findText, test } from '../support/fixtures';
 import { captureScreen } from '../support/gallery';
+import { openLiveApp } from '../support/reminders';
 
 const LONG_NAME = 'Maximiliane Wolfeschlegelsteinhausen-Bergerdorff von der Lindenhöhe';
 
@@ -46,6 +47,13 @@ test('Profile with an invite, and offline', async ({ openApp, owner }) => {
   await page.context().setOffline(true);
   await findText(page, /You’re offline/).waitFor();
   await captureScreen(page, 'profile-offline');
+});
+
+test('Profile with notifications denied', async ({ openApp, owner }) => {
+  const notificationOptions = { permission: 'denied' };
+  const page = await openLiveApp(openApp, owner, { href: '/profile', notificationOptions });
+  await findButton(page, 'Turn on').waitFor();
+  await captureScreen(page, 'profile-notifications-denied');
 });
 
 test("a partner's Profile", async ({ openApp, owner }) => {

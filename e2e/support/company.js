@@ -13,15 +13,18 @@ export async function joinSecondCompany(user, displayName) {
   await inviter.grantRole({ id: invite.memberId }, 'view', await inviter.createFolder('Tenders'));
 }
 
-/** Every row of the phone's database, as one text. */
-export function readPhoneStorage(page) {
+/** Every row of the phone's database and every cached file's path, as one text. */
+export async function readPhoneStorage(page) {
+  // The loader can run only once per evaluation of its script.
+  await page.addScriptTag({ url: '/sqlite3.js' });
   return page.evaluate(async () => {
     const sqlite = await globalThis.sqlite3InitModule();
     const connection = new sqlite.oo1.JsStorageDb('local');
     const tableNames = connection.selectValues("SELECT name FROM sqlite_schema WHERE type='table'");
     const rows = tableNames.map((name) => connection.selectArrays(`SELECT * FROM "${name}"`));
     connection.close();
-    return JSON.stringify(rows, (_, value) => {
+    const files = await (await caches.open('sheaf-files')).keys();
+    return JSON.stringify([rows, files.map(({ url }) => url)], (_, value) => {
       if (value instanceof Uint8Array) return new TextDecoder().decode(value);
       return typeof value === 'bigint' ? String(value) : value;
     });
