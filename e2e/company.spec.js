@@ -1,4 +1,4 @@
-import { ApiUser } from './support/ApiUser';
+import { ApiUser, createEmailAddress } from './support/ApiUser';
 import { inviteToSecondCompany, joinSecondCompany, readPhoneStorage } from './support/company';
 import { expect, findButton, findText, openTab, test } from './support/fixtures';
 import { signInWithCode } from './support/steps';
@@ -57,7 +57,7 @@ test('a removed member continues in their other company', async ({ openApp, owne
   await owner.delete(`/members/${liam.id}`);
   await pollStorage(page).not.toMatch(/payroll|acme/i);
   await openTab(page, 'Documents');
-  await expect(findText(page, 'Tenders', { exact: true })).toBeVisible();
+  await expect(findButton(page, /^Tenders/)).toBeVisible();
 });
 
 test("switching company shows only that company's documents", async ({ openApp, owner }) => {
@@ -68,7 +68,7 @@ test("switching company shows only that company's documents", async ({ openApp, 
   await page.getByRole('radio', { name: /Harbor Logistics.*1 unread/ }).click();
   await expect(page.getByRole('tab', { name: 'Home, 1 unread' })).toBeVisible();
   await openTab(page, 'Documents');
-  await expect(findText(page, 'Tenders', { exact: true })).toBeVisible();
+  await expect(findButton(page, /^Tenders/)).toBeVisible();
   await expect(page.getByText('Payroll')).toHaveCount(0);
 });
 
@@ -129,4 +129,20 @@ test('deleting an account leaves nothing on the phone', async ({ openApp, owner 
   await confirmDialog(page, 'Delete account');
   await expect(findText(page, 'Your account is deleted')).toBeVisible();
   await pollStorage(page).not.toMatch(/payroll|acme|liam/i);
+});
+
+test('a user without a company declines an invite', async ({ openApp }) => {
+  const noah = await ApiUser.signIn(createEmailAddress('Noah Weber'));
+  await inviteToSecondCompany(noah);
+  const page = await openApp(noah);
+  await findButton(page, 'Decline Harbor Logistics').click();
+  await confirmDialog(page, 'Decline');
+  await expect(findText(page, 'Set up your company')).toBeVisible();
+});
+
+test('a user without a company deletes their account', async ({ openApp }) => {
+  const page = await openApp(await ApiUser.signIn(createEmailAddress('Noah Weber')));
+  await findButton(page, 'Delete account').click();
+  await confirmDialog(page, 'Delete account');
+  await expect(findText(page, 'Your account is deleted')).toBeVisible();
 });

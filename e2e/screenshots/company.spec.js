@@ -1,3 +1,4 @@
+import { ApiUser, createEmailAddress } from '../support/ApiUser';
 import { inviteToSecondCompany, joinSecondCompany } from '../support/company';
 import { findButton, findText, test } from '../support/fixtures';
 import { captureScreen } from '../support/gallery';
@@ -124,4 +125,24 @@ test('a partner, an invitee and a peer', async ({ openApp, owner }) => {
     await findText(page, /@example\.com/).waitFor();
     await captureScreen(page, name);
   }
+});
+
+test('an invitee without a company', async ({ openApp }) => {
+  const noah = await ApiUser.signIn(createEmailAddress('Noah Weber'));
+  await inviteToSecondCompany(noah);
+  const page = await openApp(noah);
+  await findButton(page, 'Delete account').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-without-company');
+});
+
+test('Company and a member without data', async ({ openApp, owner }) => {
+  const liam = await owner.addMember('Liam Okafor');
+  await owner.delete(`/members/${liam.id}`);
+  const page = await openApp(owner, `/members/${liam.id}`);
+  await findButton(page, 'Go back').waitFor();
+  await captureScreen(page, 'member-removed');
+  await page.route('**/company/directory', (route) => route.abort());
+  await page.goto('/company');
+  await findButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'company-error');
 });

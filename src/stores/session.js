@@ -105,8 +105,10 @@ export async function expireSession() {
 }
 
 export async function signOut() {
-  const { token, account } = useSession.getState();
-  await adapters.secureStore.writeSecret(ENDED_TOKEN_KEY, token);
+  const { token } = useSession.getState();
+  // When the user ends every session, `expireSession` can run first and clear the store.
+  const account = useSession.getState().account ?? (await readSavedSession())?.account;
+  if (token) await adapters.secureStore.writeSecret(ENDED_TOKEN_KEY, token);
   await adapters.secureStore.deleteSecret(TOKEN_KEY);
   setSession(signedOutState);
   for (const memberId of getMemberIds(account)) await eraseMembershipData(memberId);

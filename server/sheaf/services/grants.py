@@ -35,7 +35,7 @@ from sheaf.services.members import describe_member, get_current_member
 def _get_change_refusal(
     graph: GrantGraph, grant: Grant, actor: Member, actor_role: Role
 ) -> str | None:
-    if grant.member_id == actor.company.owner_id:
+    if grant.member_id == graph.owner_node.member_id:
         return "The Owner's access can't be changed."
     if grant.granted_by_id != actor.id and actor_role != "manage":
         return "Only the person who gave this access, or a manager, can change it."

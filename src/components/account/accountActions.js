@@ -1,16 +1,30 @@
 import { router } from 'expo-router';
 
 import { deleteAccount, endAllSessions } from '../../api/account';
+import { declineInvite } from '../../api/companies';
 import { formatList } from '../../formatting/text';
 import { requireOnline } from '../../hooks/useAction';
 import { routes } from '../../navigation/routes';
 import { hasUnsentWork } from '../../offline/localValues';
-import { signOut, useSession } from '../../stores/session';
+import { refreshAccount, signOut, useSession } from '../../stores/session';
 import { showSnackbar } from '../../stores/snackbar';
 import { confirmAction } from '../overlays/ConfirmDialog';
 
 const UNSENT_WORK_WARNING =
   'You have unsent comments or drafts on this phone. Signing out deletes them.';
+
+export async function confirmInviteDecline({ id, companyName, inviterName }) {
+  if (!requireOnline()) return;
+  const isConfirmed = await confirmAction({
+    title: `Decline the invite to ${companyName}?`,
+    message: `To join later, you’ll need a new invite from ${inviterName}.`,
+    confirmLabel: 'Decline',
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  await declineInvite(id);
+  await refreshAccount();
+}
 
 export async function confirmSignOut() {
   const isWorkUnsent = await hasUnsentWork();

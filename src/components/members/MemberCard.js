@@ -15,8 +15,8 @@ export function describePosition({ isOwner, isAdmin, kind }) {
   return { label: kind === 'partner' ? 'Partner' : 'Staff', tone: 'neutral' };
 }
 
-/** The head of a person's screen. `trailing` holds a control. */
-export function MemberCard({ member, trailing }) {
+/** The head of a person's screen. */
+export function MemberCard({ member }) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -31,7 +31,6 @@ export function MemberCard({ member, trailing }) {
           {member.status === 'invited' ? <Pill label="Invited" tone="warning" /> : null}
         </PillRow>
       </View>
-      {trailing}
     </Card>
   );
 }

@@ -2,10 +2,16 @@ import { Redirect, router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { acceptInvite, createCompany } from '../../api/companies';
+import {
+  confirmAccountDeletion,
+  confirmInviteDecline,
+} from '../../components/account/accountActions';
+import { ButtonRow } from '../../components/layout/Footer';
 import { DetailHeader } from '../../components/layout/Headers';
 import { Button } from '../../components/ui/Button';
 import { Card, RowCard } from '../../components/ui/Card';
 import { playSuccessHaptic } from '../../components/ui/haptics';
+import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { TextField } from '../../components/ui/TextField';
@@ -43,6 +49,9 @@ export function WelcomeScreen() {
     await refreshAccount();
     if (useSession.getState().account.invites.length === 0) showSnackbar('No invite yet.');
   });
+
+  const [declineInvite] = useAction(confirmInviteDecline);
+  const [deleteAccount] = useAction(confirmAccountDeletion);
 
   if (!account) return <Redirect href="/sign-in" />;
 
@@ -88,6 +97,14 @@ export function WelcomeScreen() {
                 leading={<IconTile icon="domain" />}
                 subtitle={`${invite.inviterName} invited you${invite.kind === 'partner' ? ' as a partner' : ''}`}
                 title={invite.companyName}
+                trailing={
+                  <IconButton
+                    color="textSecondary"
+                    icon="close"
+                    label={`Decline ${invite.companyName}`}
+                    onPress={() => declineInvite(invite)}
+                  />
+                }
               />
             ))}
           </RowCard>
@@ -122,7 +139,12 @@ export function WelcomeScreen() {
           variant="text"
         />
       )}
-      {isFirstMembership ? <Button label="Sign out" onPress={signOut} variant="text" /> : null}
+      {isFirstMembership ? (
+        <ButtonRow>
+          <Button label="Sign out" onPress={signOut} variant="text" />
+          <Button label="Delete account" onPress={deleteAccount} variant="text" />
+        </ButtonRow>
+      ) : null}
     </AuthPage>
   );
 }

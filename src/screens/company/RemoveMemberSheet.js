@@ -116,6 +116,6 @@ export function RemoveMemberSheet({ member, impact, onClose }) {
 }
 
 const useStyles = createStyles(() => ({
-  effect: { flexDirection: 'row', gap: spacing.gutter },
+  effect: { flexDirection: 'row', gap: spacing.gutter, paddingTop: spacing.tight },
   effectText: { flex: 1 },
 }));

@@ -109,25 +109,24 @@ export function ProfileScreen() {
 
   // The session ends while this screen is still mounted.
   if (!membership) return null;
+  const header = (
+    <DetailHeader subtitle={membership.companyName} title="Profile">
+      <IconButton
+        icon="pencil-outline"
+        label="Change your name"
+        onPress={() => promptForName(membership)}
+      />
+    </DetailHeader>
+  );
   return (
-    <Screen header={<DetailHeader subtitle={membership.companyName} title="Profile" />}>
+    <Screen header={header}>
       <ScreenScrollView resource={{ refresh, isRefreshing }}>
         {isOnline ? null : (
           <Notice icon="cloud-off-outline" tone="warning">
             You’re offline. Invites and unread counts may be out of date.
           </Notice>
         )}
-        <MemberCard
-          member={{ ...membership, id: membership.memberId, email: account.email }}
-          trailing={
-            <IconButton
-              color="accent"
-              icon="pencil-outline"
-              label="Change your name"
-              onPress={() => promptForName(membership)}
-            />
-          }
-        />
+        <MemberCard member={{ ...membership, id: membership.memberId, email: account.email }} />
         <ReceivedInvites displayName={membership.displayName} invites={account.invites} />
         <PushHint />
         <CompanyLinks membership={membership} />

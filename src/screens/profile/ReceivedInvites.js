@@ -1,6 +1,6 @@
-import { acceptInvite, declineInvite } from '../../api/companies';
+import { acceptInvite } from '../../api/companies';
+import { confirmInviteDecline } from '../../components/account/accountActions';
 import { ButtonRow } from '../../components/layout/Footer';
-import { confirmAction } from '../../components/overlays/ConfirmDialog';
 import { promptForText } from '../../components/overlays/TextPromptSheet';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -29,19 +29,7 @@ function InviteCard({ invite, displayName }) {
     await refreshAccount();
     await openCompany(membership);
   });
-
-  const [confirmDecline, isDeclining] = useAction(async () => {
-    if (!requireOnline()) return;
-    const isConfirmed = await confirmAction({
-      title: `Decline the invite to ${companyName}?`,
-      message: `To join later, you’ll need a new invite from ${inviterName}.`,
-      confirmLabel: 'Decline',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await declineInvite(invite.id);
-    await refreshAccount();
-  });
+  const [declineInvite] = useAction(() => confirmInviteDecline(invite));
 
   return (
     <Card>
@@ -53,10 +41,9 @@ function InviteCard({ invite, displayName }) {
       <ButtonRow>
         <Button
           aria-label={`Decline ${companyName}`}
-          isBusy={isDeclining}
           isCompact
           label="Decline"
-          onPress={confirmDecline}
+          onPress={declineInvite}
           variant="soft"
         />
         <Button aria-label={`Join ${companyName}`} isCompact label="Join" onPress={joinCompany} />
