@@ -77,15 +77,19 @@ class ApiUser:
     async def create_company(self, name: str, display_name: str) -> None:
         self.use_membership(await self.post_json("/companies", name=name, displayName=display_name))
 
+    async def admit_user(self, user: "ApiUser", display_name: str, **invite_fields: Any) -> None:
+        """Invite `user`, who accepts."""
+        invite = await self.post_json("/invites", email=user.email, **invite_fields)
+        path = f"/invites/{invite['id']}/accept"
+        user.use_membership(await user.post_json(path, displayName=display_name))
+
     async def add_member(
         self, display_name: str, email: str | None = None, **invite_fields: Any
     ) -> "ApiUser":
-        """Invite and sign in a member, whose address by default derives from `display_name`."""
+        """Sign in and admit a member, whose address by default derives from `display_name`."""
         email = email or f"{display_name.lower().replace(' ', '.')}@example.com"
-        invite = await self.post_json("/invites", email=email, **invite_fields)
         member = await ApiUser.sign_in(self.runtime, self.client, email)
-        path = f"/invites/{invite['id']}/accept"
-        member.use_membership(await member.post_json(path, displayName=display_name))
+        await self.admit_user(member, display_name, **invite_fields)
         return member
 
     async def add_partner(self, display_name: str, folder: Json, role: str = "edit") -> "ApiUser":

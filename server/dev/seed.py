@@ -5,7 +5,6 @@ import json
 import sys
 
 import httpx
-from sqlalchemy import update
 
 from dev import demo as demo_package
 from dev.demo import company
@@ -15,7 +14,6 @@ from dev.push import FakePushService
 from sheaf.adapters.storage import DiskStorage
 from sheaf.application import create_app
 from sheaf.discovery import collect_attributes
-from sheaf.models.accounts import UserSession
 from sheaf.runtime import create_runtime
 from sheaf.settings import Settings, load_settings
 
@@ -27,9 +25,6 @@ async def seed_demo(settings: Settings) -> Demo:
     demo = Demo()
     async with httpx.AsyncClient(transport=transport, base_url=settings.public_url) as client:
         await company.create_company(demo, runtime, client)
-        # The demo's history jumps over more days than a session may be idle.
-        async with runtime.sessions.begin() as session:
-            await session.execute(update(UserSession).values(last_used_at=demo.now))
         await company.create_documents(demo)
         for prepare_demo_data in collect_attributes(demo_package, "prepare_demo_data"):
             await prepare_demo_data(demo)

@@ -11,7 +11,7 @@ from dev.demo.sample_files import FILE_BUILDERS, build_html
 from dev.demo.state import Demo
 from sheaf.runtime import Runtime
 
-OWNER_EMAIL = "maya@example.com"
+OWNER = "Maya Chen"
 COMPANY_AGE_DAYS = 90
 
 # Each staff member's superior, by first name.
@@ -61,18 +61,23 @@ DOCUMENTS = tomllib.loads(Path(__file__).with_name("documents.toml").read_text("
 ]
 
 
+def _get_first_name(display_name: str) -> str:
+    return display_name.split()[0].lower()
+
+
 async def _add_person(demo: Demo, display_name: str, **invite_fields: Any) -> None:
-    first_name = display_name.split()[0].lower()
-    email = f"{first_name}@example.com"
-    demo.people[first_name] = await demo.people["maya"].add_member(
-        display_name, email, **invite_fields
-    )
+    person = demo.people[_get_first_name(display_name)]
+    await demo.people["maya"].admit_user(person, display_name, **invite_fields)
 
 
 async def create_company(demo: Demo, runtime: Runtime, client: httpx.AsyncClient) -> None:
+    # In the present, because a session that starts in the demo's past would expire during it.
+    for name in map(_get_first_name, [OWNER, *STAFF, *PARTNERS]):
+        demo.people[name] = await ApiUser.sign_in(runtime, client, f"{name}@example.com")
+
     with demo.travel_back(COMPANY_AGE_DAYS):
-        owner = demo.people["maya"] = await ApiUser.sign_in(runtime, client, OWNER_EMAIL)
-        await owner.create_company("Acme Trial", "Maya Chen")
+        owner = demo.people["maya"]
+        await owner.create_company("Acme Trial", OWNER)
         for display_name, superior in STAFF.items():
             await _add_person(demo, display_name, superiorId=demo.people[superior].id)
         for name, parent in PARENT_FOLDERS.items():
