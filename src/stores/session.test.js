@@ -34,6 +34,12 @@ it('repeats a sign-out that did not reach the server until it does', async () =>
   expect(findRequests('POST /auth/sign-out')).toHaveLength(2);
 });
 
+it('erases drafts on a sign-out that follows the expiry of its session', async () => {
+  await expireSession();
+  await signOut();
+  expect(await readDraft()).toBeNull();
+});
+
 it('keeps drafts through an expired session for the same user', async () => {
   await expireSession();
   await signIn('new-token');
