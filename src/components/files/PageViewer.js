@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createStyles, sizes } from '../../theme';
 import { PageControls } from './PageControls';
 import { PageImage } from './PageImage';
-import { findPageIndex, getMatchOffset, layOutPages, MIN_ZOOM } from './pageLayout';
+import { findPageIndex, getMatchOffset, getMatchPoint, layOutPages, MIN_ZOOM } from './pageLayout';
 import { ZoomView } from './ZoomView';
 
 const SHARP_IMAGE_ZOOM = 1.5;
@@ -74,7 +74,7 @@ function Pages({ fileRef, pages, viewport, matches, activeMatch, initialPage, on
         })}
       </ZoomView>
       <PageControls
-        onZoom={(newZoom) => zoomViewRef.current.zoomTo(newZoom)}
+        onZoom={(newZoom) => zoomViewRef.current.zoomAround(newZoom, activeMatch && getMatchPoint(frames, activeMatch))}
         pageCount={pages.length}
         pageNumber={pageIndex + 1}
         zoom={zoom}

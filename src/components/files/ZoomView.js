@@ -12,7 +12,7 @@ const DOUBLE_TAP_MAX_DISTANCE = 12;
 /**
  * Scrolls `children`, whose size is `contentSize`, in both directions. A pinch scales the viewport,
  * and on release the parent lays the content out at the new zoom. `ref` has `scrollTo({ x, y })`
- * and `zoomTo(zoom)`.
+ * and `zoomAround(zoom, point)`.
  */
 export function ZoomView({ ref, viewport, contentSize, zoom, onZoomChange, onScroll, children }) {
   const styles = useStyles();
@@ -29,11 +29,19 @@ export function ZoomView({ ref, viewport, contentSize, zoom, onZoomChange, onScr
     verticalRef.current.scrollTo({ y: Math.max(y, 0), animated: false });
   }
 
-  function zoomTo(requestedZoom, focus = { x: viewport.width / 2, y: viewport.height / 2 }) {
+  function zoomTo(requestedZoom, focus) {
     const newZoom = clamp(requestedZoom, MIN_ZOOM, MAX_ZOOM);
     if (newZoom === zoom) return;
     pendingOffsetRef.current = getZoomedOffset(offsetRef.current, focus, newZoom / zoom);
     onZoomChange(newZoom);
+  }
+
+  /** Keeps `point` of the content in place if it is in view, and otherwise the top line. */
+  function zoomAround(requestedZoom, point) {
+    const focus = point && { x: point.x - offsetRef.current.x, y: point.y - offsetRef.current.y };
+    const isInView =
+      focus && focus.x >= 0 && focus.x <= viewport.width && focus.y >= 0 && focus.y <= viewport.height;
+    zoomTo(requestedZoom, isInView ? focus : { x: viewport.width / 2, y: 0 });
   }
 
   function finishZoom() {
@@ -51,7 +59,7 @@ export function ZoomView({ ref, viewport, contentSize, zoom, onZoomChange, onScr
     onScroll(contentOffset.y);
   }
 
-  useImperativeHandle(ref, () => ({ scrollTo, zoomTo }));
+  useImperativeHandle(ref, () => ({ scrollTo, zoomAround }));
 
   const horizontalScroll = Gesture.Native();
   const verticalScroll = Gesture.Native();
@@ -62,12 +70,14 @@ export function ZoomView({ ref, viewport, contentSize, zoom, onZoomChange, onScr
     .onUpdate((event) => {
       pinchScale.set(clamp(zoom * event.scale, MIN_ZOOM, MAX_ZOOM) / zoom);
     })
+    // eslint-disable-next-line react-hooks/refs -- The callback runs on a gesture, not in render.
     .onEnd((event) => zoomTo(zoom * event.scale, pinchFocus.get()));
   const doubleTapGesture = Gesture.Tap()
     .runOnJS(true)
     .numberOfTaps(2)
     .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
     .simultaneousWithExternalGesture(horizontalScroll, verticalScroll)
+    // eslint-disable-next-line react-hooks/refs -- The callback runs on a gesture, not in render.
     .onStart((event) => zoomTo(zoom > MIN_ZOOM ? MIN_ZOOM : DOUBLE_TAP_ZOOM, event));
 
   const pinchStyle = useAnimatedStyle(() => {

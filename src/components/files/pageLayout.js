@@ -27,14 +27,21 @@ export function findPageIndex(frames, offset) {
   return nextIndex === -1 ? frames.length - 1 : Math.max(nextIndex - 1, 0);
 }
 
-/** The scroll offset that shows `match`, or the top of its page if it has no rectangle. */
-export function getMatchOffset(frames, { page, rectangles: [rectangle] }, viewport) {
+/** Where `match` starts in the content, or the top of its page if it has no rectangle. */
+export function getMatchPoint(frames, { page, rectangles: [rectangle] }) {
   const frame = frames[clamp(page, 1, frames.length) - 1];
   if (!rectangle) return { x: 0, y: frame.top };
   return {
-    x: frame.left + (rectangle.x + rectangle.width / 2) * frame.width - viewport.width / 2,
-    y: frame.top + rectangle.y * frame.height - viewport.height * MATCH_POSITION,
+    x: frame.left + (rectangle.x + rectangle.width / 2) * frame.width,
+    y: frame.top + rectangle.y * frame.height,
   };
+}
+
+/** The scroll offset that shows `match`. */
+export function getMatchOffset(frames, match, viewport) {
+  const { x, y } = getMatchPoint(frames, match);
+  if (match.rectangles.length === 0) return { x, y };
+  return { x: x - viewport.width / 2, y: y - viewport.height * MATCH_POSITION };
 }
 
 /** The scroll offset that keeps the content under `focus` in place when it grows by `ratio`. */

@@ -108,7 +108,7 @@ export function SearchHome({ savedResource, recentSearches, onOpenSaved, onOpenQ
         {isEmpty ? (
           <EmptyState
             icon="text-search"
-            message="Type any word from a title, a file, a scan or a comment. Use “quotes” for an exact phrase, and -word to leave one out."
+            message="Type any word from a title, a file, a scan or a comment. Use “quotes” for an exact phrase, and a minus sign to leave a word out."
             title="Find any document"
           />
         ) : null}
