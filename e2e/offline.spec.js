@@ -70,6 +70,17 @@ test('a word inside a viewed file is found after an offline start', async ({ own
   await expect(findText(page, 'Match 1 of 1')).toBeVisible();
 });
 
+test('the comments of a viewed document open offline', async ({ owner, openApp }) => {
+  const document = await owner.createDocument('Lease');
+  await owner.post(`/documents/${document.id}/comments`, { body: 'Check the indemnity' });
+  const page = await openApp(owner, `/documents/${document.id}`);
+  await waitUntilSaved(page, `/documents/${document.id}/links`);
+
+  await restartOffline(page, `/documents/${document.id}/comments`);
+
+  await expect(findText(page, 'Check the indemnity')).toBeVisible();
+});
+
 test('clearing the cache keeps a pinned document', async ({ owner, openApp }) => {
   const pinned = await uploadPdf(owner, 'lease.pdf', ['One']);
   const page = await openApp(owner, `/documents/${pinned.id}`);

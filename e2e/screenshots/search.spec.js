@@ -36,7 +36,10 @@ test('search, its filters and a file at the match', async ({ openApp }) => {
 
   await findButton(page, 'Date').click();
   await captureScreen(page, 'search-date');
-  await findButton(page, 'Last 30 days').click();
+  await findButton(page, 'Choose dates').click();
+  await captureScreen(page, 'search-date-range');
+  await findButton(page, 'Show these dates').click();
+  await captureScreen(page, 'search-filtered');
   await findButton(page, 'Type').click();
   await findButton(page, 'Video').click();
   await captureScreen(page, 'search-type');
@@ -61,9 +64,12 @@ test('offline search and storage', async ({ openApp }) => {
   await captureScreen(page, 'offline-storage');
 
   await page.goto('/search');
-  await page.context().setOffline(true);
+  await page.route('**/search?*', () => {});
   await getSearchField(page).fill('delivery');
-  await expect(findText(page, /Searching the \d+ items/)).toBeVisible();
+  await expect(findText(page, /Sheaf isn’t answering/)).toBeVisible();
+  await captureScreen(page, 'search-unanswered');
+  await page.context().setOffline(true);
+  await expect(findText(page, /You’re offline. Searching/)).toBeVisible();
   await captureScreen(page, 'search-offline');
   await findHit(page, 'Framework contract').click();
   await expect(findText(page, /Match 1 of/)).toBeVisible();
@@ -87,6 +93,20 @@ test('files of each kind', async ({ openApp, owner }) => {
   await page.goto(`/documents/${damaged.id}`);
   await expect(findText(page, 'Damaged file')).toBeVisible();
   await captureScreen(page, 'file-damaged');
+
+  const pendingPreview = {
+    kind: 'none',
+    processingStatus: 'pending',
+    reason: 'processing',
+    message: 'This file is still being prepared.',
+    pages: [],
+  };
+  await page.route(`**/files/${damaged.file.ref}/preview`, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: pendingPreview }),
+  );
+  await page.reload();
+  await expect(findText(page, 'Preparing the preview')).toBeVisible();
+  await captureScreen(page, 'file-processing');
 
   const notes = await owner.uploadDocument('Handover.md', '# Handover\n\n- Keys\n- Alarm code');
   await page.goto(`/documents/${notes.id}`);

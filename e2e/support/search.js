@@ -30,7 +30,10 @@ export function dumpPhoneStorage(page) {
     // SQLite starts only once in a window, and the app has started it in this one.
     const frame = document.head.appendChild(document.createElement('iframe'));
     await new Promise((onload) => {
-      const script = Object.assign(document.createElement('script'), { onload, src: '/sqlite3.js' });
+      const script = Object.assign(document.createElement('script'), {
+        onload,
+        src: '/sqlite3.js',
+      });
       frame.contentDocument.head.append(script);
     });
     const { oo1 } = await frame.contentWindow.sqlite3InitModule();

@@ -11,18 +11,22 @@ import { prefetchFolderTree, prefetchSearchTab } from './prefetch';
 import { checkNewItems, revalidateCache } from './revalidation';
 
 const REVALIDATION_INTERVAL_MS = 2000;
+const REVALIDATION_RETRY_MS = 30_000;
 const MAINTENANCE_INTERVAL_MS = 10_000;
 // Lets the first screen load before the background requests start.
 const PREFETCH_DELAY_MS = 1500;
 
-/** A failed task runs again on the next trigger, and must not keep the later ones from running. */
+/** Returns whether every task succeeded. A failure does not keep the later tasks from running. */
 async function runTasks(tasks) {
+  let hasSucceeded = true;
   for (const task of tasks) {
     await task().catch((error) => {
+      hasSucceeded = false;
       // An error with a code comes from the API client, and is expected on a weak connection.
       if (!error.code) console.warn('Offline synchronization failed', error);
     });
   }
+  return hasSucceeded;
 }
 
 function revalidateMemberships() {
@@ -45,12 +49,21 @@ async function prefetchContent(membership) {
 export function startOfflineSync() {
   const { membership } = useSession.getState();
   const { memberId } = membership;
-  const revalidation = createThrottle(revalidateMemberships, REVALIDATION_INTERVAL_MS);
+  const revalidation = createThrottle(revalidateUntilDone, REVALIDATION_INTERVAL_MS);
   const maintenance = createThrottle(
     () => runTasks([() => checkNewItems(membership), () => trimCache(memberId)]),
     MAINTENANCE_INTERVAL_MS,
   );
   let prefetchTimer;
+  let retryTimer;
+  let isStopped = false;
+
+  async function revalidateUntilDone() {
+    const hasSucceeded = await revalidateMemberships();
+    if (hasSucceeded || isStopped) return;
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(revalidation.requestCall, REVALIDATION_RETRY_MS);
+  }
 
   function synchronize() {
     revalidation.requestCall();
@@ -74,6 +87,8 @@ export function startOfflineSync() {
   synchronize();
 
   return function stopOfflineSync() {
+    isStopped = true;
+    clearTimeout(retryTimer);
     unsubscribeFromFrames();
     unsubscribeFromResources();
     revalidation.cancelCall();

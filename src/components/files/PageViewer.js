@@ -74,7 +74,9 @@ function Pages({ fileRef, pages, viewport, matches, activeMatch, initialPage, on
         })}
       </ZoomView>
       <PageControls
-        onZoom={(newZoom) => zoomViewRef.current.zoomAround(newZoom, activeMatch && getMatchPoint(frames, activeMatch))}
+        onZoom={(newZoom) =>
+          zoomViewRef.current.zoomAround(newZoom, activeMatch && getMatchPoint(frames, activeMatch))
+        }
         pageCount={pages.length}
         pageNumber={pageIndex + 1}
         zoom={zoom}

@@ -40,7 +40,11 @@ export function ZoomView({ ref, viewport, contentSize, zoom, onZoomChange, onScr
   function zoomAround(requestedZoom, point) {
     const focus = point && { x: point.x - offsetRef.current.x, y: point.y - offsetRef.current.y };
     const isInView =
-      focus && focus.x >= 0 && focus.x <= viewport.width && focus.y >= 0 && focus.y <= viewport.height;
+      focus &&
+      focus.x >= 0 &&
+      focus.x <= viewport.width &&
+      focus.y >= 0 &&
+      focus.y <= viewport.height;
     zoomTo(requestedZoom, isInView ? focus : { x: viewport.width / 2, y: 0 });
   }
 

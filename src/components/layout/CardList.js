@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, radii, spacing } from '../../theme';
@@ -7,6 +8,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { Spinner } from '../ui/Spinner';
 import { useBottomClearance } from './Screen';
 import { ScreenScrollView, useScrollProps } from './ScreenScrollView';
+import { useScrollRestoration } from './useScrollRestoration';
 
 function flattenSections(sections) {
   return sections
@@ -28,10 +30,13 @@ function flattenSections(sections) {
  * optional `title`, `isMinor` and `action` for its header. `resource` adds pull to refresh and
  * paging. `empty` is drawn under `header` when no section has items.
  */
-export function CardList({ sections, renderItem, resource, header, empty, ...listProps }) {
+export function CardList({ ref, sections, renderItem, resource, header, empty, ...listProps }) {
   const styles = useStyles();
   const paddingBottom = useBottomClearance();
   const scrollProps = useScrollProps(resource);
+  const listRef = useRef(null);
+  const restorationProps = useScrollRestoration(listRef);
+  useImperativeHandle(ref, () => listRef.current);
   const rows = flattenSections(sections);
 
   if (rows.length === 0) {
@@ -72,7 +77,9 @@ export function CardList({ sections, renderItem, resource, header, empty, ...lis
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={resource?.loadMore}
       onEndReachedThreshold={1.5}
+      ref={listRef}
       renderItem={renderRow}
+      {...restorationProps}
       {...scrollProps}
       {...listProps}
     />
