@@ -1,12 +1,6 @@
+import { readPhoneStorage } from './support/company';
 import { expect, findButton, findText, openTab, test } from './support/fixtures';
-import {
-  buildPdf,
-  disconnect,
-  dumpPhoneStorage,
-  findHit,
-  findPageImage,
-  getSearchField,
-} from './support/search';
+import { buildPdf, disconnect, findHit, findPageImage, getSearchField } from './support/search';
 import { getApiUrl } from './support/server';
 
 async function uploadPdf(owner, name, pageTexts, folder) {
@@ -17,7 +11,7 @@ async function uploadPdf(owner, name, pageTexts, folder) {
 }
 
 const waitUntilSaved = (page, text) =>
-  expect.poll(() => dumpPhoneStorage(page), { timeout: 30_000 }).toContain(text);
+  expect.poll(() => readPhoneStorage(page), { timeout: 30_000 }).toContain(text);
 
 async function restartOffline(page, href) {
   await disconnect(page, getApiUrl());
@@ -112,10 +106,17 @@ test('access lost while offline leaves no trace after reconnecting', async ({ ow
   await owner.delete(`/grants/${grant.id}`);
   await page.context().setOffline(false);
 
-  const traces = ['Acquisition', 'valuation', 'Zeppelin', document.id, document.file.ref];
+  const traces = [
+    'Acquisition',
+    'valuation',
+    'Zeppelin',
+    'zeppelin',
+    document.id,
+    document.file.ref,
+  ];
   await expect
     .poll(async () => {
-      const storage = await dumpPhoneStorage(page);
+      const storage = await readPhoneStorage(page);
       return traces.filter((trace) => storage.includes(trace));
     })
     .toEqual([]);

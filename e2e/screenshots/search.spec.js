@@ -1,6 +1,7 @@
+import { readPhoneStorage } from '../support/company';
 import { expect, findButton, findText, test } from '../support/fixtures';
 import { captureScreen, loadDemo } from '../support/gallery';
-import { dumpPhoneStorage, findHit, findPageImage, getSearchField } from '../support/search';
+import { findHit, findPageImage, getSearchField } from '../support/search';
 
 async function followSearch(user, query, filters) {
   const { id } = await user.post('/saved-searches', { query, filters });
@@ -60,7 +61,7 @@ test('offline search and storage', async ({ openApp }) => {
     await expect(findText(page, `${title} is kept offline`)).toBeVisible();
   }
   await page.goto('/offline-storage');
-  await expect.poll(() => dumpPhoneStorage(page)).toContain('Delivery note DN');
+  await expect.poll(() => readPhoneStorage(page)).toContain('Delivery note DN');
   await captureScreen(page, 'offline-storage');
 
   await page.goto('/search');

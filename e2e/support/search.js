@@ -23,25 +23,3 @@ export async function disconnect(page, apiUrl) {
   await page.routeWebSocket(/\/ws$/, (socket) => socket.close());
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
 }
-
-/** Everything in the phone's database and file cache, as one string. */
-export function dumpPhoneStorage(page) {
-  return page.evaluate(async () => {
-    // SQLite starts only once in a window, and the app has started it in this one.
-    const frame = document.head.appendChild(document.createElement('iframe'));
-    await new Promise((onload) => {
-      const script = Object.assign(document.createElement('script'), {
-        onload,
-        src: '/sqlite3.js',
-      });
-      frame.contentDocument.head.append(script);
-    });
-    const { oo1 } = await frame.contentWindow.sqlite3InitModule();
-    const database = new oo1.JsStorageDb('local');
-    const tables = ['resource', 'cached_item', 'cached_passage', 'cached_file', 'local_value'];
-    const rows = tables.map((table) => database.selectObjects(`SELECT * FROM ${table}`));
-    frame.remove();
-    const files = await (await caches.open('sheaf-files')).keys();
-    return JSON.stringify([rows, files.map((request) => request.url)]);
-  });
-}

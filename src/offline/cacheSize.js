@@ -3,7 +3,8 @@ import { adapters } from '../adapters/registry';
 import { deleteCachedFiles } from './fileCache';
 import { selectPins, usePins } from './pins';
 import { getDocumentId, getFileRef } from './resourceItems';
-import { deleteStoredResource } from './resourceStorage';
+import { deleteStoredResources } from './resourceStorage';
+import { PURGE_STATEMENT } from './search/itemIndex';
 
 export const MAX_CACHE_BYTES = 500 * 1024 ** 2;
 
@@ -62,12 +63,14 @@ export async function trimCache(scope, maxBytes = MAX_CACHE_BYTES) {
   const { evictable } = await listEntries(scope);
   let excessBytes = sumBytes(evictable) - maxBytes;
   if (excessBytes <= 0) return;
+  const resourceKeys = [];
   for (const { kind, key, byte_count: byteCount } of evictable.reverse()) {
     if (excessBytes <= 0) break;
     if (kind === 'file') await deleteCachedFiles(scope, getFileRef(key));
-    else await deleteStoredResource(scope, key);
+    else resourceKeys.push(key);
     excessBytes -= byteCount;
   }
+  await deleteStoredResources(scope, resourceKeys);
   await adapters.database.runStatements([
     [
       `DELETE FROM cached_item WHERE scope = ?1 AND id NOT IN (
@@ -75,5 +78,6 @@ export async function trimCache(scope, maxBytes = MAX_CACHE_BYTES) {
        )`,
       [scope],
     ],
+    PURGE_STATEMENT,
   ]);
 }

@@ -46,6 +46,8 @@ const MIGRATIONS = [
 ];
 
 export async function migrateLocalDatabase() {
+  // Otherwise the text of an evicted document stays in the file's free pages.
+  await adapters.database.selectRows('PRAGMA secure_delete = ON');
   const [{ user_version: version }] = await adapters.database.selectRows('PRAGMA user_version');
   if (version >= MIGRATIONS.length) return;
   const statements = [

@@ -2,7 +2,7 @@
 import { adapters } from '../adapters/registry';
 import { rearrangeListing } from './folderListing';
 import { getDocumentId, listNamedItemIds, listSearchableItems } from './resourceItems';
-import { buildItemUpsert } from './search/itemIndex';
+import { buildItemDeletion, buildItemUpsert, PURGE_STATEMENT } from './search/itemIndex';
 
 async function selectResource(condition, parameters) {
   const [row] = await adapters.database.selectRows(
@@ -40,20 +40,25 @@ export async function writeStoredResource(scope, key, { data, savedAt }) {
 }
 
 /** Deleting a document's response also removes the document from offline search. */
-export function deleteStoredResource(scope, key) {
+export function deleteStoredResources(scope, keys) {
+  const documentIds = keys.map(getDocumentId).filter(Boolean);
   return adapters.database.runStatements([
-    ['DELETE FROM resource WHERE scope = ? AND key = ?', [scope, key]],
-    ['DELETE FROM cached_item WHERE scope = ? AND id = ?', [scope, getDocumentId(key) ?? null]],
+    [
+      'DELETE FROM resource WHERE scope = ? AND key IN (SELECT value FROM json_each(?))',
+      [scope, JSON.stringify(keys)],
+    ],
+    ...buildItemDeletion(scope, documentIds),
   ]);
 }
 
+export const deleteStoredResource = (scope, key) => deleteStoredResources(scope, [key]);
+
 /** Erases what can be fetched again. Cached files are under "<scope>/cache". */
 export async function eraseCachedData(scope) {
-  await adapters.database.runStatements(
-    ['resource', 'cached_item', 'cached_file'].map((table) => [
-      `DELETE FROM ${table} WHERE scope = ?`,
-      [scope],
-    ]),
-  );
+  const deletions = ['resource', 'cached_item', 'cached_file'].map((table) => [
+    `DELETE FROM ${table} WHERE scope = ?`,
+    [scope],
+  ]);
+  await adapters.database.runStatements([...deletions, PURGE_STATEMENT]);
   await adapters.fileSystem.deleteDirectory(`${scope}/cache`);
 }

@@ -5,8 +5,8 @@ import { transformIdleEntries, useResources } from '../stores/resources';
 import { deleteCachedFiles } from './fileCache';
 import { isPinned, loadPins, unpinDocuments } from './pins';
 import { getFileRef, listNamedItemIds, redactResponse } from './resourceItems';
-import { deleteStoredResource, readStoredResource } from './resourceStorage';
-import { buildItemUpdate } from './search/itemIndex';
+import { deleteStoredResources, readStoredResource } from './resourceStorage';
+import { buildItemDeletion, buildItemUpdate } from './search/itemIndex';
 
 async function selectValues(sql, parameters) {
   return (await adapters.database.selectRows(sql, parameters)).map((row) => row.value);
@@ -35,11 +35,12 @@ async function listCachedIds(scope) {
   };
 }
 
+/** Returns whether any of the response can stay. */
 async function redactStoredResource(scope, key, revokedIds) {
   const stored = await readStoredResource(scope, key);
   const data = stored && redactResponse(key, stored.data, revokedIds);
-  if (!data) return deleteStoredResource(scope, key);
-  return adapters.database.runStatements([
+  if (!data) return false;
+  await adapters.database.runStatements([
     [
       'UPDATE resource SET json = ?, item_ids = ? WHERE scope = ? AND key = ? AND saved_at = ?',
       [
@@ -51,6 +52,7 @@ async function redactStoredResource(scope, key, revokedIds) {
       ],
     ],
   ]);
+  return true;
 }
 
 async function evictRevoked(scope, itemIds, fileRefs) {
@@ -66,13 +68,12 @@ async function evictRevoked(scope, itemIds, fileRefs) {
      )`,
     [scope, JSON.stringify(itemIds), JSON.stringify(fileRefs)],
   );
-  for (const key of keys) await redactStoredResource(scope, key, revokedIds);
-  await adapters.database.runStatements([
-    [
-      'DELETE FROM cached_item WHERE scope = ? AND id IN (SELECT value FROM json_each(?))',
-      [scope, JSON.stringify(itemIds)],
-    ],
-  ]);
+  const revokedKeys = [];
+  for (const key of keys) {
+    if (!(await redactStoredResource(scope, key, revokedIds))) revokedKeys.push(key);
+  }
+  await deleteStoredResources(scope, revokedKeys);
+  await adapters.database.runStatements(buildItemDeletion(scope, itemIds));
   for (const ref of fileRefs) await deleteCachedFiles(scope, ref);
   if (itemIds.some((id) => isPinned(scope, id))) await unpinDocuments(scope, itemIds);
   // The last file that was handed to another app can be one of the revoked ones.

@@ -1,3 +1,4 @@
+import { adapters } from '../adapters/registry';
 import { mockRequest, findRequests } from '../test/mockServer';
 import { cacheDocument, findTitles, SCOPE, storeResponse } from '../test/offlineFixtures';
 import { MEMBERSHIP } from '../test/resetApp';
@@ -25,6 +26,15 @@ it('removes a revoked document from offline search', async () => {
   await cacheDocument('Lease', 'price');
   await revoke('Merger');
   expect(await findTitles('price')).toEqual(['Lease']);
+});
+
+it("leaves none of a revoked document's words in the full-text index", async () => {
+  await cacheDocument('Merger', 'zeppelin');
+  await revoke('Merger');
+  const blocks = await adapters.database.selectRows(
+    "SELECT id FROM item_index_data WHERE instr(block, CAST('zeppelin' AS BLOB))",
+  );
+  expect(blocks).toEqual([]);
 });
 
 it("deletes a revoked document's other responses", async () => {

@@ -89,7 +89,8 @@ export function CardList({ ref, sections, renderItem, resource, header, empty, .
 const useStyles = createStyles((colors) => ({
   header: { gap: spacing.gap, paddingBottom: spacing.gap },
   row: { backgroundColor: colors.surface, overflow: 'hidden' },
-  firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  // The padding equals the other rows' divider: FlashList ignores a 1-point error in a row's height.
+  firstRow: { paddingTop: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   sectionEnd: { paddingBottom: spacing.gap },
   spinner: { padding: spacing.gutter },

@@ -5,6 +5,9 @@ import { listWords } from './words';
 
 const ITEM_KEY = '(SELECT key FROM cached_item WHERE scope = ?1 AND id = ?2)';
 
+/** FTS5 only marks a deleted row. This statement rewrites the index without its words. */
+export const PURGE_STATEMENT = ["INSERT INTO item_index (item_index) VALUES ('optimize')"];
+
 const serializeItems = (items) =>
   JSON.stringify(items.map((item) => ({ item, words: listWords(item.title).join(' ') })));
 
@@ -25,6 +28,16 @@ export const buildItemUpdate = (scope, items) => [
    FROM json_each(?2) WHERE cached_item.scope = ?1 AND cached_item.id = value ->> '$.item.id'`,
   [scope, serializeItems(items)],
 ];
+
+/** The statements that remove the items `ids`, with their text. */
+export function buildItemDeletion(scope, ids) {
+  if (ids.length === 0) return [];
+  const deletion = [
+    'DELETE FROM cached_item WHERE scope = ? AND id IN (SELECT value FROM json_each(?))',
+    [scope, JSON.stringify(ids)],
+  ];
+  return [deletion, PURGE_STATEMENT];
+}
 
 export async function readTextSource(scope, documentId) {
   const [row] = await adapters.database.selectRows(
