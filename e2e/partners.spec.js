@@ -82,7 +82,7 @@ test("removing a partner closes the folder on the partner's phone", async ({ own
   await findButton(page, 'Actions for Nora Lind').click();
   await findButton(page, 'Remove from folder').click();
   await findButton(page, 'Remove').click();
-  await expect(findText(partnerPage, "You can't open this")).toBeVisible();
+  await expect(findText(partnerPage, 'You can’t open this')).toBeVisible();
 });
 
 test('a partner with edit saves a version and comments on it', async ({ owner, openApp }) => {

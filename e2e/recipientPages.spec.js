@@ -114,7 +114,7 @@ test('a mark that fails says so and can be repeated', async ({ share, openApp })
   const page = await openAsRecipient(openApp, share.url);
   await page.context().setOffline(true);
   await findButton(page, 'Mark as read').click();
-  await expect(page.getByText("That wasn't saved.")).toBeVisible();
+  await expect(page.getByText('That wasn’t saved.')).toBeVisible();
   await page.context().setOffline(false);
   await findButton(page, 'Mark as read').click();
   await expect(findButton(page, 'Marked as read')).toBeVisible();

@@ -172,7 +172,7 @@ test('the feed is shown from the cache while the server is unreachable', async (
   const page = await openHomeWithNewVersion(openApp, owner);
   await page.route(/\/activity/, (route) => route.abort());
   await page.reload();
-  await expect(findText(page, "Can't reach Sheaf")).toBeVisible();
+  await expect(findText(page, 'Can’t reach Sheaf')).toBeVisible();
   await expect(findUnreadRow(page, VERSION_TEXT)).toBeVisible();
 });
 

@@ -51,7 +51,7 @@ test('a note and photo survive a failed upload and a restart', async ({ openApp,
   await fillStep(page);
   await page.route('**/files', (route) => route.abort());
   await findButton(page, 'Finish step 2').click();
-  await expect(findText(page, "Can't reach Sheaf")).toBeVisible();
+  await expect(findText(page, 'Can’t reach Sheaf')).toBeVisible();
   await page.unroute('**/files');
   await findButton(page, 'Back').click();
   await page.goto(`/runs/${run.id}`);

@@ -79,8 +79,8 @@ test('acceptance 10: an expired link is unavailable', async ({ owner, openApp })
 test('an open reaches the Home of a sender who asked to hear of it', async ({ owner, openApp }) => {
   const share = await createShare(owner, await createContract(owner));
   const page = await openApp(owner, `/shares/${share.id}/ready`);
-  await findSwitch(page, "Tell me when it's opened").click();
-  await expect(findSwitch(page, "Tell me when it's opened")).toBeChecked();
+  await findSwitch(page, 'Tell me when it’s opened').click();
+  await expect(findSwitch(page, 'Tell me when it’s opened')).toBeChecked();
   await findButton(page, 'Done').click();
   await openAsRecipient(openApp, share.url);
   await expect(findText(page, 'Harbor Logistics opened Framework contract')).toBeVisible();

@@ -66,7 +66,7 @@ test('loading, error and no-access states', async ({ openApp, owner }) => {
   await expect(findText(page, 'Ask Maya Chen')).toBeVisible();
   await captureScreen(page, 'folders-no-grants');
   await page.goto(`/folders/${folder.id}`);
-  await expect(findText(page, "You can't open this")).toBeVisible();
+  await expect(findText(page, 'You can’t open this')).toBeVisible();
   await captureScreen(page, 'state-no-access');
 
   let pendingRoute;

@@ -186,6 +186,6 @@ test('Home while loading and after an error', async ({ openApp, owner }) => {
   await captureScreen(page, 'home-loading', { isLoading: true });
   await page.route(/\/activity\?/, (route) => route.abort());
   await Promise.all(pendingRoutes.map((route) => route.abort()));
-  await expect(findText(page, "Couldn't load this")).toBeVisible();
+  await expect(findText(page, 'Couldn’t load this')).toBeVisible();
   await captureScreen(page, 'home-error');
 });

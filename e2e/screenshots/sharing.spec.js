@@ -69,7 +69,7 @@ test('tracking and lists of the demo company', async ({ openApp }) => {
   await page.context().setOffline(true);
   await captureScreen(page, 'share-tracking-offline');
   await page.context().setOffline(false);
-  await captureRoute(page, `/shares/${people.maya.id}`, "can't open", 'share-tracking-no-access');
+  await captureRoute(page, `/shares/${people.maya.id}`, 'can’t open', 'share-tracking-no-access');
   await captureRoute(page, `/partners/${folders['Supplier uploads'].id}`, 'delivered', 'partners');
 });
 

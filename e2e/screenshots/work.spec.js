@@ -104,6 +104,6 @@ test('states: an abandoned run', async ({ openApp, owner }) => {
 
 test('states: a record that a peer cannot read', async ({ openApp, owner }) => {
   const page = await openApp(await owner.addMember('Mia Torres'), `/records/${owner.id}`);
-  await expect(findText(page, "You can't open this")).toBeVisible();
+  await expect(findText(page, 'You can’t open this')).toBeVisible();
   await captureScreen(page, 'record-no-access');
 });

@@ -14,7 +14,7 @@ export function createApiClient({ getBaseUrl, getHeaders, isOffline, onWrite, on
   client.interceptors.request.use((config) => {
     if (isOffline()) {
       const isRead = config.method === 'get';
-      throw new ApiError('offline', isRead ? "You're offline." : OFFLINE_MESSAGE);
+      throw new ApiError('offline', isRead ? 'You’re offline.' : OFFLINE_MESSAGE);
     }
     config.baseURL = getBaseUrl();
     // Headers that the caller set take precedence.

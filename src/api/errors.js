@@ -23,7 +23,7 @@ export function convertAxiosError(error) {
   if (error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT') {
     return new ApiError('timeout', 'Sheaf is taking too long to answer. Try again.');
   }
-  return new ApiError('unreachable', "Can't reach Sheaf. Check your connection and try again.");
+  return new ApiError('unreachable', 'Can’t reach Sheaf. Check your connection and try again.');
 }
 
 /** The text that the user sees for any error. */

@@ -23,7 +23,7 @@ export function useDraft(name) {
     pendingRef.current = null;
     clearTimeout(pending.timer);
     await writeLocalValue(scope, key, pending.value).catch(() =>
-      showSnackbar("Your draft couldn't be saved on this phone."),
+      showSnackbar('Your draft couldn’t be saved on this phone.'),
     );
   }, [scope, key]);
 

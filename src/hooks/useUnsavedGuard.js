@@ -7,7 +7,7 @@ import { confirmAction } from '../components/overlays/ConfirmDialog';
 export const confirmDiscard = () =>
   confirmAction({
     title: 'Discard your changes?',
-    message: "What you entered here hasn't been saved.",
+    message: 'What you entered here hasn’t been saved.',
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
     isDestructive: true,

@@ -28,7 +28,7 @@ export async function prepareTemporaryPath(name) {
  */
 export async function downloadTemporaryFile(path, { name, mimeType }) {
   if (!useConnection.getState().isOnline) {
-    throw new ApiError('offline', "You're offline. Connect to download this file.");
+    throw new ApiError('offline', 'You’re offline. Connect to download this file.');
   }
   const { uri: url, headers } = getAuthorizedSource(path);
   const controller = new AbortController();
@@ -41,7 +41,7 @@ export async function downloadTemporaryFile(path, { name, mimeType }) {
     return { uri, name, mimeType };
   } catch {
     if (controller.signal.aborted) throw new ApiError('cancelled', 'Cancelled');
-    throw new ApiError('download_failed', "Couldn't download the file. Check your connection.");
+    throw new ApiError('download_failed', 'Couldn’t download the file. Check your connection.');
   } finally {
     hideSnackbar();
   }

@@ -32,7 +32,7 @@ export function useCommentQueueSender() {
     failedEntry && routes.comments(failedEntry.documentId, { commentId: failedEntry.comment.id });
   useEffect(() => {
     if (!failedCommentHref) return;
-    showSnackbar("A comment couldn't be sent.", {
+    showSnackbar('A comment couldn’t be sent.', {
       label: 'View',
       onPress: () => router.navigate(failedCommentHref),
     });

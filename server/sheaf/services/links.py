@@ -83,7 +83,7 @@ async def create_link(
     """Link two documents. If they are already linked, in either direction, nothing changes."""
     await _check_link_access(session, member, document_id, other_id)
     if other_id == document_id:
-        raise InvalidInputError("self_link", "A document can't be linked to itself.")
+        raise InvalidInputError("self_link", "A document can’t be linked to itself.")
     if not await session.scalar(select(exists().where(_is_link(other_id, document_id)))):
         await session.execute(
             insert(DocLink)

@@ -26,10 +26,10 @@ CAUSES: dict[PreviewReason, str] = {
     "too_many_pages": "This file has more than 2,000 pages",
     "too_many_pixels": "This image has more than 100 megapixels",
     "too_complex": "This file is too complex to read",
-    "tool_missing": "The server isn't set up to read this kind of file",
-    "unknown_encoding": "This text isn't saved as UTF-8 or another encoding that Sheaf knows",
-    "unsupported": "Sheaf can't read this kind of file",
-    "server_error": "The server couldn't finish reading this file",
+    "tool_missing": "The server isn’t set up to read this kind of file",
+    "unknown_encoding": "This text isn’t saved as UTF-8 or another encoding that Sheaf knows",
+    "unsupported": "Sheaf can’t read this kind of file",
+    "server_error": "The server couldn’t finish reading this file",
 }
 PROCESSING_MESSAGE = "This file is still being prepared."
 TRUNCATED_MESSAGE = "This file is very long, so only its first 10 million characters are read."
@@ -56,7 +56,7 @@ def _build_message(file: StoredFile, reason: PreviewReason | None) -> str | None
     if reason == "processing":
         return PROCESSING_MESSAGE
     if file.preview_kind == "pages":
-        return "Some scanned text in this file couldn't be read, so it isn't searchable."
+        return "Some scanned text in this file couldn’t be read, so it isn’t searchable."
     missing_parts = "preview" if file.has_text else "preview or searchable text"
     return f"{CAUSES[reason]}, so it has no {missing_parts}."
 
@@ -92,7 +92,7 @@ async def render_page_image(
             render_page, path, page_number, width, watermark_text
         )
     except UnreadableFileError as error:
-        raise InvalidInputError(error.reason, "This page can't be shown.") from error
+        raise InvalidInputError(error.reason, "This page can’t be shown.") from error
 
 
 async def render_watermarked_page(
@@ -137,7 +137,7 @@ async def find_matches(
         if file.page_sizes:
             page_matches = await match_sandbox.run_function(find_page_matches, files, query, limit)
     except UnreadableFileError as error:
-        raise InvalidInputError(error.reason, "This file can't be searched.") from error
+        raise InvalidInputError(error.reason, "This file can’t be searched.") from error
     return FileMatches.model_validate(
         {
             "page_matches": page_matches[:MAX_MATCH_COUNT],

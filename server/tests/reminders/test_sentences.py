@@ -20,7 +20,7 @@ async def publish_direct_event(runtime, member, event_type, **columns):
         ("share_refused", "A device was refused at the link to Travel policy for Harbor Logistics"),
         (
             "share_expiring",
-            "The link to Travel policy expires soon, and Harbor Logistics hasn't confirmed",
+            "The link to Travel policy expires soon, and Harbor Logistics hasn’t confirmed",
         ),
     ],
 )

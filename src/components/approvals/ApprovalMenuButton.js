@@ -12,7 +12,7 @@ async function confirmAndCancel(approval) {
   if (!requireOnline()) return;
   const isConfirmed = await confirmAction({
     title: 'Cancel this request?',
-    message: "The approvers can't decide on it any more. You can make a new request later.",
+    message: 'The approvers can’t decide on it any more. You can make a new request later.',
     confirmLabel: 'Cancel request',
     cancelLabel: 'Keep it',
     isDestructive: true,

@@ -40,7 +40,7 @@ export function DecisionButtons({ approval, draft, onDecided }) {
     promptForText({
       ...promptOptions,
       title,
-      subtitle: "You can't change your decision later.",
+      subtitle: 'You can’t change your decision later.',
       submitLabel: title,
       initialValue: draft.body,
       maxLength: MAX_COMMENT_LENGTH,

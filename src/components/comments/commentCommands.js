@@ -35,7 +35,7 @@ export async function promptToAccept(comment) {
 async function confirmAndDiscard(comment) {
   const isConfirmed = await confirmAction({
     title: 'Discard this comment?',
-    message: "It hasn't been sent, so its text will be lost.",
+    message: 'It hasn’t been sent, so its text will be lost.',
     confirmLabel: 'Discard',
     isDestructive: true,
   });
@@ -46,7 +46,7 @@ async function confirmAndDelete(comment) {
   if (!requireOnline()) return;
   const isConfirmed = await confirmAction({
     title: 'Delete this comment?',
-    message: "It's removed for everyone. Any replies stay.",
+    message: 'It’s removed for everyone. Any replies stay.',
     confirmLabel: 'Delete',
     isDestructive: true,
   });

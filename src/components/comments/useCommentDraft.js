@@ -7,7 +7,7 @@ import { applySelection, EMPTY_DRAFT, hasEditedSuggestion, hasTypedText } from '
 export const confirmDraftReplacement = () =>
   confirmAction({
     title: 'Replace your draft?',
-    message: "What you typed earlier hasn't been sent.",
+    message: 'What you typed earlier hasn’t been sent.',
     confirmLabel: 'Replace',
     cancelLabel: 'Keep it',
     isDestructive: true,

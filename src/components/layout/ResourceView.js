@@ -14,7 +14,7 @@ function getFailureState({ error, refresh, isRefreshing }, onBack) {
   if (error.status === 403) {
     return {
       icon: 'lock-outline',
-      title: "You can't open this",
+      title: 'You can’t open this',
       message: 'It was deleted, or you no longer have access to it.',
       action: { label: 'Go back', onPress: onBack },
     };
@@ -22,13 +22,13 @@ function getFailureState({ error, refresh, isRefreshing }, onBack) {
   if (error.code === 'offline') {
     return {
       icon: 'cloud-off-outline',
-      title: "You're offline",
-      message: "This isn't saved on your phone. It will load when you're back online.",
+      title: 'You’re offline',
+      message: 'This isn’t saved on your phone. It will load when you’re back online.',
     };
   }
   return {
     icon: 'alert-circle-outline',
-    title: "Couldn't load this",
+    title: 'Couldn’t load this',
     message: getErrorMessage(error),
     action: { label: 'Retry', onPress: refresh, isBusy: isRefreshing },
   };

@@ -32,7 +32,7 @@ export function describeInviteAccess({ folder, documentCount }) {
 }
 
 export const describeCollectOff = ({ documentCount }) =>
-  `Partners will see ${describeDocuments(documentCount)}, including each other's uploads and names.`;
+  `Partners will see ${describeDocuments(documentCount)}, including each other’s uploads and names.`;
 
 export function describeUnsharing({ folder, partnerCount, otherPartnerCount, inheritsCollect }) {
   const exposesUploads = folder.collectMode && !inheritsCollect && otherPartnerCount > 0;
@@ -41,7 +41,7 @@ export function describeUnsharing({ folder, partnerCount, otherPartnerCount, inh
       ? `${formatCount(partnerCount, 'partner')} will lose access to this folder. Their uploads stay.`
       : 'You can share it again at any time.',
     exposesUploads &&
-      `Collect also ends, so ${formatCount(otherPartnerCount, 'partner')} of the folders above or inside it will see other people's documents here.`,
+      `Collect also ends, so ${formatCount(otherPartnerCount, 'partner')} of the folders above or inside it will see other people’s documents here.`,
   ]
     .filter(Boolean)
     .join(' ');

@@ -25,7 +25,7 @@ function PreviewAttempt({ shareId, onRetry }) {
         action={{ label: 'Retry', onPress: onRetry }}
         icon="eye-off-outline"
         message={getErrorMessage(error)}
-        title="Couldn't load the preview"
+        title="Couldn’t load the preview"
       />
     );
   }
@@ -34,7 +34,7 @@ function PreviewAttempt({ shareId, onRetry }) {
       {url ? (
         <adapters.WebView
           allowsInlineMediaPlayback
-          aria-label="Recipient's page"
+          aria-label="Recipient’s page"
           nestedScrollEnabled
           onError={(event) => setError(event.nativeEvent)}
           onLoadEnd={() => setIsLoaded(true)}

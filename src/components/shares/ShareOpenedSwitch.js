@@ -35,7 +35,7 @@ export function ShareOpenedSwitch({ documentId }) {
         }
         disabled={!data || Boolean(inheritedRule) || isBusy}
         icon="bell-outline"
-        label="Tell me when it's opened"
+        label="Tell me when it’s opened"
         onValueChange={setIsOn}
         value={triggers.includes(TRIGGER) || Boolean(inheritedRule)}
       />

@@ -28,7 +28,7 @@ export function ShareSettingsForm({ settings, documentType, labelError, onChange
           label="Watermark"
           maxLength={MAX_WATERMARK_LENGTH}
           onChangeText={(text) => onChange({ watermark: text })}
-          placeholder={watermark || "The recipient's name"}
+          placeholder={watermark || 'The recipient’s name'}
           value={settings.watermark}
         />
         <WatermarkPreview watermark={watermark || 'Recipient'} />

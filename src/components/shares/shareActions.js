@@ -92,7 +92,7 @@ export async function confirmAndRevokeShare(share) {
   if (!requireOnline()) return;
   const isConfirmed = await confirmAction({
     title: 'Revoke this link?',
-    message: `${share.recipientLabel} will no longer be able to open the document, even on a device that already has. This can't be undone.`,
+    message: `${share.recipientLabel} will no longer be able to open the document, even on a device that already has. This can’t be undone.`,
     confirmLabel: 'Revoke link',
     isDestructive: true,
   });

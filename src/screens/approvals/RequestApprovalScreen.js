@@ -47,7 +47,7 @@ async function setApprovalReminder(approval, dueAt) {
   try {
     await setReminder(reminder);
   } catch {
-    showSnackbar("Approval requested, but your reminder wasn't set.", {
+    showSnackbar('Approval requested, but your reminder wasn’t set.', {
       label: 'Retry',
       onPress: () => setReminder(reminder),
     });

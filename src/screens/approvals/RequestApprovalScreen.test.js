@@ -44,7 +44,7 @@ it('sets a reminder that a result cancels', async () => {
 it('reports a failed reminder apart from the request', async () => {
   await pressButton('Remind me unless decided', 'switch');
   await submitRequest();
-  expect(screen.getByText(/reminder wasn't set/)).toBeOnTheScreen();
+  expect(screen.getByText(/reminder wasn’t set/)).toBeOnTheScreen();
 });
 
 it('shows why a request was refused', async () => {

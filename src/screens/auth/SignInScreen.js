@@ -19,7 +19,7 @@ import { useColors } from '../../theme';
 import { AuthPage } from './AuthPage';
 import { CodeForm } from './CodeForm';
 
-const OFFLINE_NOTICE = "You're offline. Connect to the internet to sign in.";
+const OFFLINE_NOTICE = 'You’re offline. Connect to the internet to sign in.';
 
 export function SignInScreen() {
   const colors = useColors();

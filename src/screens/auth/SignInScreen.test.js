@@ -38,7 +38,7 @@ it('shows why a code was refused', async () => {
 it('does not spend the code again when loading the account fails', async () => {
   mockRequest('POST /auth/verify', { token: 'new-token' });
   await enterCode('481516');
-  await screen.findByText(/Can't reach Sheaf/);
+  await screen.findByText(/Can’t reach Sheaf/);
   mockRequest('GET /me', ACCOUNT);
   await pressButton('Sign in');
   await waitFor(() => expect(useSession.getState().membership).not.toBeNull());

@@ -94,8 +94,8 @@ export function CommentsScreen({ isApprovalProminent }) {
   const emptyState = isUnsaved ? (
     <EmptyState
       icon="cloud-off-outline"
-      message="Write one now, and it's sent when you're back online."
-      title="Earlier comments aren't saved"
+      message="Write one now, and it’s sent when you’re back online."
+      title="Earlier comments aren’t saved"
     />
   ) : (
     <EmptyState

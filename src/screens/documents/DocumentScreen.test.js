@@ -79,7 +79,7 @@ it('removes the document once access is lost', async () => {
 
   act(invalidateResources);
 
-  expect(await screen.findByText("You can't open this")).toBeOnTheScreen();
+  expect(await screen.findByText('You can’t open this')).toBeOnTheScreen();
   expect(screen.queryByText('Terms')).toBeNull();
 });
 

@@ -77,7 +77,7 @@ it('keeps the draft when the save returns 409', async () => {
 it('resends the same id after a lost connection', async () => {
   await page.editHtml(EDITED_HTML);
   await submitSaveSheet();
-  await screen.findByText(/Can't reach Sheaf/);
+  await screen.findByText(/Can’t reach Sheaf/);
 
   await pressButton('Save version');
 

@@ -88,7 +88,7 @@ export function TeamScreen() {
               <EmptyState
                 action={{ label: 'View the company', onPress: () => router.push(routes.company()) }}
                 icon="account-group-outline"
-                message="When you are someone's superior, their runs show here."
+                message="When you are someone’s superior, their runs show here."
                 title="Nobody reports to you yet"
               />
             }

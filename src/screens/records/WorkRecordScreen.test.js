@@ -90,6 +90,6 @@ it("removes the member's name once access is refused", async () => {
   await screen.findByText('Mia');
   mockRefusal(RECORD_REQUEST, 403, 'no_access');
   await pressButton('All time');
-  await screen.findByText("You can't open this");
+  await screen.findByText('You can’t open this');
   expect(screen.queryByText('Mia')).toBeNull();
 });

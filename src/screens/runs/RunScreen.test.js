@@ -67,7 +67,7 @@ it('moves to an empty next step once the server has logged one', async () => {
 it('keeps the note and photo through a failed upload and a restart', async () => {
   await fillStep2();
   await pressButton('Finish step 2');
-  await screen.findByText(/Can't reach Sheaf/);
+  await screen.findByText(/Can’t reach Sheaf/);
   await reopenRun(RUN_AT_STEP_2);
   expect(await screen.findByDisplayValue('Confirmed by phone.')).toBeOnTheScreen();
   expect(screen.getByText(PHOTO.name)).toBeOnTheScreen();
@@ -77,11 +77,11 @@ it('resends a step with the same id after a restart', async () => {
   openRun();
   await writeNote('Active since 2011.');
   await pressButton('Finish step 1');
-  await screen.findByText(/Can't reach Sheaf/);
+  await screen.findByText(/Can’t reach Sheaf/);
   await reopenRun();
   await screen.findByDisplayValue('Active since 2011.');
   await pressButton('Finish step 1');
-  await screen.findByText(/Can't reach Sheaf/);
+  await screen.findByText(/Can’t reach Sheaf/);
   const [first, second] = findRequests(STEPS_REQUEST);
   expect(second.body).toEqual({ ...first.body, id: expect.stringMatching(first.body.id) });
 });
@@ -90,7 +90,7 @@ it('uploads the photo once when the step is sent twice', async () => {
   mockRequest('POST /files', { ref: 'file-1' });
   await fillStep2();
   await pressButton('Finish step 2');
-  await screen.findByText(/Can't reach Sheaf/);
+  await screen.findByText(/Can’t reach Sheaf/);
   await pressButton('Finish step 2');
   await waitFor(() => expect(findRequests(STEPS_REQUEST)[1]?.body.fileRef).toBe('file-1'));
   expect(findRequests('POST /files')).toHaveLength(1);
@@ -179,5 +179,5 @@ it('hands an attachment to the share sheet under a safe name', async () => {
 it('explains a run that the viewer cannot read', async () => {
   mockRefusal('GET /runs/run-1', 403, 'no_access');
   renderScreen(<RunScreen />, { id: 'run-1' });
-  expect(await screen.findByText("You can't open this")).toBeOnTheScreen();
+  expect(await screen.findByText('You can’t open this')).toBeOnTheScreen();
 });

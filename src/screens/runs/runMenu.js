@@ -13,7 +13,7 @@ function promptToAbandon(run, onAbandoned) {
     title: 'Abandon this run?',
     subtitle: run.name,
     label: 'Reason',
-    hint: "The run can't be continued. Its finished steps and this reason stay in your work record.",
+    hint: 'The run can’t be continued. Its finished steps and this reason stay in your work record.',
     maxLength: 1000,
     multiline: true,
     submitLabel: 'Abandon run',

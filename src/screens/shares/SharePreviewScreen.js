@@ -9,7 +9,7 @@ export function SharePreviewScreen() {
   const { id } = useLocalSearchParams();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Screen header={<DetailHeader subtitle="Uses no opener and isn't tracked" title="Preview" />}>
+    <Screen header={<DetailHeader subtitle="Uses no opener and isn’t tracked" title="Preview" />}>
       <RecipientPreview shareId={id} style={{ flex: 1, marginBottom: bottom }} />
     </Screen>
   );

@@ -66,7 +66,7 @@ export function ShareReadyScreen() {
             <ShareOpenedSwitch documentId={share.document.id} />
             <SectionHeader
               action={{ label: 'Full screen', onPress: () => router.push(routes.sharePreview(id)) }}
-              title="What they'll see"
+              title="What they’ll see"
             />
             <RecipientPreview shareId={id} style={styles.preview} />
           </ScreenScrollView>

@@ -18,7 +18,7 @@ async function renderReady() {
   mockRequest('GET /shares/share/preview', { url: PREVIEW_URL });
   mockRequest('GET /follow-rules/state', { rule, inherited: [] });
   renderScreen(<ShareReadyScreen />, { id: 'share' });
-  return screen.findByLabelText("Recipient's page");
+  return screen.findByLabelText('Recipient’s page');
 }
 
 it('copies the whole link', async () => {
@@ -43,7 +43,7 @@ it('keeps the WebView on the preview address', async () => {
 it('adds share opens to the triggers that the member already follows', async () => {
   mockRequest('PUT /follow-rules', {});
   await renderReady();
-  await pressButton("Tell me when it's opened", 'switch');
+  await pressButton('Tell me when it’s opened', 'switch');
   await waitFor(() => expect(findRequests('PUT /follow-rules')).toHaveLength(1));
   expect(findRequests('PUT /follow-rules')[0].body.triggers).toEqual(['comment', 'share_opened']);
 });

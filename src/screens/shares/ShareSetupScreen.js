@@ -41,7 +41,7 @@ function getSettingsError({ openerLimitText, expiry, requireConfirm, reminderDat
   if (getOpenerLimitError(openerLimitText)) return 'Check the number of opener devices.';
   if (getExpiryError(getExpiryDate(expiry))) return 'Check when the link expires.';
   return requireConfirm && reminderDate && isPast(reminderDate)
-    ? "Check the reminder's time."
+    ? 'Check the reminder’s time.'
     : null;
 }
 
@@ -59,7 +59,7 @@ async function createShareWithReminder(documentId, settings) {
       targetId: share.id,
       dueAt: reminderDate,
       cancelTriggers: ['share_confirmed'],
-    }).catch(() => showSnackbar("The link is ready, but the reminder wasn't saved."));
+    }).catch(() => showSnackbar('The link is ready, but the reminder wasn’t saved.'));
   }
   return share;
 }
@@ -118,7 +118,7 @@ export function ShareSetupScreen() {
                 action={{ label: 'Go back', onPress: goBack }}
                 icon="lock-outline"
                 message="Only staff who can edit this document can share it outside the company."
-                title="You can't share this"
+                title="You can’t share this"
               />
             )}
           </ScreenScrollView>

@@ -88,7 +88,7 @@ it('still shows the link when the reminder fails', async () => {
   await fillRecipient();
   await requestReminder();
   await createLink();
-  expect(screen.getByText(/the reminder wasn't saved/)).toBeOnTheScreen();
+  expect(screen.getByText(/the reminder wasn’t saved/)).toBeOnTheScreen();
 });
 
 it('says that an allowed download carries no watermark', async () => {
@@ -111,5 +111,5 @@ it('keeps the settings when the phone is offline', async () => {
 
 it('explains why a viewer cannot share', async () => {
   renderSetup({ canShare: false });
-  expect(await screen.findByText("You can't share this")).toBeOnTheScreen();
+  expect(await screen.findByText('You can’t share this')).toBeOnTheScreen();
 });

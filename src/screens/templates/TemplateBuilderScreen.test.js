@@ -70,14 +70,14 @@ it('keeps the form open when the save fails', async () => {
   await openBuilder({ id: 'onboarding' });
   enterText('Template name', 'Vendor onboarding');
   await pressButton('Save template');
-  await screen.findByText(/Can't reach Sheaf/);
+  await screen.findByText(/Can’t reach Sheaf/);
   expect(router.back).not.toHaveBeenCalled();
 });
 
 it('saves the changes made after a create that got no answer', async () => {
   await openBuilder({ copyOf: 'onboarding' });
   await pressButton('Save template');
-  await screen.findByText(/Can't reach Sheaf/);
+  await screen.findByText(/Can’t reach Sheaf/);
   const { id } = findRequests('POST /templates')[0].body;
   mockRequest('POST /templates', buildTemplate({ id }));
   enterText('Template name', 'Audit');

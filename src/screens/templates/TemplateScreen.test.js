@@ -21,7 +21,7 @@ it('opens the run that it starts', async () => {
 it('resends a failed start with the same run id', async () => {
   openTemplate();
   await pressButton('Start run');
-  await screen.findByText(/Can't reach Sheaf/);
+  await screen.findByText(/Can’t reach Sheaf/);
   await pressButton('Start run');
   await waitFor(() => expect(findRequests('POST /runs')).toHaveLength(2));
   const [first, second] = findRequests('POST /runs');

@@ -63,7 +63,7 @@ async function sendMark(type, button, name) {
   button.removeAttribute('aria-busy');
   if (!response?.ok) {
     const error = getElement('mark-error');
-    if (error) error.textContent = "That wasn't saved. Check your connection and try again.";
+    if (error) error.textContent = 'That wasn’t saved. Check your connection and try again.';
     return;
   }
   showDone(readButton, 'Marked as read');

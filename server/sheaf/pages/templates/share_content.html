@@ -5,7 +5,7 @@
   <img src="{{ version_path }}/pages/{{ loop.index }}" width="{{ page.width | round | int }}" height="{{ page.height | round | int }}" alt="Page {{ loop.index }} of {{ loop.length }}" loading="{{ 'eager' if loop.first else 'lazy' }}" />
   <figcaption>
     <span aria-hidden="true">Page {{ loop.index }} of {{ loop.length }}</span>
-    <button class="button secondary" hidden>This page didn't load. Try again</button>
+    <button class="button secondary" hidden>This page didn’t load. Try again</button>
   </figcaption>
 </figure>
 {% endfor %}
@@ -23,7 +23,7 @@
   {{ watermark(visit.share.watermark, visit.watermark_time, watermark_tile_width) }}
 </div>
 {% if content.kind == "video" %}
-<p class="banner" id="video-error" role="alert" hidden>This browser can't play the video. Ask the sender for an MP4 version.</p>
+<p class="banner" id="video-error" role="alert" hidden>This browser can’t play the video. Ask the sender for an MP4 version.</p>
 {% elif content.is_truncated %}
 <p class="banner">This file is very long, so only its beginning is shown.</p>
 {% endif %}

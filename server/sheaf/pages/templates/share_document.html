@@ -58,7 +58,7 @@
   <form method="dialog">
     {# Focus on the name field would raise a phone's keyboard over the dialog. #}
     <h2 id="confirm-title" tabindex="-1" autofocus>Confirm this document?</h2>
-    <p>The sender is told that you confirmed version&nbsp;{{ version_number }}. You can't take it back.</p>
+    <p>The sender is told that you confirmed version&nbsp;{{ version_number }}. You can’t take it back.</p>
     {{ name_field(opener.recipient_name or "" if opener else "") }}
     <div class="viewer-actions">
       <button class="button secondary" type="button" id="cancel-button">Cancel</button>

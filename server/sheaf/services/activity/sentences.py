@@ -30,7 +30,7 @@ TEMPLATES: dict[str, tuple[str, ...]] = {
     ),
     "share_confirmed": ("{recipient} confirmed {title} v{version_number}",),
     "share_refused": ("A device was refused at the link to {title} for {recipient}",),
-    "share_expiring": ("The link to {title} expires soon, and {recipient} hasn't confirmed",),
+    "share_expiring": ("The link to {title} expires soon, and {recipient} hasn’t confirmed",),
     "step_done": (
         "{actors} finished step {order} of {title}",
         "{actors} finished {count} steps of {title}",

@@ -38,10 +38,10 @@ async def record_decision(
     approvers = (await session.scalars(statement)).all()
     approver = next((entry for entry in approvers if entry.member_id == member.id), None)
     if approver is None:
-        raise NotAllowedError("You weren't asked to approve this document.")
+        raise NotAllowedError("You weren’t asked to approve this document.")
     require_pending(approval)
     if approver.decision is not None:
-        raise ConflictError("already_decided", "You've already given your decision.")
+        raise ConflictError("already_decided", "You’ve already given your decision.")
 
     direct_member_ids = {approval.requester_id}
     if body.comment:

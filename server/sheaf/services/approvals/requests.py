@@ -64,7 +64,7 @@ async def request_approval(
         raise ConflictError("approval_pending", "This document is already waiting for approval.")
     approver_ids = set(body.approver_ids)
     if member.id in approver_ids:
-        raise InvalidInputError("own_approval", "You can't approve your own request.")
+        raise InvalidInputError("own_approval", "You can’t approve your own request.")
     if not await are_document_members(session, member, document.id, approver_ids):
         raise InvalidInputError(
             "approver_without_access", "Every approver must be able to open this document."
@@ -95,7 +95,7 @@ async def _lock_managed_approval(
 ) -> tuple[DocumentAccess, ApprovalRequest]:
     access, approval = await get_approval_access(session, member, approval_id, for_update=True)
     if not can_manage_approval(member, access, approval):
-        raise NotAllowedError("Only the requester and the document's managers can do this.")
+        raise NotAllowedError("Only the requester and the document’s managers can do this.")
     require_pending(approval)
     return access, approval
 
@@ -106,7 +106,7 @@ async def remind_approver(
     access, approval = await _lock_managed_approval(session, member, approval_id)
     approver = await session.get(Approver, (approval.id, approver_id))
     if approver is None or approver.decision is not None:
-        raise ConflictError("not_waiting", "This request isn't waiting for that person.")
+        raise ConflictError("not_waiting", "This request isn’t waiting for that person.")
     now = get_current_time()
     if approver.reminded_at and now < approver.reminded_at + MIN_REMINDER_INTERVAL:
         remaining_time = approver.reminded_at + MIN_REMINDER_INTERVAL - now

@@ -24,7 +24,7 @@ from sheaf.services.search import index_document
 async def _get_thread_id(session: AsyncSession, document: Document, parent_id: UUID) -> UUID:
     parent = await session.get(Comment, parent_id)
     if parent is None or parent.document_id != document.id:
-        raise InvalidInputError("unknown_parent", "The comment you replied to isn't here.")
+        raise InvalidInputError("unknown_parent", "The comment you replied to isn’t here.")
     return parent.parent_id or parent.id
 
 
@@ -38,7 +38,7 @@ async def insert_comment(
     mentioned_member_ids = list(dict.fromkeys(body.mentioned_member_ids))
     if not await are_document_members(session, author, document.id, mentioned_member_ids):
         raise InvalidInputError(
-            "mention_without_access", "Someone you mentioned can't open this document."
+            "mention_without_access", "Someone you mentioned can’t open this document."
         )
     comment = Comment(
         id=body.id or uuid4(),

@@ -20,7 +20,7 @@ from sheaf.services.versions import Content, append_version, build_rich_text_con
 
 async def _apply_suggestion(session: AsyncSession, document: Document, comment: Comment) -> Content:
     if comment.anchor_text is None or comment.suggested_text is None:
-        raise InvalidInputError("not_a_suggestion", "This comment doesn't suggest a change.")
+        raise InvalidInputError("not_a_suggestion", "This comment doesn’t suggest a change.")
     current_html = await session.scalar(
         select(Version.content_html).where(
             Version.document_id == document.id, Version.number == document.current_version
@@ -40,7 +40,7 @@ async def _apply_suggestion(session: AsyncSession, document: Document, comment: 
     )
     if new_html is None or await get_outdated_comment_ids(session, document, [comment]):
         raise ConflictError(
-            "quote_changed", "The quoted text has changed, so this suggestion can't be applied."
+            "quote_changed", "The quoted text has changed, so this suggestion can’t be applied."
         )
     return await asyncio.to_thread(build_rich_text_content, new_html)
 

@@ -82,7 +82,7 @@ def _build_share_progress(row: Any) -> Progress:
     if row.confirmed_version:
         state = f"confirmed v{row.confirmed_version}"
     else:
-        state = "opened it" if row.opener_count else "hasn't opened it"
+        state = "opened it" if row.opener_count else "hasn’t opened it"
     return Progress(kind="share", label=f"{row.recipient_label} {state}")
 
 

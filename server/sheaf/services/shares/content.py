@@ -66,7 +66,7 @@ def get_served_file(visit: Visit, version_number: int, kind: ContentKind) -> Sto
     if version_number != visit.version.number:
         raise ConflictError("version_replaced", "Reload the page to see the current version.")
     if visit.file is None or get_content_kind(visit) != kind:
-        raise NotAllowedError("This document isn't shared in that form.")
+        raise NotAllowedError("This document isn’t shared in that form.")
     return visit.file
 
 

@@ -86,7 +86,7 @@ def _set_opener_limit(share: ExternalShare, max_openers: int) -> None:
     if max_openers < share.opener_count:
         raise InvalidInputError(
             "invalid_opener_limit",
-            f"The limit can't be below the {share.opener_count} devices that have opened the link.",
+            f"The limit can’t be below the {share.opener_count} devices that have opened the link.",
         )
     if max_openers > share.max_openers:
         share.logged_refusal_count = 0
