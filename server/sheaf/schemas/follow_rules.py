@@ -39,7 +39,7 @@ class FollowRuleItem(SavedFollowRule):
 
 
 class FollowRuleList(Page[FollowRuleItem]):
-    # Of every target type, whatever the filter.
+    # Of every target type, whatever the filter. Counting stops at 100.
     total_count: int
 
 

@@ -2,13 +2,25 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, insert, literal, select, true, update
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    delete,
+    func,
+    insert,
+    literal,
+    select,
+    true,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from sheaf.errors import InvalidInputError
 from sheaf.limits import MAX_FOLDER_DEPTH
+from sheaf.models.documents import Document
 from sheaf.models.folders import Folder, FolderAncestor
+from sheaf.services.sql_expressions import is_any_of
 
 CLOSURE_COLUMNS = ["company_id", "folder_id", "ancestor_id", "distance"]
 
@@ -23,6 +35,15 @@ def select_ancestor_ids(folder_id: UUID) -> Select[UUID]:
     """The folder and every folder above it."""
     link = aliased(FolderAncestor)
     return select(link.ancestor_id).where(link.folder_id == folder_id)
+
+
+def is_document_within(item: Folder | Document) -> ColumnElement[bool]:
+    """Whether `Document` is `item` or lies beneath it."""
+    if isinstance(item, Document):
+        return Document.id == item.id
+    if item.parent_id is None:
+        return Document.company_id == item.company_id
+    return is_any_of(Document.folder_id, select_subtree_ids(item.id))
 
 
 async def _check_depth(session: AsyncSession, folder: Folder) -> None:

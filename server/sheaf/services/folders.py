@@ -89,4 +89,4 @@ async def _update_sharing(session: AsyncSession, folder: Folder, body: FolderUpd
         )
         await withdraw_folder_invites(session, folder.id)
     await refresh_inherited_flags(session, folder)
-    await apply_access_loss(session, folder.company_id)
+    await apply_access_loss(session, folder.company_id, folder)

@@ -5,13 +5,14 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, or_, select, update
+from sqlalchemy import ColumnElement, delete, func, literal, or_, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.models.documents import Document
 from sheaf.models.folders import Folder, FolderAncestor
 from sheaf.models.grants import ROLES, Grant, Role, get_role_rank
-from sheaf.services.folder_tree import select_ancestor_ids, select_subtree_ids
+from sheaf.services.folder_tree import is_document_within, select_ancestor_ids, select_subtree_ids
+from sheaf.services.sql_expressions import is_any_of
 
 # The new role of each changed grant, by grant id. None removes the grant.
 RoleChanges = dict[UUID, Role | None]
@@ -94,9 +95,38 @@ class GrantGraph:
 
 def is_on_or_above(item: Folder | Document) -> ColumnElement[bool]:
     if isinstance(item, Folder):
-        return Grant.folder_id.in_(select_ancestor_ids(item.id))
+        return is_any_of(Grant.folder_id, select_ancestor_ids(item.id))
+    is_above = is_any_of(Grant.folder_id, select_ancestor_ids(item.folder_id))
+    return or_(Grant.document_id == item.id, is_above)
+
+
+def _is_beneath(folder: Folder) -> ColumnElement[bool]:
+    if folder.parent_id is None:
+        return true()
+    document_ids = select(Document.id).where(is_document_within(folder)).correlate(None)
     return or_(
-        Grant.document_id == item.id, Grant.folder_id.in_(select_ancestor_ids(item.folder_id))
+        is_any_of(Grant.folder_id, select_subtree_ids(folder.id)),
+        is_any_of(Grant.document_id, document_ids),
+    )
+
+
+async def _load_graph(session: AsyncSession, *conditions: ColumnElement[bool]) -> GrantGraph:
+    ancestor_ids = (
+        select(func.array_agg(FolderAncestor.ancestor_id))
+        .where(FolderAncestor.folder_id == func.coalesce(Grant.folder_id, Document.folder_id))
+        .scalar_subquery()
+    )
+    target_id = func.coalesce(Grant.folder_id, Grant.document_id)
+    statement = (
+        select(Grant.id, Grant.member_id, Grant.granted_by_id, Grant.role, target_id, ancestor_ids)
+        .outerjoin(Document, Document.id == Grant.document_id)
+        .where(*conditions)
+    )
+    return GrantGraph(
+        GrantNode(grant_id, member_id, granter_id, role, target, frozenset([target, *ancestors]))
+        for grant_id, member_id, granter_id, role, target, ancestors in await session.execute(
+            statement
+        )
     )
 
 
@@ -104,26 +134,22 @@ async def load_grant_graph(
     session: AsyncSession, item: Folder | Document, *, include_subtree: bool = True
 ) -> GrantGraph:
     """Load the grants on `item`, above it and beneath it. No other grant can support them."""
-    folder_id = func.coalesce(Grant.folder_id, Document.folder_id)
     condition = is_on_or_above(item)
     if include_subtree and isinstance(item, Folder):
-        condition |= folder_id.in_(select_subtree_ids(item.id))
-    ancestor_ids = (
-        select(func.array_agg(FolderAncestor.ancestor_id))
-        .where(FolderAncestor.folder_id == folder_id)
-        .scalar_subquery()
-    )
-    target_id = func.coalesce(Grant.folder_id, Grant.document_id)
-    statement = (
-        select(Grant.id, Grant.member_id, Grant.granted_by_id, Grant.role, target_id, ancestor_ids)
-        .outerjoin(Document, Document.id == Grant.document_id)
-        .where(Grant.company_id == item.company_id, condition)
-    )
-    return GrantGraph(
-        GrantNode(grant_id, member_id, granter_id, role, target, frozenset([target, *ancestors]))
-        for grant_id, member_id, granter_id, role, target, ancestors in await session.execute(
-            statement
-        )
+        condition |= _is_beneath(item)
+    return await _load_graph(session, Grant.company_id == item.company_id, condition)
+
+
+async def load_member_grant_graph(
+    session: AsyncSession, member_id: UUID, owner_id: UUID
+) -> GrantGraph:
+    """Load the grants that can depend on the member's, and every grant that can support those."""
+    grantees = select(literal(member_id).label("id")).cte(recursive=True)
+    grantees = grantees.union(select(Grant.member_id).where(Grant.granted_by_id == grantees.c.id))
+    holders = select(grantees.c.id).cte(recursive=True)
+    holders = holders.union(select(Grant.granted_by_id).where(Grant.member_id == holders.c.id))
+    return await _load_graph(
+        session, is_any_of(Grant.member_id, select(holders.c.id)) | (Grant.member_id == owner_id)
     )
 
 

@@ -136,7 +136,7 @@ async def change_grant(session: AsyncSession, actor: Member, grant_id: UUID, rol
     grant.role = role
     grant.granted_by_id = actor.id
     if rank_change < 0:
-        await apply_access_loss(session, actor.company_id)
+        await apply_access_loss(session, actor.company_id, item)
     elif rank_change > 0:
         await _publish_access_granted(session, grant)
     return grant
@@ -144,9 +144,9 @@ async def change_grant(session: AsyncSession, actor: Member, grant_id: UUID, rol
 
 async def revoke_grant(session: AsyncSession, actor: Member, grant_id: UUID) -> None:
     await lock_company(session, actor.company_id)
-    grant, _, _, graph = await _load_changeable_grant(session, actor, grant_id)
+    grant, item, _, graph = await _load_changeable_grant(session, actor, grant_id)
     await apply_role_changes(session, graph.plan_lowering(grant.id, None))
-    await apply_access_loss(session, actor.company_id)
+    await apply_access_loss(session, actor.company_id, item)
 
 
 async def get_grant_impact(

@@ -35,7 +35,7 @@ async def move_item(
     await lock_company(session, member.company_id)
     item, _ = await get_item_with_role(session, member, item_type, item_id, "move")
     await relocate_item(session, member, item, destination_id)
-    await apply_access_loss(session, member.company_id)
+    await apply_access_loss(session, member.company_id, item)
 
 
 async def _get_partner_visibility(session: AsyncSession, item: Item) -> set[tuple[UUID, UUID]]:

@@ -81,7 +81,7 @@ async def trash_item(
     item.deleted_by_id = member.id
     if isinstance(item, Folder):
         await refresh_inherited_flags(session, item)
-    await apply_access_loss(session, member.company_id)
+    await apply_access_loss(session, member.company_id, item)
 
 
 async def restore_item(
@@ -104,7 +104,7 @@ async def restore_item(
         await relocate_item(session, member, item, destination_id)
     elif isinstance(item, Folder):
         await refresh_inherited_flags(session, item)
-    await apply_access_loss(session, member.company_id)
+    await apply_access_loss(session, member.company_id, item)
 
 
 async def get_restore_impact(

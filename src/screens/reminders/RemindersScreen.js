@@ -79,7 +79,7 @@ export function RemindersScreen() {
   const rules = combineResources(useResource(rulesResource), reminders);
   const ruleCount = rules.data?.totalCount;
   const filterOptions = [
-    { value: null, label: ruleCount ? `All ${ruleCount}` : 'All' },
+    { value: null, label: ruleCount ? `All ${ruleCount > 99 ? '99+' : ruleCount}` : 'All' },
     ...TARGET_FILTERS.filter(({ isStaffOnly }) => isStaff || !isStaffOnly),
   ];
 

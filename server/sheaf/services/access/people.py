@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, or_, select, true, union
+from sqlalchemy import ColumnElement, CompoundSelect, Select, or_, select, union
 from sqlalchemy.orm import aliased
 
 from sheaf.models.approvals import ApprovalRequest, Approver
@@ -12,7 +12,8 @@ from sheaf.models.companies import Member
 from sheaf.models.documents import Document, Version
 from sheaf.models.folders import Folder
 from sheaf.models.grants import Grant
-from sheaf.services.access.conditions import select_visible_documents
+from sheaf.services.access.conditions import is_document_available, select_visible_folder_ids
+from sheaf.services.sql_expressions import is_any_of
 
 
 def select_superior_ids(member_id: UUID) -> Select[UUID | None]:
@@ -36,20 +37,21 @@ def can_read_record(member: Member, subject_id: Any) -> ColumnElement[bool]:
 
     The enclosing statement restricts `subject_id` to the member's company.
     """
-    if member.is_owner:
-        return true()
-    return or_(subject_id == member.id, subject_id.in_(select_report_ids(member.id)))
+    is_owner: Any = member.id == member.company.owner_id
+    return or_(is_owner, subject_id == member.id, subject_id.in_(select_report_ids(member.id)))
 
 
 def _select_participant_ids(documents: Select[Document]) -> CompoundSelect[UUID | None]:
-    document_ids = documents.with_only_columns(Document.id)
+    document_ids = select(documents.with_only_columns(Document.id).cte())
     return union(
-        select(Version.author_id).where(Version.document_id.in_(document_ids)),
-        select(Comment.author_id).where(Comment.document_id.in_(document_ids)),
-        select(ApprovalRequest.requester_id).where(ApprovalRequest.document_id.in_(document_ids)),
+        select(Version.author_id).where(is_any_of(Version.document_id, document_ids)),
+        select(Comment.author_id).where(is_any_of(Comment.document_id, document_ids)),
+        select(ApprovalRequest.requester_id).where(
+            is_any_of(ApprovalRequest.document_id, document_ids)
+        ),
         select(Approver.member_id)
         .join(ApprovalRequest, ApprovalRequest.id == Approver.approval_id)
-        .where(ApprovalRequest.document_id.in_(document_ids)),
+        .where(is_any_of(ApprovalRequest.document_id, document_ids)),
     )
 
 
@@ -61,7 +63,15 @@ def select_visible_members(member: Member) -> Select[Member]:
     statement = select(Member).where(Member.company_id == member.company_id)
     if member.is_staff:
         return statement
-    documents = select_visible_documents(member)
+    # A partner holds grants on folders only.
+    documents = (
+        select(Document)
+        .join(Folder, Folder.id == Document.folder_id)
+        .where(
+            is_any_of(Document.folder_id, select_visible_folder_ids(member).correlate(None)),
+            is_document_available(member),
+        )
+    )
     return statement.where(
         or_(
             Member.id == member.id,

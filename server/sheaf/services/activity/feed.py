@@ -1,9 +1,9 @@
 """The Home feed and its read state."""
 
+from functools import lru_cache
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, and_, any_, func, select, true, tuple_
+from sqlalchemy import ColumnElement, and_, func, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.clock import get_current_time
@@ -11,23 +11,31 @@ from sheaf.errors import InvalidInputError, NoAccessError
 from sheaf.models.activity import ActivityItem, ActivityType
 from sheaf.models.companies import Member
 from sheaf.schemas.activity import ActivityFilter, Feed, FeedItemUpdate
-from sheaf.schemas.common import Timestamp
 from sheaf.services.activity.items import load_items
-from sheaf.services.activity.statements import can_read_item, select_item_rows
+from sheaf.services.activity.statements import IS_READABLE, select_item_rows
 from sheaf.services.events.messages import (
     SnoozeEndedMessage,
     publish_message,
     publish_personal_change,
 )
 from sheaf.services.events.read_state import IS_UNREAD, mark_items_read
-from sheaf.services.pagination import decode_cursor, encode_cursor
+from sheaf.services.events.recipients import AnySelect
+from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
+from sheaf.services.pagination import BOUND_TIME_CURSOR, encode_cursor, get_time_cursor_parameters
+from sheaf.services.sql_expressions import inline_integer, is_any_of
 
 # Each counted item needs an access check, so the count is bounded. Badges show "99+".
 MAX_UNREAD_COUNT = 100
 WAKE_BATCH_SIZE = 500
-FEED_CURSOR = TypeAdapter(tuple[Timestamp, UUID])
 NEWEST_FIRST = (ActivityItem.at.desc(), ActivityItem.id.desc())
 IS_AWAKE = ActivityItem.snoozed_until.is_(None)
+UNREAD_COUNT_STATEMENT = select(func.count()).select_from(
+    select(ActivityItem.id)
+    .where(IS_READABLE, IS_UNREAD, IS_AWAKE)
+    .order_by(*NEWEST_FIRST)
+    .limit(inline_integer(MAX_UNREAD_COUNT))
+    .subquery()
+)
 
 TYPES_BY_FILTER: dict[ActivityFilter, tuple[ActivityType, ...]] = {
     "documents": (
@@ -57,20 +65,26 @@ def _build_filter_condition(activity_filter: ActivityFilter) -> ColumnElement[bo
     return and_(IS_AWAKE, ActivityItem.type.in_(types) if types else true())
 
 
-async def _count_unread(session: AsyncSession, is_readable: ColumnElement[bool]) -> int:
-    unread_items = (
-        select(ActivityItem.id)
-        .where(is_readable, IS_UNREAD, IS_AWAKE)
-        .order_by(*NEWEST_FIRST)
-        .limit(MAX_UNREAD_COUNT)
-        .subquery()
-    )
-    return (await session.execute(select(func.count()).select_from(unread_items))).scalar_one()
-
-
 async def count_unread_items(session: AsyncSession, member: Member) -> int:
     """Counting stops at `MAX_UNREAD_COUNT`. `member.company` must be loaded."""
-    return await _count_unread(session, can_read_item(member))
+    result = await session.execute(UNREAD_COUNT_STATEMENT, get_member_parameters(member))
+    return result.scalar_one()
+
+
+@lru_cache
+def _select_page(activity_filter: ActivityFilter, has_cursor: bool, limit: int) -> AnySelect:
+    page_ids = (
+        select(ActivityItem.id)
+        .where(IS_READABLE, _build_filter_condition(activity_filter))
+        .order_by(*NEWEST_FIRST)
+        .limit(inline_integer(limit + 1))
+        .correlate(None)
+    )
+    if has_cursor:
+        page_ids = page_ids.where(tuple_(ActivityItem.at, ActivityItem.id) < BOUND_TIME_CURSOR)
+    # With IN, the planner joins every item to its details before it applies the page.
+    is_on_page = is_any_of(ActivityItem.id, page_ids)
+    return select_item_rows(BOUND_MEMBER).where(is_on_page).order_by(*NEWEST_FIRST)
 
 
 async def get_feed(
@@ -80,26 +94,14 @@ async def get_feed(
     cursor: str | None,
     limit: int,
 ) -> Feed:
-    is_readable = can_read_item(member)
-    page_ids = (
-        select(ActivityItem.id)
-        .where(is_readable, _build_filter_condition(activity_filter))
-        .order_by(*NEWEST_FIRST)
-        .limit(limit + 1)
-        .correlate(None)
-    )
-    if cursor:
-        key = tuple_(ActivityItem.at, ActivityItem.id)
-        page_ids = page_ids.where(key < decode_cursor(cursor, FEED_CURSOR))
-    # With IN, the planner joins every item to its details before it applies the page.
-    is_on_page = ActivityItem.id == any_(func.array(page_ids.scalar_subquery()))
-    statement = select_item_rows(member).where(is_on_page)
-    items = [loaded.item for loaded in await load_items(session, statement.order_by(*NEWEST_FIRST))]
+    statement = _select_page(activity_filter, bool(cursor), limit)
+    parameters = get_member_parameters(member) | get_time_cursor_parameters(cursor)
+    items = [loaded.item for loaded in await load_items(session, statement, parameters)]
     last_item = items[limit - 1] if len(items) > limit else None
     return Feed(
         items=items[:limit],
         next_cursor=encode_cursor(last_item.at, last_item.id) if last_item else None,
-        unread_count=await _count_unread(session, is_readable),
+        unread_count=await count_unread_items(session, member),
     )
 
 

@@ -3,6 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.clock import get_current_time
@@ -12,15 +13,29 @@ from sheaf.schemas.notifications import Notification, NotificationChannel, Notif
 from sheaf.services.activity.feed import IS_AWAKE, NEWEST_FIRST, count_unread_items
 from sheaf.services.activity.items import LoadedItem, load_items
 from sheaf.services.activity.preferences import is_quiet_time, load_preferences
-from sheaf.services.activity.statements import can_read_item, select_item_rows
+from sheaf.services.activity.statements import IS_READABLE, select_item_rows
 from sheaf.services.events.read_state import IS_UNREAD
+from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 from sheaf.services.reminders.recurrence import get_occurrence_identifier
+from sheaf.services.sql_expressions import inline_integer
 
 MAX_MISSED_NOTIFICATIONS = 20
 UPLOAD_WINDOW_SECONDS = 300
 DEFAULT_LOOKBACK = timedelta(days=1)
 # An event is stamped before its transaction commits, so consecutive windows overlap.
 COMMIT_DELAY_MARGIN = timedelta(minutes=1)
+MISSED_ITEMS_STATEMENT = (
+    select_item_rows(BOUND_MEMBER)
+    .where(
+        ActivityItem.at > bindparam("since"),
+        ActivityItem.alerted_at > bindparam("since"),
+        IS_UNREAD,
+        IS_AWAKE,
+        IS_READABLE,
+    )
+    .order_by(*NEWEST_FIRST)
+    .limit(inline_integer(MAX_MISSED_NOTIFICATIONS))
+)
 
 
 def _get_identifier(loaded: LoadedItem) -> str:
@@ -73,19 +88,9 @@ async def list_missed_notifications(
     """What the WebSocket would have sent since `since`, for a phone whose app was closed."""
     now = get_current_time()
     since = since or now - DEFAULT_LOOKBACK
-    statement = (
-        select_item_rows(member)
-        .where(
-            ActivityItem.at > since,
-            ActivityItem.alerted_at > since,
-            IS_UNREAD,
-            IS_AWAKE,
-            can_read_item(member),
-        )
-        .order_by(*NEWEST_FIRST)
-        .limit(MAX_MISSED_NOTIFICATIONS)
-    )
-    notifications = await build_notifications(session, await load_items(session, statement))
+    parameters = get_member_parameters(member) | {"since": since}
+    loaded_items = await load_items(session, MISSED_ITEMS_STATEMENT, parameters)
+    notifications = await build_notifications(session, loaded_items)
     return NotificationList(
         items=[notification for _, notification in notifications],
         unread_count=await count_unread_items(session, member),

@@ -25,6 +25,7 @@ from sheaf.services.access import (
     select_folder_role,
 )
 from sheaf.services.events.recipients import AnySelect
+from sheaf.services.member_parameters import BOUND_MEMBER
 
 MAX_QUOTE_LENGTH = 200
 TO_VERSION = Event.payload["version_number"].as_integer()
@@ -46,7 +47,7 @@ def _join_event_targets(statement: AnySelect) -> AnySelect:
 def can_see_event(member: MemberSource) -> ColumnElement[bool]:
     """With the `Member` class, a run is not checked: that form serves only to push an item
     straight after its delivery, which has checked the reporting line."""
-    can_see_run = can_read_record(member, Run.member_id) if isinstance(member, Member) else true()
+    can_see_run = true() if isinstance(member, type) else can_read_record(member, Run.member_id)
     can_see_share = or_(Event.share_id.is_(None), can_track_share(member))
     return case(
         (Event.document_id.is_not(None), and_(can_open_document(member), can_see_share)),
@@ -69,6 +70,9 @@ def can_read_item(member: Member) -> ColumnElement[bool]:
         .scalar_subquery()
     )
     return and_(ActivityItem.member_id == member.id, is_visible)
+
+
+IS_READABLE = can_read_item(BOUND_MEMBER)
 
 
 def add_entry_columns(

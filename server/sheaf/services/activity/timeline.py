@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import ColumnElement, and_, any_, case, func, literal, or_, select
+from sqlalchemy import ColumnElement, and_, case, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -19,6 +19,7 @@ from sheaf.schemas.common import Page
 from sheaf.services.activity.entries import build_entry_fields, load_actors
 from sheaf.services.activity.statements import TO_VERSION, add_entry_columns, can_see_event
 from sheaf.services.pagination import decode_cursor, encode_cursor
+from sheaf.services.sql_expressions import is_any_of
 
 SMALL_FOLDER_SIZE = 1000
 TIMELINE_CURSOR = TypeAdapter(tuple[Annotated[int, Field(ge=0, lt=2**63)]])
@@ -37,13 +38,13 @@ async def _build_folder_condition(session: AsyncSession, folder_id: UUID) -> Col
     """A small folder's events are found through its documents, and a large one's by reading the
     company's events newest first. The planner cannot tell which a folder is."""
     subtree_ids = select(FolderAncestor.folder_id).where(FolderAncestor.ancestor_id == folder_id)
-    is_inside = Document.folder_id == any_(func.array(subtree_ids.scalar_subquery()))
+    is_inside = is_any_of(Document.folder_id, subtree_ids)
     document_ids = select(Document.id).where(is_inside).correlate(None)
     counted_ids = document_ids.limit(SMALL_FOLDER_SIZE).subquery()
     document_count = await session.scalar(select(func.count()).select_from(counted_ids))
     if document_count == SMALL_FOLDER_SIZE:
         return Document.folder_id.in_(subtree_ids)
-    return Event.document_id == any_(func.array(document_ids.scalar_subquery()))
+    return is_any_of(Event.document_id, document_ids)
 
 
 async def _build_target_condition(session: AsyncSession, rule: FollowRule) -> ColumnElement[bool]:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.clock import get_current_time
@@ -68,29 +68,29 @@ async def reset_approval(session: AsyncSession, author: Member, document: Docume
     document.approval_status = "none"
 
 
-async def cancel_unreachable_approvals(session: AsyncSession, company_id: UUID) -> None:
-    """Cancel the pending requests whose document is trashed or hidden from an approver."""
-    approver_without_access = (
-        select(Approver.member_id)
-        .join(Member, Member.id == Approver.member_id)
-        .where(
-            Approver.approval_id == ApprovalRequest.id,
-            or_(Member.status != "active", ~can_open_document(Member)),
-        )
-    )
+async def cancel_unreachable_approvals(
+    session: AsyncSession, company_id: UUID, condition: ColumnElement[bool]
+) -> None:
+    """Cancel the pending requests whose document is trashed or hidden from an approver.
+
+    `condition` narrows the check by `Document` or `Approver`.
+    """
     statement = (
         select(Document, or_(Document.deleted_at.is_not(None), Folder.in_trash))
         .join(Folder, Folder.id == Document.folder_id)
         .join(ApprovalRequest, ApprovalRequest.document_id == Document.id)
+        .join(Approver, Approver.approval_id == ApprovalRequest.id)
+        .join(Member, Member.id == Approver.member_id)
         .where(
             ApprovalRequest.company_id == company_id,
             ApprovalRequest.status == "pending",
-            approver_without_access.exists(),
+            condition,
+            or_(Member.status != "active", ~can_open_document(Member)),
         )
         .order_by(Document.id)
         .with_for_update(of=Document, key_share=True)
         .execution_options(populate_existing=True)
     )
-    for document, is_trashed in (await session.execute(statement)).all():
+    for document, is_trashed in (await session.execute(statement)).unique().all():
         reason: CancelReason = "trashed" if is_trashed else "approver_lost_access"
         await cancel_pending_approval(session, document, reason)

@@ -1,18 +1,18 @@
 """Saving, listing and deleting a member's follow rules."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import delete, func, select, tuple_
+from sqlalchemy import bindparam, delete, func, select, true, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from sheaf.errors import InvalidInputError, NoAccessError
 from sheaf.models.companies import Member
 from sheaf.models.follow_rules import FollowRule, FollowTargetType
-from sheaf.schemas.common import Timestamp
 from sheaf.schemas.follow_rules import (
     FollowRequest,
     FollowRuleItem,
@@ -31,17 +31,58 @@ from sheaf.services.follows.targets import (
     get_available_triggers,
     get_target,
 )
-from sheaf.services.pagination import decode_cursor, encode_cursor
+from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
+from sheaf.services.pagination import BOUND_TIME_CURSOR, encode_cursor, get_time_cursor_parameters
+from sheaf.services.sql_expressions import inline_integer, is_any_of
 
-RULE_CURSOR = TypeAdapter(tuple[Timestamp, UUID])
+# Each counted rule needs an access check, so the count is bounded. The app shows "99+".
+MAX_RULE_COUNT = 100
+NEWEST_FIRST = (FollowRule.created_at.desc(), FollowRule.id.desc())
+
+# A rule whose target is hidden or trashed is kept, and returns with the target.
+VISIBLE_RULES = add_target_columns(
+    select(FollowRule).select_from(FollowRule).where(FollowRule.member_id == BOUND_MEMBER.id),
+    BOUND_MEMBER,
+    FollowRule.target_type,
+    FollowRule.target_id,
+).execution_options(populate_existing=True)
+RULE_STATEMENT = VISIBLE_RULES.where(FollowRule.id == bindparam("rule_id"))
 
 
-def _select_visible_rules(member: Member) -> AnySelect:
-    """A rule whose target is hidden or trashed is kept, and returns with the target."""
-    statement = select(FollowRule).select_from(FollowRule).where(FollowRule.member_id == member.id)
-    return add_target_columns(
-        statement, member, FollowRule.target_type, FollowRule.target_id
-    ).execution_options(populate_existing=True)
+def _select_newest_ids(row_count: int) -> AnySelect:
+    """The access check is a scalar subquery, so that it runs only on the rules that are read."""
+    rule = aliased(FollowRule, name="checked_rule")
+    is_visible = (
+        add_target_columns(
+            select(rule.id).select_from(rule).where(rule.id == FollowRule.id),
+            BOUND_MEMBER,
+            rule.target_type,
+            rule.target_id,
+        )
+        .with_only_columns(true())
+        .correlate(FollowRule)
+        .scalar_subquery()
+    )
+    return (
+        select(FollowRule.id)
+        .where(FollowRule.member_id == BOUND_MEMBER.id, is_visible)
+        .order_by(*NEWEST_FIRST)
+        .limit(inline_integer(row_count))
+        .correlate(None)
+    )
+
+
+COUNT_STATEMENT = select(func.count()).select_from(_select_newest_ids(MAX_RULE_COUNT).subquery())
+
+
+@lru_cache
+def _select_page(target_type: FollowTargetType | None, has_cursor: bool, limit: int) -> AnySelect:
+    page_ids = _select_newest_ids(limit + 1)
+    if target_type:
+        page_ids = page_ids.where(FollowRule.target_type == target_type)
+    if has_cursor:
+        page_ids = page_ids.where(tuple_(FollowRule.created_at, FollowRule.id) < BOUND_TIME_CURSOR)
+    return VISIBLE_RULES.where(is_any_of(FollowRule.id, page_ids)).order_by(*NEWEST_FIRST)
 
 
 async def _describe_rules(
@@ -60,8 +101,8 @@ async def _describe_rules(
 
 
 async def _get_rule_row(session: AsyncSession, member: Member, rule_id: UUID) -> Any:
-    statement = _select_visible_rules(member).where(FollowRule.id == rule_id)
-    row = (await session.execute(statement)).one_or_none()
+    parameters = get_member_parameters(member) | {"rule_id": rule_id}
+    row = (await session.execute(RULE_STATEMENT, parameters)).one_or_none()
     if row is None:
         raise NoAccessError
     return row
@@ -84,16 +125,10 @@ async def list_rules(
     cursor: str | None,
     limit: int,
 ) -> FollowRuleList:
-    visible_rules = _select_visible_rules(member)
-    statement = visible_rules.order_by(FollowRule.created_at.desc(), FollowRule.id.desc())
-    if target_type:
-        statement = statement.where(FollowRule.target_type == target_type)
-    if cursor:
-        key = tuple_(FollowRule.created_at, FollowRule.id)
-        statement = statement.where(key < decode_cursor(cursor, RULE_CURSOR))
-    rows = (await session.execute(statement.limit(limit + 1))).all()
+    parameters = get_member_parameters(member) | get_time_cursor_parameters(cursor)
+    rows = (await session.execute(_select_page(target_type, bool(cursor), limit), parameters)).all()
     items = await _describe_rules(session, member, rows[:limit])
-    total_count = await session.scalar(visible_rules.with_only_columns(func.count()))
+    total_count = await session.scalar(COUNT_STATEMENT, parameters)
     next_cursor = encode_cursor(items[-1].created_at, items[-1].id) if len(rows) > limit else None
     return FollowRuleList(items=items, next_cursor=next_cursor, total_count=total_count or 0)
 

@@ -50,8 +50,10 @@ async def count_live_shares(session: AsyncSession, document_id: UUID) -> int:
     return (await session.execute(statement)).scalar_one()
 
 
-async def revoke_unsupported_shares(session: AsyncSession, company_id: UUID) -> None:
-    """Revoke the shares whose creator no longer has the edit role on the document.
+async def revoke_unsupported_shares(
+    session: AsyncSession, company_id: UUID, condition: ColumnElement[bool]
+) -> None:
+    """Among the shares that meet `condition`, revoke those whose creator lost the edit role.
 
     Expired shares are included, because extending one would otherwise revive it.
     """
@@ -59,6 +61,7 @@ async def revoke_unsupported_shares(session: AsyncSession, company_id: UUID) -> 
         update(ExternalShare)
         .where(
             ExternalShare.company_id == company_id,
+            condition,
             ExternalShare.revoked_at.is_(None),
             Document.id == ExternalShare.document_id,
             Member.id == ExternalShare.created_by_id,

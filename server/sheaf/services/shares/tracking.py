@@ -14,6 +14,7 @@ from sqlalchemy import (
     cast,
     func,
     select,
+    true,
     tuple_,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -82,8 +83,8 @@ async def get_tracked_share(
     return share
 
 
-def _is_waiting() -> ColumnElement[bool]:
-    is_unconfirmed = ExternalShare.confirmed_version.is_distinct_from(Document.current_version)
+def _is_waiting(current_version: Any = Document.current_version) -> ColumnElement[bool]:
+    is_unconfirmed = ExternalShare.confirmed_version.is_distinct_from(current_version)
     is_unopened = ExternalShare.opener_count == 0
     return and_(is_share_live(), is_unopened | (ExternalShare.require_confirm & is_unconfirmed))
 
@@ -185,20 +186,42 @@ async def _list_summaries(
     limit: int,
 ) -> Page[ShareSummary]:
     """Waiting shares, then the other live ones, each by nearest expiry; then the latest ended."""
-    group = case((_is_waiting(), WAITING_GROUP), (is_share_live(), LIVE_GROUP), else_=ENDED_GROUP)
+    current_version = (
+        select(Document.current_version)
+        .where(Document.id == ExternalShare.document_id)
+        .scalar_subquery()
+    )
+    group = case(
+        (_is_waiting(current_version), WAITING_GROUP),
+        (is_share_live(), LIVE_GROUP),
+        else_=ENDED_GROUP,
+    )
     end_time = func.least(ExternalShare.expires_at, ExternalShare.revoked_at)
-    end_seconds = cast(func.extract("epoch", end_time), BigInteger)
+    end_seconds = cast(func.date_part("epoch", end_time), BigInteger)
     position = case((is_share_live(), end_seconds), else_=-end_seconds)
-    statement = (
-        _select_summary_rows(member)
-        .add_columns(group.label("group"), position.label("position"))
-        .where(condition)
+    # Sorting comes first, so that access is checked only on the shares that the page reaches.
+    ordered = (
+        select(group.label("group"), position.label("position"), ExternalShare.id)
+        .where(ExternalShare.company_id == member.company_id, condition)
         .order_by("group", "position", ExternalShare.id)
+        .subquery("ordered")
+    )
+    is_tracked = select_tracked_shares(member).where(ExternalShare.id == ordered.c.id)
+    page_keys = (
+        select(ordered)
+        .where(is_tracked.with_only_columns(true()).correlate(ordered).scalar_subquery())
+        .order_by(*ordered.c)
         .limit(limit + 1)
     )
     if cursor:
-        sort_key = tuple_(group, position, ExternalShare.id)
-        statement = statement.where(sort_key > decode_cursor(cursor, SHARE_CURSOR))
+        page_keys = page_keys.where(tuple_(*ordered.c) > decode_cursor(cursor, SHARE_CURSOR))
+    keys = page_keys.subquery("page_key")
+    statement = (
+        _select_summary_rows(member)
+        .join(keys, keys.c.id == ExternalShare.id)
+        .add_columns(keys.c.group, keys.c.position)
+        .order_by(*keys.c)
+    )
     rows = (await session.execute(statement)).all()
     page = Page[ShareSummary](items=[_build_summary(row) for row in rows[:limit]])
     if len(rows) > limit:
