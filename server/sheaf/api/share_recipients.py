@@ -1,9 +1,8 @@
 """The calls that a recipient's page makes. They need the share's token and no account."""
 
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 
-from fastapi import APIRouter, Depends, FastAPI, Response
+from fastapi import APIRouter, Depends, Response
 from fastapi.responses import FileResponse
 
 from sheaf.api.dependencies import RuntimeDependency, Session
@@ -11,7 +10,6 @@ from sheaf.api.error_handlers import build_error_response
 from sheaf.api.files import build_download_response
 from sheaf.api.share_devices import CurrentDevice, CurrentVisit, LockedVisit, set_device_cookie
 from sheaf.errors import ProductError
-from sheaf.log_redaction import install_token_redaction
 from sheaf.pages.rendering import PRIVATE_HEADERS
 from sheaf.schemas.shares import (
     ReadingProgress,
@@ -25,12 +23,6 @@ from sheaf.services.shares import content, recipient_events
 LIMIT_REACHED_MESSAGE = "This link has reached its limit of devices."
 
 
-@asynccontextmanager
-async def redact_logged_tokens(app: FastAPI) -> AsyncIterator[None]:
-    install_token_redaction()
-    yield
-
-
 async def add_private_headers(response: Response) -> AsyncIterator[None]:
     """Covers returned schemas and raised refusals, but not a returned `Response`."""
     response.headers.update(PRIVATE_HEADERS)
@@ -41,9 +33,7 @@ async def add_private_headers(response: Response) -> AsyncIterator[None]:
         raise
 
 
-router = APIRouter(
-    tags=["recipients"], dependencies=[Depends(add_private_headers)], lifespan=redact_logged_tokens
-)
+router = APIRouter(tags=["recipients"], dependencies=[Depends(add_private_headers)])
 
 
 @router.post("/shares/{token}/events", response_model=RecipientEventResult)
