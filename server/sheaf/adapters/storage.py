@@ -50,7 +50,9 @@ class DiskStorage:
         return size_bytes
 
     async def delete_file(self, ref: UUID) -> None:
-        await asyncio.to_thread(shutil.rmtree, self.get_directory(ref), ignore_errors=True)
+        directory = self.get_directory(ref)
+        if await asyncio.to_thread(directory.exists):
+            await asyncio.to_thread(shutil.rmtree, directory)
 
     def _rename_durably(self, source: Path, destination: Path) -> None:
         source.rename(destination)

@@ -1,20 +1,29 @@
 from datetime import timedelta
+from typing import Any
+from uuid import UUID
 
 from sqlalchemy import delete
 
 from sheaf.clock import get_current_time
-from sheaf.jobs.definitions import PeriodicTask
+from sheaf.jobs.definitions import JobHandler, PeriodicTask
 from sheaf.models.accounts import RateLimit, SignInCode
 from sheaf.runtime import Runtime
-from sheaf.services.files import delete_unreferenced_files
+from sheaf.services.file_deletion import DELETION_JOB, delete_abandoned_uploads
+from sheaf.services.purge import purge_expired_items
 from sheaf.services.sessions import end_sessions, is_session_valid
-from sheaf.services.trash import purge_expired_items
+
+# With retries at most 10 minutes apart, this outlasts a storage outage of a week.
+MAX_DELETION_ATTEMPTS = 1000
+
+
+async def delete_stored_bytes(runtime: Runtime, payload: dict[str, Any]) -> None:
+    await runtime.storage.delete_file(UUID(payload["ref"]))
 
 
 async def purge_trash(runtime: Runtime) -> None:
+    await purge_expired_items(runtime)
     async with runtime.sessions.begin() as session:
-        await purge_expired_items(session)
-    await delete_unreferenced_files(runtime)
+        await delete_abandoned_uploads(session)
 
 
 async def delete_expired_credentials(runtime: Runtime) -> None:
@@ -25,6 +34,7 @@ async def delete_expired_credentials(runtime: Runtime) -> None:
         await end_sessions(session, ~is_session_valid())
 
 
+HANDLERS = [JobHandler(DELETION_JOB, delete_stored_bytes, MAX_DELETION_ATTEMPTS)]
 PERIODIC_TASKS = [
     PeriodicTask(purge_trash, timedelta(hours=1)),
     PeriodicTask(delete_expired_credentials, timedelta(hours=1)),

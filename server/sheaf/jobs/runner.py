@@ -9,6 +9,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from sheaf import jobs
 from sheaf.clock import get_current_time
+from sheaf.content.landlock import FIRST_NETWORK_ABI_VERSION, get_abi_version
 from sheaf.discovery import collect_attributes
 from sheaf.jobs.definitions import JobHandler, PeriodicTask
 from sheaf.models.jobs import Job, QueueName
@@ -18,7 +19,7 @@ from sheaf.services import job_queue
 
 logger = structlog.get_logger()
 
-CONSUMER_COUNTS: dict[QueueName, int] = {"extraction": 2, "conversion": 1, "delivery": 2}
+CONSUMER_COUNTS: dict[QueueName, int] = {"extraction": 2, "conversion": 1, "delivery": 2, "bulk": 2}
 POLL_INTERVAL_SECONDS = 0.5
 
 
@@ -97,6 +98,17 @@ async def _consume_queue(runtime: Runtime, queue: QueueName, stop_event: asyncio
             await asyncio.wait_for(stop_event.wait(), POLL_INTERVAL_SECONDS)
 
 
+def warn_if_unconfined() -> None:
+    if (abi_version := get_abi_version()) < FIRST_NETWORK_ABI_VERSION:
+        logger.warning(
+            "libreoffice_unconfined",
+            detail="An uploaded file can make LibreOffice load URLs or the server's files. "
+            "Run the worker on Linux 6.7 or later with Landlock enabled.",
+            landlock_abi_version=abi_version,
+            required_abi_version=FIRST_NETWORK_ABI_VERSION,
+        )
+
+
 async def run_worker(runtime: Runtime) -> None:
     """Run until SIGINT or SIGTERM, then finish the jobs in progress."""
     stop_event = asyncio.Event()
@@ -114,6 +126,7 @@ async def run_worker(runtime: Runtime) -> None:
         )
     scheduler.start()
     logger.info("worker_started")
+    warn_if_unconfined()
     await asyncio.gather(
         *(
             _consume_queue(runtime, queue, stop_event)

@@ -6,7 +6,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from sheaf.models.base import Base, CreatedAt
 
-QueueName = Literal["extraction", "conversion", "delivery"]
+# `bulk` holds the work that nobody waits for, so that it delays no upload and no delivery.
+QueueName = Literal["extraction", "conversion", "delivery", "bulk"]
 
 
 class Job(Base):

@@ -29,7 +29,7 @@ from sheaf.services.documents import insert_document
 from sheaf.services.events import publish_change
 from sheaf.services.files import normalize_file_name, store_file
 from sheaf.services.folder_tree import insert_folder
-from sheaf.services.locks import lock_client_id, lock_company
+from sheaf.services.locks import lock_client_id, lock_company, lock_folder
 from sheaf.services.search import index_folder
 from sheaf.services.versions import Content, insert_version
 
@@ -170,6 +170,8 @@ class DirectoryImporter:
         file_name = path.name.replace("\\", " ")
         file = await store_file(self.runtime, self.member, file_name, read_file_chunks(path))
         async with self.runtime.sessions.begin() as session:
+            await lock_folder(session, folder_id)
+            await get_folder_access(session, self.member, folder_id, "upload")
             await lock_client_id(session, document_id)
             if await session.get(Document, document_id):
                 return False

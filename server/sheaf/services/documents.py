@@ -12,7 +12,7 @@ from sheaf.models.grants import Action
 from sheaf.schemas.documents import DocumentCreate
 from sheaf.services.access import get_document_access, get_folder_access
 from sheaf.services.events import follow_created_document, publish_change
-from sheaf.services.locks import lock_client_id
+from sheaf.services.locks import lock_client_id, lock_folder
 from sheaf.services.search import index_document
 from sheaf.services.versions import Content, insert_version, prepare_content, publish_version
 
@@ -48,6 +48,7 @@ async def insert_document(
 
 async def create_document(session: AsyncSession, member: Member, body: DocumentCreate) -> Document:
     action: Action = "upload" if body.file_ref else "create_document"
+    await lock_folder(session, body.folder_id)
     await get_folder_access(session, member, body.folder_id, action)
     if body.id is not None:
         await lock_client_id(session, body.id)

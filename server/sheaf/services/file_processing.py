@@ -8,6 +8,7 @@ Each job stores and indexes its result, so text is searchable before the slow wo
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from typing import Any
 from uuid import UUID
 
 import structlog
@@ -34,12 +35,20 @@ logger = structlog.get_logger()
 OCR_BATCH_SIZE = 4
 RETRYABLE_REASONS = ("tool_missing", "unknown_encoding", "too_complex", "server_error")
 
-sandbox = Sandbox(process_count=4, timeout_seconds=180)
+# One process for each consumer of the extraction, conversion and bulk queues.
+sandbox = Sandbox(process_count=5, timeout_seconds=180)
+
+
+def _enqueue_file_job(
+    session: AsyncSession, file: StoredFile, queue: QueueName, kind: str, **payload: Any
+) -> None:
+    queue = "bulk" if file.is_imported else queue
+    enqueue_job(session, queue, kind, {"ref": str(file.id), **payload})
 
 
 def enqueue_processing(session: AsyncSession, file: StoredFile) -> None:
     """Queue text extraction and the preview of a file that a version now refers to."""
-    enqueue_job(session, "extraction", "extract_file", {"ref": str(file.id)})
+    _enqueue_file_job(session, file, "extraction", "extract_file")
 
 
 async def requeue_failed_files(session: AsyncSession) -> int:
@@ -109,10 +118,15 @@ def _set_paged_text(file: StoredFile, paged_text: PagedText) -> None:
 
 
 def _enqueue_recognition(
-    session: AsyncSession, queue: QueueName, ref: UUID, page_numbers: list[int], is_first: bool
+    session: AsyncSession,
+    queue: QueueName,
+    file: StoredFile,
+    page_numbers: list[int],
+    is_first: bool,
 ) -> None:
-    payload = {"ref": str(ref), "page_numbers": page_numbers, "is_first_batch": is_first}
-    enqueue_job(session, queue, "recognize_pages", payload)
+    _enqueue_file_job(
+        session, file, queue, "recognize_pages", page_numbers=page_numbers, is_first_batch=is_first
+    )
 
 
 async def record_failure(runtime: Runtime, ref: UUID, reason: FailureReason) -> None:
@@ -148,7 +162,7 @@ async def _build_pages(runtime: Runtime, source: StoredFile, extracted_text: str
         if scanned_pages:
             # A photo or a one-page scan is an ordinary upload, and does not wait for long jobs.
             queue: QueueName = "extraction" if len(pages) == 1 else "conversion"
-            _enqueue_recognition(session, queue, file.id, scanned_pages, is_first=True)
+            _enqueue_recognition(session, queue, file, scanned_pages, is_first=True)
         else:
             file.processing_status = "done"
 
@@ -177,7 +191,7 @@ async def extract_file(runtime: Runtime, ref: UUID) -> None:
             if extraction.file_format in TEXT_FORMATS:
                 file.preview_kind, file.processing_status = "text", "done"
             else:
-                enqueue_job(session, "conversion", "convert_file", {"ref": str(ref)})
+                _enqueue_file_job(session, file, "conversion", "convert_file")
 
 
 async def convert_file(runtime: Runtime, ref: UUID) -> None:
@@ -210,7 +224,7 @@ async def recognize_pages(
         remaining_pages = []
     if remaining_pages and not is_first_batch and failure_reason is None:
         async with runtime.sessions.begin() as session:
-            _enqueue_recognition(session, "conversion", ref, remaining_pages, is_first=False)
+            _enqueue_recognition(session, "conversion", source, remaining_pages, is_first=False)
         return
     paged_text = await sandbox.run_function(files.compose_text)
     async with _update_file(runtime, ref) as (session, file):
@@ -219,6 +233,6 @@ async def recognize_pages(
         _set_paged_text(file, paged_text)
         file.failure_reason = failure_reason or file.failure_reason
         if remaining_pages:
-            _enqueue_recognition(session, "conversion", ref, remaining_pages, is_first=False)
+            _enqueue_recognition(session, "conversion", file, remaining_pages, is_first=False)
         else:
             file.processing_status = "done"

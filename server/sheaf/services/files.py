@@ -1,11 +1,11 @@
-"""Uploads: storing, attaching, authorizing a download, and deleting the unreferenced ones."""
+"""Uploads: storing, attaching, and authorizing a download."""
 
 import unicodedata
 from collections.abc import AsyncIterable, AsyncIterator
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, delete, exists, or_, select
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.clock import get_current_time
@@ -19,9 +19,11 @@ from sheaf.models.folders import Folder
 from sheaf.models.work import Run, StepLog
 from sheaf.runtime import Runtime
 from sheaf.services.access import can_open_document, can_read_record
+from sheaf.services.file_deletion import enqueue_deletion, is_unreferenced
+from sheaf.services.job_queue import complete_job
 
 MAX_FILE_NAME_LENGTH = 255
-ABANDONED_UPLOAD_AGE = timedelta(days=30)
+INTERRUPTED_WRITE_AGE = timedelta(days=1)
 
 
 def normalize_file_name(name: str) -> str:
@@ -51,6 +53,9 @@ async def store_file(
     """The row commits, in its own transaction, only after the bytes are durable."""
     name = normalize_file_name(name)
     ref = uuid4()
+    # If the process dies before the row commits, this job deletes what was written.
+    async with runtime.sessions.begin() as session:
+        deletion_job = enqueue_deletion(session, ref, get_current_time() + INTERRUPTED_WRITE_AGE)
     size_bytes = await runtime.storage.write_file(ref, _limit_size(chunks))
     file = StoredFile(
         id=ref,
@@ -62,6 +67,7 @@ async def store_file(
     )
     async with runtime.sessions.begin() as session:
         session.add(file)
+        await complete_job(session, deletion_job)
     return file
 
 
@@ -71,13 +77,6 @@ async def get_attachable_file(session: AsyncSession, member: Member, ref: UUID) 
     if file.uploader_id != member.id:
         raise NoAccessError
     return file
-
-
-def _is_unreferenced() -> ColumnElement[bool]:
-    return and_(
-        ~exists().where(Version.file_ref == StoredFile.id),
-        ~exists().where(StepLog.file_ref == StoredFile.id),
-    )
 
 
 def can_read_file(member: Member) -> ColumnElement[bool]:
@@ -92,7 +91,7 @@ def can_read_file(member: Member) -> ColumnElement[bool]:
         Run.id == StepLog.run_id,
         can_read_record(member, Run.member_id),
     )
-    is_own_upload = and_(StoredFile.uploader_id == member.id, _is_unreferenced())
+    is_own_upload = and_(StoredFile.uploader_id == member.id, is_unreferenced())
     return and_(
         StoredFile.company_id == member.company_id,
         or_(in_visible_version, in_visible_step_log, is_own_upload),
@@ -106,16 +105,3 @@ async def get_readable_file(session: AsyncSession, member: Member, ref: UUID) ->
     if file is None:
         raise NoAccessError
     return file
-
-
-async def delete_unreferenced_files(runtime: Runtime) -> None:
-    """Rows go first, so that a crash leaves an orphaned file and never a row without its file."""
-    cutoff = get_current_time() - ABANDONED_UPLOAD_AGE
-    async with runtime.sessions.begin() as session:
-        refs = await session.scalars(
-            delete(StoredFile)
-            .where(StoredFile.created_at <= cutoff, _is_unreferenced())
-            .returning(StoredFile.id)
-        )
-    for ref in refs:
-        await runtime.storage.delete_file(ref)

@@ -19,8 +19,10 @@ def enqueue_job(
     kind: str,
     payload: dict[str, Any],
     run_at: datetime | None = None,
-) -> None:
-    session.add(Job(queue=queue, kind=kind, payload=payload, run_at=run_at or get_current_time()))
+) -> Job:
+    job = Job(queue=queue, kind=kind, payload=payload, run_at=run_at or get_current_time())
+    session.add(job)
+    return job
 
 
 async def claim_job(session: AsyncSession, queue: QueueName) -> Job | None:

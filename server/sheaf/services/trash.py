@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, and_, delete, literal, null, or_, select, tuple_, union_all
+from sqlalchemy import Select, and_, literal, null, or_, select, tuple_, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -20,9 +20,10 @@ from sheaf.services.access import get_visible_paths, select_document_role, selec
 from sheaf.services.access_changes import apply_access_loss
 from sheaf.services.folder_tree import refresh_inherited_flags
 from sheaf.services.items import Item, get_item_with_role
-from sheaf.services.locks import lock_company
+from sheaf.services.locks import lock_company, lock_folder
 from sheaf.services.moves import relocate_item, simulate_move
 from sheaf.services.pagination import decode_cursor, encode_cursor
+from sheaf.services.purge import delete_item
 
 TRASH_CURSOR = TypeAdapter(tuple[Timestamp, UUID])
 MODELS: dict[ItemType, type[Folder] | type[Document]] = {"folder": Folder, "document": Document}
@@ -76,7 +77,11 @@ async def trash_item(
     session: AsyncSession, member: Member, item_type: ItemType, item_id: UUID
 ) -> None:
     await lock_company(session, member.company_id)
-    item, _ = await get_item_with_role(session, member, item_type, item_id, "delete")
+    item, role = await get_item_with_role(session, member, item_type, item_id, "delete")
+    if isinstance(item, Folder) and role != "manage":
+        # An editor deletes only an empty folder, so wait for documents being added and check again.
+        await lock_folder(session, item.id, is_exclusive=True)
+        await get_item_with_role(session, member, item_type, item_id, "delete")
     item.deleted_at = get_current_time()
     item.deleted_by_id = member.id
     if isinstance(item, Folder):
@@ -119,17 +124,10 @@ async def get_restore_impact(
 async def purge_item(
     session: AsyncSession, member: Member, item_type: ItemType, item_id: UUID
 ) -> None:
-    _, row = await _get_trashed_item(session, member, item_type, item_id)
+    item, row = await _get_trashed_item(session, member, item_type, item_id)
     if not row.can_purge:
         raise NotAllowedError("Only a manager can delete this forever.")
-    await session.execute(delete(MODELS[item_type]).where(MODELS[item_type].id == item_id))
-
-
-async def purge_expired_items(session: AsyncSession) -> None:
-    """Foreign keys cascade to everything beneath the rows; unreferenced files go separately."""
-    cutoff = get_current_time() - TRASH_RETENTION
-    for model in MODELS.values():
-        await session.execute(delete(model).where(model.deleted_at <= cutoff))
+    await delete_item(session, item)
 
 
 async def list_trash(

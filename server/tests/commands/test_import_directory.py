@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import func, select
 
 from sheaf.commands.import_directory import import_directory, parse_arguments
+from sheaf.jobs.runner import run_next_job
 from sheaf.limits import MAX_FILE_BYTES, MAX_FOLDER_DEPTH
 from sheaf.models.documents import Document, ReadMark, Version
 from sheaf.models.events import Event
@@ -176,3 +177,10 @@ async def test_name_that_is_not_utf8_is_imported(owner, directory, run_import):
     (directory / os.fsdecode(b"caf\xe9.txt")).write_text("Menu")
     await run_import()
     assert "caf.txt" in await owner.list_titles()
+
+
+async def test_upload_does_not_wait_behind_an_import(runtime, owner, run_import):
+    await run_import()
+    document = await owner.upload_document("urgent.txt", b"Urgent")
+    await run_next_job(runtime, "extraction")
+    assert (await owner.get_json(f"/documents/{document['id']}"))["processingStatus"] == "done"

@@ -4,10 +4,11 @@ from unittest.mock import AsyncMock
 
 import pytest
 import time_machine
+from structlog.testing import capture_logs
 
 from sheaf.clock import get_current_time
 from sheaf.jobs.definitions import JobHandler
-from sheaf.jobs.runner import get_handlers, run_next_job
+from sheaf.jobs.runner import get_handlers, run_next_job, warn_if_unconfined
 from sheaf.services.job_queue import LEASE_DURATION, claim_job, enqueue_job
 
 
@@ -55,3 +56,11 @@ async def test_job_without_attempts_left_calls_on_failure(runtime, handler):
     with time_machine.travel(get_current_time() + LEASE_DURATION * 2):
         await run_next_job(runtime, "delivery")
     assert (handler.run.await_count, handler.on_failure.await_count) == (0, 1)
+
+
+@pytest.mark.parametrize(("abi_version", "warning_count"), [(0, 1), (3, 1), (4, 0)])
+def test_worker_warns_when_landlock_cannot_confine(monkeypatch, abi_version, warning_count):
+    monkeypatch.setattr("sheaf.jobs.runner.get_abi_version", lambda: abi_version)
+    with capture_logs() as records:
+        warn_if_unconfined()
+    assert len(records) == warning_count

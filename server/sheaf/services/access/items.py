@@ -97,6 +97,9 @@ async def get_document_access(
     statement = LOCKING_DOCUMENT_STATEMENT if for_update else DOCUMENT_STATEMENT
     parameters = get_member_parameters(member) | {"document_id": document_id}
     row = (await session.execute(statement, parameters)).one_or_none()
+    if row is None and for_update:
+        # A document that was moved during the wait for its lock no longer joins its old folder.
+        row = (await session.execute(statement, parameters)).one_or_none()
     if row is None:
         raise NoAccessError
     document, folder, role = row

@@ -1,4 +1,5 @@
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.models.companies import Member
@@ -22,12 +23,13 @@ async def follow_created_document(
     )
     if is_enabled is False:
         return
-    rule = FollowRule(
+    rule = insert(FollowRule).values(
         company_id=member.company_id,
         member_id=member.id,
         target_type="document",
         target_id=document.id,
         triggers=["comment", "approval_result"],
     )
-    session.add(rule)
+    # The rule of a purged document with the same client-generated id can still exist.
+    await session.execute(rule.on_conflict_do_nothing())
     await publish_personal_change(session, "follow_rules", [member.id])
