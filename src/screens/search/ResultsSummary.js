@@ -55,7 +55,14 @@ function LinkLine({ text, link, onPress, ...props }) {
 }
 
 /** The count, the correction, the active filters, and the actions on the search itself. */
-export function ResultsSummary({ results, search, correctedSearch, savedSearch, onChange }) {
+export function ResultsSummary({
+  results,
+  search,
+  correctedSearch,
+  savedSearch,
+  isOffline,
+  onChange,
+}) {
   const styles = useStyles();
   const { timeZone } = useMembership();
   const filterText = describeFilters(search.filters, timeZone);
@@ -94,7 +101,9 @@ export function ResultsSummary({ results, search, correctedSearch, savedSearch, 
           {search.sort === 'date' || !hasQuery ? ', newest first' : null}
         </Text>
         <View style={styles.actions}>
-          <FollowSearchButton savedSearch={savedSearch} search={correctedSearch} />
+          {isOffline ? null : (
+            <FollowSearchButton savedSearch={savedSearch} search={correctedSearch} />
+          )}
           <IconButton color="accent" icon="tune-variant" label="Sort and save" onPress={showMenu} />
         </View>
       </View>

@@ -42,7 +42,7 @@ export function SearchResults({ search: typedSearch, savedSearches, onChange, on
   const isOffline = source !== 'server';
   const correctedSearch = { ...search, query: results.correctedQuery ?? search.query };
   const savedSearch = findSavedSearch(savedSearches, correctedSearch);
-  const sharedProps = { results, search, savedSearch, onChange };
+  const sharedProps = { results, search, savedSearch, isOffline, onChange };
 
   function openHit(hit) {
     Keyboard.dismiss();
@@ -69,18 +69,20 @@ export function SearchResults({ search: typedSearch, savedSearches, onChange, on
     });
   }
 
-  function renderHeader() {
-    if (isOffline) return <CacheNotice resource={resource} source={source} />;
-    if (results.items.length === 0) return null;
-    return <ResultsSummary correctedSearch={correctedSearch} {...sharedProps} />;
-  }
-
+  const header = (
+    <>
+      {isOffline ? <CacheNotice resource={resource} source={source} /> : null}
+      {results.items.length > 0 ? (
+        <ResultsSummary correctedSearch={correctedSearch} {...sharedProps} />
+      ) : null}
+    </>
+  );
   return (
     <>
       {isOffline || !resource.error ? null : <StaleDataNotice resource={resource} />}
       <CardList
-        empty={<NoResults isOffline={isOffline} {...sharedProps} />}
-        header={renderHeader()}
+        empty={<NoResults {...sharedProps} />}
+        header={header}
         ref={listRef}
         renderItem={(hit) => (
           <HitRow

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { useConnection } from '../../stores/connection';
 import { findRequests, mockRequest } from '../../test/mockServer';
 import { cacheDocument, createDocumentDetail } from '../../test/offlineFixtures';
 import { pressButton, renderScreen } from '../../test/renderScreen';
@@ -130,4 +131,16 @@ it('searches the phone when the server is unreachable', async () => {
   renderScreen(<SearchScreen />);
   typeQuery('diem');
   expect(await screen.findByText('Travel policy')).toBeOnTheScreen();
+});
+
+it("sorts the phone's results by date while offline", async () => {
+  await cacheDocument('Old lease', '', { updatedAt: '2020-01-01T00:00:00Z' });
+  await cacheDocument('New notes', 'lease', { updatedAt: '2021-01-01T00:00:00Z' });
+  useConnection.setState({ isOnline: false });
+  renderScreen(<SearchScreen />);
+  typeQuery('lease');
+  await pressButton('Sort and save');
+  await pressButton('Newest first');
+  await screen.findByText('2 results, newest first');
+  expect(screen.getAllByText(/Old lease|New notes/)[0]).toHaveTextContent('New notes');
 });
