@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import { durations } from '../theme/tokens';
@@ -15,9 +16,12 @@ function updateOverlays(update) {
  * and `onClose`. Resolves to the value passed to `onClose`, or undefined if the user dismisses it.
  */
 export function showOverlay(Component, props) {
+  // A focused field beneath the overlay would keep the keyboard and receive what is typed.
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const id = nextOverlayId++;
     function closeOverlay(result) {
+      Keyboard.dismiss();
       updateOverlays((overlays) =>
         overlays.map((overlay) => (overlay.id === id ? { ...overlay, isClosing: true } : overlay)),
       );
@@ -29,6 +33,8 @@ export function showOverlay(Component, props) {
   });
 }
 
+/** Skips the closing animation, during which an overlay could render without a membership. */
 export function closeAllOverlays() {
   for (const overlay of useOverlays.getState().overlays) overlay.closeOverlay();
+  updateOverlays(() => []);
 }

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -13,19 +13,23 @@ import { createStyles, durations } from '../../theme';
 
 const OverlayContext = createContext(null);
 
-/** Renders the sheets and dialogs opened with `showOverlay`, above `children`. */
+/**
+ * Renders the sheets and dialogs opened with `showOverlay`, above `children`. The wrappers are not
+ * collapsable: a change of `aria-hidden` would otherwise detach and reattach their native views.
+ */
 export function OverlayHost({ children }) {
   const styles = useStyles();
   const overlays = useOverlays((state) => state.overlays);
   const topOverlay = overlays.findLast((overlay) => !overlay.isClosing);
   return (
     <>
-      <View aria-hidden={Boolean(topOverlay)} style={styles.fill}>
+      <View aria-hidden={Boolean(topOverlay)} collapsable={false} style={styles.fill}>
         {children}
       </View>
       {overlays.map((overlay) => (
         <View
           aria-hidden={overlay !== topOverlay}
+          collapsable={false}
           key={overlay.id}
           style={[StyleSheet.absoluteFill, overlay.isClosing && styles.closing]}
         >
@@ -52,7 +56,6 @@ export function useOverlay(confirmDismiss) {
 
   async function dismissOverlay() {
     if (confirmDismiss && !(await confirmDismiss())) return;
-    Keyboard.dismiss();
     closeOverlay();
   }
 
