@@ -1,6 +1,7 @@
-import { RefreshControl, ScrollView } from 'react-native';
+import { RefreshControl } from 'react-native';
 
 import { createStyles, spacing, useColors } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 import { useBottomClearance } from './Screen';
 
 /** The props that every scrolling view of a screen shares. `resource` adds pull to refresh. */
@@ -26,7 +27,7 @@ export function ScreenScrollView({ resource, contentContainerStyle, ...props }) 
   const styles = useStyles();
   const paddingBottom = useBottomClearance();
   return (
-    <ScrollView
+    <FormScrollView
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...useScrollProps(resource)}
       {...props}

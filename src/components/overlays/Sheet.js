@@ -1,10 +1,11 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, durations, radii, spacing } from '../../theme';
 import { useBottomInset } from '../layout/Footer';
+import { FormScrollView } from '../layout/FormScrollView';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { OverlayFrame, useOverlay } from './OverlayHost';
@@ -79,12 +80,9 @@ export function Sheet({
         {isFullHeight ? (
           <View style={styles.fullHeight}>{children}</View>
         ) : (
-          <ScrollView
-            contentContainerStyle={!isFlush && styles.content}
-            keyboardShouldPersistTaps="handled"
-          >
+          <FormScrollView contentContainerStyle={!isFlush && styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>

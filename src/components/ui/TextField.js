@@ -95,5 +95,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.inset,
     paddingVertical: spacing.gutter,
   },
-  multiline: { minHeight: 88, textAlignVertical: 'top' },
+  // A longer text scrolls inside the field, which keeps the caret above the keyboard.
+  multiline: { maxHeight: 180, minHeight: 88, textAlignVertical: 'top' },
 }));

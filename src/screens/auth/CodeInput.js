@@ -1,14 +1,28 @@
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useEffect } from 'react';
+import { AppState, Platform, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Text } from '../../components/ui/Text';
 import { createStyles, radii, spacing, useThemeName } from '../../theme';
 
 export const CODE_LENGTH = 6;
 
+/** Android opens no keyboard while the spinner overlay or another app has the window focus. */
+function useKeyboardOnWindowFocus() {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = AppState.addEventListener('focus', () =>
+      KeyboardController.setFocusTo('current'),
+    );
+    return () => subscription.remove();
+  }, []);
+}
+
 /** One real input lies over the boxes, so that paste and one-time-code autofill work. */
 export function CodeInput({ value, onChange, hasError }) {
   const styles = useStyles();
   const themeName = useThemeName();
+  useKeyboardOnWindowFocus();
   return (
     <View style={styles.row}>
       {Array.from({ length: CODE_LENGTH }, (_, index) => (
