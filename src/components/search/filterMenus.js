@@ -1,19 +1,13 @@
 /** The sheet of each filter. Each takes `{ filters, timeZone, onChange }`. */
 import { subMonths } from 'date-fns';
 
+import { getCalendarDay } from '../../formatting/timeZones';
 import { showOverlay } from '../../stores/overlays';
 import { pickFolder } from '../items/FolderPickerSheet';
 import { pickMember } from '../members/MemberPickerSheet';
 import { showActionSheet } from '../overlays/ActionSheet';
 import { pickDateRange } from '../overlays/DateRangeSheet';
-import {
-  APPROVAL_LABELS,
-  createDateRange,
-  DATE_PRESETS,
-  dropFilter,
-  getCalendarDay,
-  TYPE_LABELS,
-} from './filters';
+import { APPROVAL_LABELS, createDateRange, DATE_PRESETS, dropFilter, TYPE_LABELS } from './filters';
 import { OptionsSheet } from './OptionsSheet';
 
 function showOptions({ filters, onChange }, field, sheetProps) {

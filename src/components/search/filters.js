@@ -2,11 +2,11 @@
  * A search's filters have the names of the parameters of `GET /search`, plus `folderName` and
  * `authorName` for display.
  */
-import { TZDate } from '@date-fns/tz';
-import { endOfDay } from 'date-fns';
+import { addDays } from 'date-fns';
 
 import { formatDate } from '../../formatting/dates';
 import { APPROVAL_STATUSES } from '../../formatting/text';
+import { getCalendarDay, getDayStart } from '../../formatting/timeZones';
 
 export const RELATION_LABELS = {
   mine: 'Mine',
@@ -54,18 +54,11 @@ const FILTER_NAMES = [...Object.keys(RELATION_LABELS), ...Object.keys(FIELDS_BY_
 export const toggleValue = (values = [], value) =>
   values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 
-/** The day of `moment` in `timeZone`, as a date on the phone's own calendar. */
-export function getCalendarDay(moment, timeZone) {
-  const date = new TZDate(Date.parse(moment), timeZone);
-  return new Date(date.getFullYear(), date.getMonth(), date.getDate());
-}
-
 /** The filter fields for two calendar days, both included, in `timeZone`. */
 export function createDateRange({ firstDay, lastDay }, timeZone) {
-  const getStart = (day) => new TZDate(day.getFullYear(), day.getMonth(), day.getDate(), timeZone);
   return {
-    updatedFrom: new Date(getStart(firstDay).getTime()).toISOString(),
-    updatedTo: new Date(endOfDay(getStart(lastDay)).getTime()).toISOString(),
+    updatedFrom: new Date(getDayStart(firstDay, timeZone)).toISOString(),
+    updatedTo: new Date(getDayStart(addDays(lastDay, 1), timeZone) - 1).toISOString(),
   };
 }
 

@@ -1,5 +1,4 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { addMinutes, format } from 'date-fns';
 import { View } from 'react-native';
 
 import { createStyles, radii, spacing } from '../../theme';
@@ -11,7 +10,8 @@ const ROW_OFFSETS = [-60, -130, 20, -110, -30];
 /** A miniature page under the watermark as the recipient gets it. */
 export function WatermarkPreview({ watermark }) {
   const styles = useStyles();
-  const openTime = format(new Date(), 'd MMM yyyy HH:mm', { in: tz('UTC') });
+  const now = new Date();
+  const openTime = format(addMinutes(now, now.getTimezoneOffset()), 'd MMM yyyy HH:mm');
   // The left-to-right marks keep the date in order after a right-to-left watermark.
   const tile = `\u200e${watermark}\u200e · ${openTime} UTC\u2003\u2003`;
   return (

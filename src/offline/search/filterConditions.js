@@ -1,6 +1,7 @@
 /** The filters of `GET /search` as SQL conditions on `cached_item AS item`. */
-import { TZDate } from '@date-fns/tz';
-import { startOfDay, subDays } from 'date-fns';
+import { subDays } from 'date-fns';
+
+import { getCalendarDay, getDayStart } from '../../formatting/timeZones';
 
 export const getField = (name) => `item.json ->> '${name}'`;
 
@@ -12,7 +13,7 @@ const matchAnyOf = (expression, values) => [
 ];
 
 function getPeriodStart(dayCount, timeZone) {
-  return startOfDay(subDays(TZDate.tz(timeZone), dayCount - 1)).getTime();
+  return getDayStart(subDays(getCalendarDay(Date.now(), timeZone), dayCount - 1), timeZone);
 }
 
 /** @returns {[string, ...unknown[]][]} Each condition, followed by its parameters. */
