@@ -1,13 +1,15 @@
 import Constants from 'expo-constants';
 
 // Without the Firebase service files the native module is not linked, and importing it throws.
-// Importing it also installs its handler for uncaught errors.
-const crashlytics = Constants.expoConfig.extra.hasFirebaseConfig
+const firebase = Constants.expoConfig.extra.hasFirebaseConfig
   ? require('@react-native-firebase/crashlytics')
   : null;
 
+// Creating the instance installs the handler for uncaught errors.
+const crashlytics = firebase?.getCrashlytics();
+
 export const crashReporter = {
   reportCrash(error) {
-    crashlytics?.recordError(crashlytics.getCrashlytics(), error);
+    firebase?.recordError(crashlytics, error);
   },
 };
