@@ -14,6 +14,8 @@ function App() {
 
 export function registerApp(adapters) {
   installAdapters(adapters);
+  // No upload outlives the process that picked its file.
+  adapters.fileSystem.deleteTemporaryFiles();
   defineBackgroundSync();
   watchSignOut();
   preventAutoHideAsync();

@@ -30,6 +30,11 @@ export const fileSystem = {
 
   copyFile: async (sourceUri, path) => storeBlob(path, await readBlob(sourceUri)),
 
+  moveFile: (sourceUri, path) => fileSystem.copyFile(sourceUri, path),
+
+  // The browser's pickers make no copies.
+  deleteTemporaryFiles: async () => {},
+
   writeTextFile: (path, text) => storeBlob(path, new Blob([text])),
 
   async getDirectorySize(path) {

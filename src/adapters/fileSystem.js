@@ -5,10 +5,17 @@ const getDirectory = (path) => new Directory(Paths.document, 'sheaf', ...splitPa
 const getFile = (path) => new File(Paths.document, 'sheaf', ...splitPath(path));
 const splitPath = (path) => path.split('/').filter(Boolean);
 
+// The cache directories in which the pickers and the printer leave their files.
+const TEMPORARY_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'Print'];
+
+function deleteIfExists(entry) {
+  if (entry.exists) entry.delete();
+}
+
 function prepareFile(path) {
   const file = getFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
-  if (file.exists) file.delete();
+  deleteIfExists(file);
   return file;
 }
 
@@ -26,7 +33,8 @@ export const fileSystem = {
     return file.exists ? { uri: file.uri, size: file.size } : null;
   },
 
-  async downloadFile(url, path, { headers, signal } = {}) {
+  // Without a signal, Android reads the body on the one thread that all Expo modules share.
+  async downloadFile(url, path, { headers, signal = new AbortController().signal } = {}) {
     // Android writes straight to the destination, so a failed download would leave half a file.
     const file = prepareFile(`${path}.partial`);
     await File.downloadFileAsync(url, file, { headers, signal, idempotent: true });
@@ -46,13 +54,21 @@ export const fileSystem = {
     return fileSystem.findFile(path);
   },
 
+  async moveFile(sourceUri, path) {
+    await new File(sourceUri).move(prepareFile(path));
+    return fileSystem.findFile(path);
+  },
+
   async getDirectorySize(path) {
     const directory = getDirectory(path);
     return directory.exists ? (directory.size ?? 0) : 0;
   },
 
   async deleteDirectory(path) {
-    const directory = getDirectory(path);
-    if (directory.exists) directory.delete();
+    deleteIfExists(getDirectory(path));
+  },
+
+  async deleteTemporaryFiles() {
+    for (const name of TEMPORARY_DIRECTORY_NAMES) deleteIfExists(new Directory(Paths.cache, name));
   },
 };

@@ -7,10 +7,12 @@ import { hideSnackbar, showSnackbar } from '../stores/snackbar';
 
 // File systems allow 255 bytes, and a character takes up to 4.
 const MAX_FILE_NAME_LENGTH = 60;
+// expo-file-system does not encode "[", "]" or "^", and Android refuses a URI that holds them.
+const UNSAFE_NAME_PATTERN = /[\\/:*?"<>|%#[\]^\p{Cc}]|^\.+/gu;
 
 /** Cuts a long name in the middle, which keeps its extension. */
 function toSafeFileName(name) {
-  const characters = [...name.replace(/[\\/:*?"<>|%#\p{Cc}]|^\.+/gu, '_')];
+  const characters = [...name.replace(UNSAFE_NAME_PATTERN, '_')];
   characters.splice(MAX_FILE_NAME_LENGTH - 12, characters.length - MAX_FILE_NAME_LENGTH);
   return characters.join('');
 }

@@ -102,6 +102,7 @@ export async function expireSession() {
   setSession(signedOutState);
   await adapters.secureStore.deleteSecret(TOKEN_KEY);
   for (const memberId of getMemberIds(account)) await eraseCachedData(memberId);
+  await adapters.fileSystem.deleteTemporaryFiles();
 }
 
 export async function signOut() {
@@ -112,6 +113,7 @@ export async function signOut() {
   await adapters.secureStore.deleteSecret(TOKEN_KEY);
   setSession(signedOutState);
   for (const memberId of getMemberIds(account)) await eraseMembershipData(memberId);
+  await adapters.fileSystem.deleteTemporaryFiles();
   await writeLocalValue(DEVICE_SCOPE, 'session', null);
   await reportSignOut();
 }

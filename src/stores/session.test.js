@@ -21,6 +21,14 @@ it('erases drafts on sign-out', async () => {
   expect(await readDraft()).toBeNull();
 });
 
+it.each([signOut, expireSession])(
+  'deletes the copies of picked files in %p',
+  async (endSession) => {
+    await endSession();
+    expect(adapters.fileSystem.deleteTemporaryFiles).toHaveBeenCalled();
+  },
+);
+
 it('deletes the token on sign-out', async () => {
   await signOut();
   expect(await adapters.secureStore.readSecret('sessionToken')).toBeNull();

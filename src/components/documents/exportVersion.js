@@ -30,7 +30,8 @@ async function printVersion(document, version) {
   const html = buildPrintHtml({ title: document.title, subtitle, contentHtml });
   const pdfUri = await adapters.printer.printToPdf(html);
   const name = `${document.title} v${version.number}.pdf`;
-  return copyForSharing(pdfUri, { name, mimeType: 'application/pdf' });
+  const { uri } = await adapters.fileSystem.moveFile(pdfUri, await prepareTemporaryPath(name));
+  return { uri, name, mimeType: 'application/pdf' };
 }
 
 /** Hands the version's file, or its rich text as a PDF, to the system share sheet. */
