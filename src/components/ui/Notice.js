@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyles, radii, sizes, spacing, tones, useColors } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -10,6 +11,7 @@ export function Notice({ icon, tone = 'accent', action, children, style }) {
   const styles = useStyles();
   const colors = useColors();
   const { foreground, background } = tones[tone];
+  useAnnouncement(tone === 'error' && typeof children === 'string' ? children : null);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

@@ -9,6 +9,7 @@ export function ProgressBar({ fraction, label, style }) {
   const percent = Math.round(Math.min(1, fraction) * 100);
   return (
     <View
+      accessible
       aria-label={label}
       aria-valuemax={100}
       aria-valuemin={0}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   createStyles,
   radii,
@@ -31,6 +32,7 @@ export function TextField({
   const colors = useColors();
   const themeName = useThemeName();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   return (
     <View style={[styles.field, style]}>

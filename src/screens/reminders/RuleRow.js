@@ -52,6 +52,8 @@ export function RuleRow({ rule, rulesResource }) {
         title={rule.target.title}
         trailing={
           <RuleSwitch
+            // The list recycles rows, and a reused switch would animate from another rule's value.
+            key={rule.id}
             buildUpdate={(changes) => changeItem(rule.id, changes)}
             resource={rulesResource}
             rule={rule}
