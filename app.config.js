@@ -29,6 +29,11 @@ module.exports = {
     bundleIdentifier: applicationId,
     associatedDomains: [`applinks:${serverHost}`],
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // "Save Image" in the share sheet needs it.
+      NSPhotoLibraryAddUsageDescription:
+        'Sheaf saves the pictures and videos that you choose to your photo library.',
+    },
     ...(hasFirebaseConfig && { googleServicesFile: firebaseFiles.ios }),
   },
   android: {
@@ -37,6 +42,10 @@ module.exports = {
     allowBackup: false,
     // Without it, Android 12 and later can delay a timed reminder's local notification.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -53,6 +62,8 @@ module.exports = {
     ...(hasFirebaseConfig && { googleServicesFile: firebaseFiles.android }),
   },
   plugins: [
+    // The first plugin's changes are applied last.
+    './scripts/withLocalData',
     ['expo-router', { sitemap: false }],
     'expo-background-task',
     'expo-sqlite',
