@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from sheaf import api, pages
+from sheaf.api.cache_control import NoStoreMiddleware
 from sheaf.api.error_handlers import register_error_handlers
 from sheaf.api.request_limits import RequestLimitMiddleware
 from sheaf.discovery import collect_attributes
@@ -44,6 +45,7 @@ def create_routed_app() -> FastAPI:
         app.include_router(router)
     register_error_handlers(app)
     app.add_middleware(RequestLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     return app
 
 
