@@ -35,17 +35,6 @@ export const fileSystem = {
   // The browser's pickers make no copies.
   deleteTemporaryFiles: async () => {},
 
-  writeTextFile: (path, text) => storeBlob(path, new Blob([text])),
-
-  async getDirectorySize(path) {
-    const cache = await openCache();
-    let size = 0;
-    for (const request of await listRequests(path)) {
-      size += (await (await cache.match(request)).blob()).size;
-    }
-    return size;
-  },
-
   async deleteDirectory(path) {
     const cache = await openCache();
     for (const request of await listRequests(path)) await cache.delete(request);

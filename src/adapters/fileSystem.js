@@ -47,21 +47,9 @@ export const fileSystem = {
     return fileSystem.findFile(path);
   },
 
-  async writeTextFile(path, text) {
-    const file = prepareFile(path);
-    file.create();
-    file.write(text);
-    return fileSystem.findFile(path);
-  },
-
   async moveFile(sourceUri, path) {
     await new File(sourceUri).move(prepareFile(path));
     return fileSystem.findFile(path);
-  },
-
-  async getDirectorySize(path) {
-    const directory = getDirectory(path);
-    return directory.exists ? (directory.size ?? 0) : 0;
   },
 
   async deleteDirectory(path) {

@@ -27,7 +27,6 @@ function createFileSystem() {
     moveFile: jest.fn((sourceUri, path) => storeFile(path)),
     deleteTemporaryFiles: jest.fn(),
     copyFile: jest.fn((sourceUri, path) => storeFile(path)),
-    writeTextFile: jest.fn(storeFile),
     getDirectorySize: async (directory) => listPaths(directory).length,
     deleteDirectory: async (directory) =>
       listPaths(directory).forEach((path) => files.delete(path)),

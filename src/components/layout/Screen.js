@@ -23,7 +23,7 @@ export function Screen({ header, footer, children }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingLeft: left, paddingRight: right, paddingTop: top }]}>
-      <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.content}>
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
         {header}
         <FooterContext value={Boolean(footer)}>
           <View style={styles.content}>{children}</View>
