@@ -7,6 +7,7 @@ import { isPinned, loadPins, unpinDocuments } from './pins';
 import { getFileRef, listNamedItemIds, redactResponse } from './resourceItems';
 import { deleteStoredResources, readStoredResource } from './resourceStorage';
 import { buildItemDeletion, buildItemUpdate } from './search/itemIndex';
+import { getTemporaryDirectory } from './temporaryDownload';
 
 async function selectValues(sql, parameters) {
   return (await adapters.database.selectRows(sql, parameters)).map((row) => row.value);
@@ -77,7 +78,7 @@ async function evictRevoked(scope, itemIds, fileRefs) {
   for (const ref of fileRefs) await deleteCachedFiles(scope, ref);
   if (itemIds.some((id) => isPinned(scope, id))) await unpinDocuments(scope, itemIds);
   // The last file that was handed to another app can be one of the revoked ones.
-  await adapters.fileSystem.deleteDirectory(`${scope}/export`);
+  await adapters.fileSystem.deleteDirectory(getTemporaryDirectory(scope));
 }
 
 async function checkIds({ memberId, companyId }, { itemIds, fileRefs }) {

@@ -8,6 +8,7 @@ import { writeLocalValue } from './localValues';
 import { loadPins } from './pins';
 import { readStoredResource } from './resourceStorage';
 import { revalidateCache } from './revalidation';
+import { prepareTemporaryPath } from './temporaryDownload';
 
 function revoke(...revokedIds) {
   const isOpen = (id) => !revokedIds.includes(id);
@@ -76,6 +77,14 @@ it('deletes the page images and the text of a revoked file', async () => {
   await revoke('ref');
   expect(await findCachedFile(getPageEntry('ref', 1))).toBeNull();
   expect(await readData('/files/ref/text')).toBeUndefined();
+});
+
+it('deletes the file that was last handed to another app', async () => {
+  await cacheDocument('Merger');
+  const path = await prepareTemporaryPath('merger.pdf');
+  await adapters.fileSystem.copyFile('file:/merger.pdf', path);
+  await revoke('Merger');
+  expect(await adapters.fileSystem.findFile(path)).toBeNull();
 });
 
 it('unpins a revoked document', async () => {

@@ -17,9 +17,11 @@ function toSafeFileName(name) {
   return characters.join('');
 }
 
+export const getTemporaryDirectory = (scope) => `${scope}/cache/temporary`;
+
 /** Only the latest temporary file is kept, in the member's directory, which sign-out erases. */
 export async function prepareTemporaryPath(name) {
-  const directory = `${useSession.getState().membership.memberId}/cache/temporary`;
+  const directory = getTemporaryDirectory(useSession.getState().membership.memberId);
   await adapters.fileSystem.deleteDirectory(directory);
   return `${directory}/${toSafeFileName(name)}`;
 }
