@@ -34,6 +34,7 @@ class FolderDetail(Schema):
     role: Role | None
     allowed_actions: list[Action]
     grantable_roles: list[Role]
+    is_following: bool
     is_shared: bool
     collect_mode: bool
     in_shared: bool

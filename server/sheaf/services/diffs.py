@@ -36,15 +36,15 @@ async def compare_versions(
     includes_file_text: bool,
 ) -> str:
     """Return a `VersionDiff` as JSON, which is serialized off the event loop too."""
-    await get_document_access(session, member, document_id)
+    access = await get_document_access(session, member, document_id)
     has_text = func.octet_length(StoredFile.text).between(1, MAX_RICH_TEXT_BYTES)
     old, new = await load_version_rows(
         session, document_id, numbers, Version.content_html, has_text.label("has_text")
     )
     is_file = new.StoredFile is not None
     header = VersionDiff(
-        from_version=build_version_summary(old),
-        to_version=build_version_summary(new),
+        from_version=build_version_summary(member, access, old),
+        to_version=build_version_summary(member, access, new),
         can_compare_text=not is_file or bool(old.has_text and new.has_text),
         is_identical=(old.content_html, old.StoredFile) == (new.content_html, new.StoredFile),
     )

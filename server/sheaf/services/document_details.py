@@ -8,12 +8,12 @@ from sheaf.errors import NoAccessError
 from sheaf.models.companies import Member
 from sheaf.models.documents import Document, Version
 from sheaf.models.files import StoredFile
-from sheaf.schemas.common import Person
 from sheaf.schemas.documents import DocumentDetail
 from sheaf.schemas.files import FileSummary
 from sheaf.services.access import get_document_actions, get_grantable_roles, get_visible_paths
 from sheaf.services.item_rows import select_document_rows
 from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
+from sheaf.services.participants import describe_participant
 from sheaf.services.review_summary import get_review_summary
 from sheaf.settings import Settings
 
@@ -61,7 +61,7 @@ async def get_document(
         allowed_actions=get_document_actions(member, document, row.role),
         grantable_roles=get_grantable_roles(member, row.role),
         created_by_id=document.created_by_id,
-        updated_by=Person.model_validate(row.author),
+        updated_by=describe_participant(member, row.author, in_collect=row.in_collect),
         updated_at=document.updated_at,
         content_html=row.content_html,
         file=FileSummary.from_file(file) if file else None,

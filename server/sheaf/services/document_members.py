@@ -19,6 +19,7 @@ from sheaf.services.access import (
     select_visible_members,
 )
 from sheaf.services.pagination import decode_cursor, encode_cursor
+from sheaf.services.participants import describe_participant
 
 NAME_CURSOR = TypeAdapter(tuple[str, UUID])
 
@@ -37,17 +38,11 @@ def _select_document_members(viewer: Member, document_id: UUID) -> Select[Member
 async def get_participants(
     session: AsyncSession, viewer: Member, access: DocumentAccess, member_ids: Collection[UUID]
 ) -> dict[UUID, Person]:
-    """The members of `member_ids`, as `viewer` sees them on the document.
-
-    Collect mode hides the name of a partner who took part before it was turned on.
-    """
-    hides_partners = access.folder.in_collect and not viewer.is_staff
-    people = {}
-    for member in await session.scalars(select(Member).where(Member.id.in_(member_ids))):
-        is_hidden = hides_partners and not member.is_staff and member.id != viewer.id
-        display_name = "Another partner" if is_hidden else member.display_name
-        people[member.id] = Person(id=member.id, display_name=display_name)
-    return people
+    """The members of `member_ids`, as `viewer` sees them on the document."""
+    return {
+        member.id: describe_participant(viewer, member, in_collect=access.folder.in_collect)
+        for member in await session.scalars(select(Member).where(Member.id.in_(member_ids)))
+    }
 
 
 async def are_document_members(

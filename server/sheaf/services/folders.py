@@ -30,6 +30,7 @@ async def get_folder(session: AsyncSession, member: Member, folder_id: UUID) -> 
         role=access.role,
         allowed_actions=access.actions,
         grantable_roles=get_grantable_roles(member, access.role),
+        is_following=access.is_following,
         is_shared=folder.is_shared,
         collect_mode=folder.collect_mode,
         in_shared=folder.in_shared,

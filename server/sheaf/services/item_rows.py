@@ -6,7 +6,6 @@ from sqlalchemy import (
     ColumnElement,
     Row,
     Select,
-    exists,
     func,
     literal,
     select,
@@ -18,7 +17,7 @@ from sheaf.models.companies import Member
 from sheaf.models.documents import Document, ReadMark, Version
 from sheaf.models.files import StoredFile
 from sheaf.models.folders import Folder
-from sheaf.models.follow_rules import FollowRule
+from sheaf.models.follow_rules import has_active_rule
 from sheaf.models.grants import Grant
 from sheaf.models.shares import ExternalShare
 from sheaf.schemas.items import DocumentItem, FolderItem
@@ -37,15 +36,6 @@ from sheaf.services.member_parameters import BOUND_NOW
 MAX_COUNTED_ITEMS = 1000
 
 _subfolder = aliased(Folder, name="subfolder")
-
-
-def _is_following(member: Member, target_id: Any) -> ColumnElement[bool]:
-    return exists().where(
-        FollowRule.member_id == member.id,
-        FollowRule.target_id == target_id,
-        FollowRule.enabled,
-        ~FollowRule.muted,
-    )
 
 
 def _count_children(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
@@ -70,7 +60,7 @@ def select_folder_rows(member: Member) -> Select[*tuple[Any, ...]]:
         select_folder_role(member).label("role"),
         (document_count + subfolder_count).label("item_count"),
         partner_count.label("partner_count"),
-        _is_following(member, Folder.id).label("is_following"),
+        has_active_rule(member.id, Folder.id).label("is_following"),
     ).where(can_open_folder(member))
 
 
@@ -112,7 +102,8 @@ def select_document_rows(member: Member) -> Select[*tuple[Any, ...]]:
             last_viewed_version.label("last_viewed_version"),
             file_name.label("file_name"),
             active_share_count.label("active_share_count"),
-            _is_following(member, Document.id).label("is_following"),
+            has_active_rule(member.id, Document.id).label("is_following"),
+            Folder.in_collect,
         )
         .join(Folder, Folder.id == Document.folder_id)
         .where(can_open_document(member))

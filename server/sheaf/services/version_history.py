@@ -14,11 +14,12 @@ from sheaf.models.approvals import ApprovalRequest
 from sheaf.models.companies import Member
 from sheaf.models.documents import Version
 from sheaf.models.files import StoredFile
-from sheaf.schemas.common import Page, Person, PositiveInteger
+from sheaf.schemas.common import Page, PositiveInteger
 from sheaf.schemas.files import FileSummary
 from sheaf.schemas.version_history import SaveImpact, VersionDetail, VersionSummary
-from sheaf.services.access import get_document_access
+from sheaf.services.access import DocumentAccess, get_document_access
 from sheaf.services.pagination import decode_cursor, encode_cursor
+from sheaf.services.participants import describe_participant
 from sheaf.services.shares import count_live_shares
 
 VersionRow = Row[*tuple[Any, ...]]
@@ -52,12 +53,14 @@ def _select_versions(document_id: UUID) -> Select[*tuple[Any, ...]]:
     )
 
 
-def build_version_summary(row: VersionRow) -> VersionSummary:
+def build_version_summary(
+    viewer: Member, access: DocumentAccess, row: VersionRow
+) -> VersionSummary:
     version, file = row.Version, row.StoredFile
     return VersionSummary(
         id=version.id,
         number=version.number,
-        author=Person.model_validate(row.Member),
+        author=describe_participant(viewer, row.Member, in_collect=access.folder.in_collect),
         note=version.note,
         created_at=version.created_at,
         size_bytes=version.size_bytes,
@@ -85,12 +88,12 @@ async def load_version_rows(
 async def list_versions(
     session: AsyncSession, member: Member, document_id: UUID, cursor: str | None, limit: int
 ) -> Page[VersionSummary]:
-    await get_document_access(session, member, document_id)
+    access = await get_document_access(session, member, document_id)
     statement = _select_versions(document_id).order_by(Version.number.desc()).limit(limit)
     if cursor is not None:
         (last_number,) = decode_cursor(cursor, CURSOR_KEY)
         statement = statement.where(Version.number < last_number)
-    items = [build_version_summary(row) for row in await session.execute(statement)]
+    items = [build_version_summary(member, access, row) for row in await session.execute(statement)]
     has_more = bool(items) and items[-1].number > 1
     return Page(items=items, next_cursor=encode_cursor(items[-1].number) if has_more else None)
 
@@ -98,9 +101,10 @@ async def list_versions(
 async def get_version(
     session: AsyncSession, member: Member, document_id: UUID, number: int
 ) -> VersionDetail:
-    await get_document_access(session, member, document_id)
+    access = await get_document_access(session, member, document_id)
     (row,) = await load_version_rows(session, document_id, [number], Version.content_html)
-    return VersionDetail(**dict(build_version_summary(row)), content_html=row.content_html)
+    summary = build_version_summary(member, access, row)
+    return VersionDetail(**dict(summary), content_html=row.content_html)
 
 
 async def get_save_impact(session: AsyncSession, member: Member, document_id: UUID) -> SaveImpact:

@@ -114,3 +114,11 @@ async def test_list_statement_count_is_fixed(owner, liam, record_statements, pat
     with record_statements() as statements:
         await owner.get_json(path.format(root_id=owner.root_id))
     assert len(statements) == expected_count
+
+
+async def test_listing_tells_whether_the_open_folder_is_followed(owner):
+    folder = await owner.create_folder()
+    path = f"/folders/{folder['id']}"
+    before = await owner.get_json(path)
+    await owner.post_json("/follow-rules", targetType="folder", targetId=folder["id"])
+    assert (before["isFollowing"], (await owner.get_json(path))["isFollowing"]) == (False, True)

@@ -76,3 +76,8 @@ async def test_every_route_refuses_ids_of_another_company(client, outsider, know
     assert (
         await find_unexpected_answers(client, operations, known_values, outsider.headers, 403) == {}
     )
+
+
+def test_operation_ids_are_unique():
+    operation_ids = [operation.definition["operationId"] for operation in OPERATIONS]
+    assert len(set(operation_ids)) == len(operation_ids)

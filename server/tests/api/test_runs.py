@@ -6,6 +6,7 @@ from sqlalchemy import func, select, text
 from sqlalchemy.exc import DBAPIError
 
 from sheaf.models.events import Event
+from sheaf.services.pagination import encode_cursor
 from sheaf.services.work.runs import abandon_open_runs
 from tests.support.work import (
     complete_run,
@@ -167,3 +168,8 @@ async def test_run_list_statement_count(liam, template, record_statements):
     with record_statements() as statements:
         await liam.get_json("/runs")
     assert len(statements) == 4
+
+
+async def test_cursor_with_time_out_of_range_is_refused(owner):
+    cursor = encode_cursor("0001-01-01T00:00:00+14:00", owner.id)
+    assert (await owner.get("/runs", cursor=cursor)).status_code == 422

@@ -218,3 +218,12 @@ async def test_cleanup_deletes_rules_of_and_on_a_removed_member(runtime, owner, 
     await owner.delete(f"/members/{follower.id}")
     await delete_orphans(runtime)
     assert await count_rows(runtime, FollowRule) == 0
+
+
+async def test_document_with_the_id_of_a_folder_does_not_hide_its_rule(owner):
+    folder = await owner.create_folder("Legal")
+    rule = await follow_item(owner, folder)
+    await owner.post_json(
+        "/documents", id=folder["id"], folderId=owner.root_id, title="Notes", contentHtml=""
+    )
+    assert (await owner.get_json(f"/follow-rules/{rule['id']}"))["target"]["title"] == "Legal"

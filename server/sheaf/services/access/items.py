@@ -11,6 +11,7 @@ from sheaf.errors import NoAccessError, NotAllowedError
 from sheaf.models.companies import Member
 from sheaf.models.documents import Document
 from sheaf.models.folders import Folder
+from sheaf.models.follow_rules import has_active_rule
 from sheaf.models.grants import Action, Role
 from sheaf.services.access.actions import get_document_actions, get_folder_actions
 from sheaf.services.access.conditions import (
@@ -29,6 +30,7 @@ class FolderAccess:
     # Null only on the root folder, which every member can list for their top-level items.
     role: Role | None
     actions: list[Action]
+    is_following: bool
 
 
 @dataclass(frozen=True)
@@ -48,7 +50,12 @@ def has_content() -> ColumnElement[bool]:
 
 
 FOLDER_STATEMENT = (
-    select(Folder, select_folder_role(BOUND_MEMBER), has_content())
+    select(
+        Folder,
+        select_folder_role(BOUND_MEMBER),
+        has_content(),
+        has_active_rule(BOUND_MEMBER.id, Folder.id),
+    )
     .where(
         Folder.id == bindparam("folder_id"),
         Folder.company_id == BOUND_MEMBER.company_id,
@@ -73,13 +80,13 @@ async def get_folder_access(
     row = (await session.execute(FOLDER_STATEMENT, parameters)).one_or_none()
     if row is None:
         raise NoAccessError
-    folder, role, is_occupied = row
+    folder, role, is_occupied, is_following = row
     if role is None and folder.parent_id is not None:
         raise NoAccessError
     actions = get_folder_actions(member, folder, role, is_empty=not is_occupied)
     if action is not None and action not in actions:
         raise NotAllowedError
-    return FolderAccess(folder, role, actions)
+    return FolderAccess(folder, role, actions, is_following)
 
 
 async def get_document_access(

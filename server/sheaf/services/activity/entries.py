@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.models.companies import Member
 from sheaf.schemas.activity import Destination, Progress, Screen, Target, VersionChange
-from sheaf.schemas.common import Person
 from sheaf.services.activity.sentences import build_sentence
 from sheaf.services.activity.statements import MAX_QUOTE_LENGTH
+from sheaf.services.participants import Viewer, describe_participant
 
 CANCELLATION_DETAILS = {
     "withdrawn": "The request was withdrawn",
@@ -21,12 +21,12 @@ CANCELLATION_DETAILS = {
 }
 
 
-async def load_actors(session: AsyncSession, rows: Sequence[Any]) -> dict[UUID, Person]:
+async def load_actors(session: AsyncSession, rows: Sequence[Any]) -> dict[UUID, Member]:
     actor_ids = {actor_id for row in rows for actor_id in row.actor_ids}
     if not actor_ids:
         return {}
-    statement = select(Member.id, Member.display_name).where(Member.id.in_(actor_ids))
-    return {row.id: Person.model_validate(row) for row in await session.execute(statement)}
+    actors = await session.scalars(select(Member).where(Member.id.in_(actor_ids)))
+    return {actor.id: actor for actor in actors}
 
 
 def build_target(row: Any) -> Target:
@@ -95,9 +95,14 @@ def _build_progress(row: Any) -> Progress | None:
     return Progress(kind="run", label=label, completed=order, total=row.step_count)
 
 
-def build_entry_fields(row: Any, actors_by_id: dict[UUID, Person]) -> dict[str, Any]:
+def build_entry_fields(
+    viewer: Member | Viewer, row: Any, actors_by_id: dict[UUID, Member]
+) -> dict[str, Any]:
     """Every field but `at`."""
-    actors = [actors_by_id[actor_id] for actor_id in row.actor_ids]
+    actors = [
+        describe_participant(viewer, actors_by_id[actor_id], in_collect=bool(row.in_collect))
+        for actor_id in row.actor_ids
+    ]
     text_parts = build_sentence(row, actors)
     version_change = _build_version_change(row)
     return {

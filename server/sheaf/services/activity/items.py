@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sheaf.schemas.activity import ActivityRule, FeedItem
 from sheaf.services.activity.entries import build_entry_fields, load_actors
 from sheaf.services.events.recipients import AnySelect
+from sheaf.services.participants import Viewer
 
 DIRECT_REASONS = {
     "mention": "You were mentioned",
@@ -60,9 +61,12 @@ async def load_items(
     entries: dict[tuple[Any, ...], dict[str, Any]] = {}
     loaded_items = []
     for row in rows:
+        viewer = Viewer(row.member_id, row.member_kind)
         key = (row.last_event_id, row.type, row.event_count, row.from_version, *row.actor_ids)
+        # In collect mode, a partner reads other names than staff do.
+        key += (viewer.kind,)
         if key not in entries:
-            entries[key] = build_entry_fields(row, actors_by_id)
+            entries[key] = build_entry_fields(viewer, row, actors_by_id)
         rule = _build_rule(row)
         item = FeedItem(
             **entries[key],

@@ -5,6 +5,7 @@ from typing import Any
 
 from sheaf.schemas.activity import TextPart
 from sheaf.schemas.common import Person
+from sheaf.services.participants import HIDDEN_PARTNER_NAME
 
 MAX_NAMED_ACTORS = 3
 PLACEHOLDER = re.compile(r"\{(\w+)\}")
@@ -58,9 +59,13 @@ def _choose_template(row: Any) -> str:
     return TEMPLATES[row.type][0 if row.event_count == 1 else -1]
 
 
+def _get_first_name(display_name: str) -> str:
+    return display_name if display_name == HIDDEN_PARTNER_NAME else display_name.partition(" ")[0]
+
+
 def _list_names(people: list[Person]) -> list[TextPart]:
     """First names, such as "Liam, Priya and Noah" or "Liam, Priya and 3 others"."""
-    first_names = [person.display_name.partition(" ")[0] for person in people]
+    first_names = [_get_first_name(person.display_name) for person in people]
     if len(set(first_names)) < len(first_names):
         first_names = [person.display_name for person in people]
     names = [TextPart(text=name, is_strong=True) for name in first_names]

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, and_, case, false, func, or_, select, true
+from sqlalchemy import ColumnElement, Text, and_, case, cast, false, func, or_, select, true
 from sqlalchemy.orm import aliased
 
 from sheaf.models.activity import ActivityItem
@@ -124,6 +124,7 @@ def add_entry_columns(
             Event.run_id,
             Document.type.label("document_type"),
             Document.slug,
+            Folder.in_collect,
             func.coalesce(Document.title, Folder.name, Run.name).label("title"),
             ExternalShare.recipient_label,
             ExternalShare.created_by_id.label("share_creator_id"),
@@ -150,6 +151,7 @@ def select_item_rows(member: MemberSource, **entry_columns: Any) -> AnySelect:
             ActivityItem.id,
             ActivityItem.company_id,
             ActivityItem.member_id,
+            cast(member.kind, Text).label("member_kind"),
             ActivityItem.ref_id,
             ActivityItem.at,
             ActivityItem.last_event_id,

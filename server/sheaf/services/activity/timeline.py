@@ -82,7 +82,7 @@ async def get_timeline(
     actors_by_id = await load_actors(session, rows)
     return Page(
         items=[
-            TimelineEntry(id=row.id, at=row.at, **build_entry_fields(row, actors_by_id))
+            TimelineEntry(id=row.id, at=row.at, **build_entry_fields(member, row, actors_by_id))
             for row in rows[:limit]
         ],
         next_cursor=encode_cursor(rows[limit - 1].id) if len(rows) > limit else None,

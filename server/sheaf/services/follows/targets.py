@@ -44,7 +44,7 @@ def _can_follow(member: Member, target_type: Any) -> ColumnElement[bool]:
     )
     return case(
         (target_type == "document", can_open_document(member)),
-        (target_type == "folder", and_(Document.id.is_(None), can_open_folder(member))),
+        (target_type == "folder", can_open_folder(member)),
         (target_type == "member", can_follow_member),
         else_=SavedSearch.member_id == member.id,
     )
@@ -55,8 +55,10 @@ def add_target_columns(
 ) -> AnySelect:
     """Add what `build_target` reads, and drop the rows whose target the member cannot follow."""
     title = func.coalesce(Document.title, Folder.name, _subject.display_name, SavedSearch.query)
+    # A client chooses a document's id, which can therefore equal that of another target.
+    is_target_document = and_(target_type == "document", Document.id == target_id)
     return (
-        statement.outerjoin(Document, Document.id == target_id)
+        statement.outerjoin(Document, is_target_document)
         .outerjoin(Folder, Folder.id == func.coalesce(Document.folder_id, target_id))
         .outerjoin(_subject, _subject.id == target_id)
         .outerjoin(SavedSearch, SavedSearch.id == target_id)

@@ -10,10 +10,10 @@ from sheaf.models.documents import Document
 from sheaf.models.folders import Folder
 from sheaf.models.reminders import Reminder
 from sheaf.schemas.activity import Destination
-from sheaf.schemas.common import Person
 from sheaf.schemas.reminders import WaitingApproval, WaitingList
 from sheaf.services.access import can_open_document
 from sheaf.services.activity.entries import build_target
+from sheaf.services.participants import describe_participant
 from sheaf.services.reminders.listing import load_reminders, select_visible_reminders
 
 
@@ -22,9 +22,9 @@ async def _list_waiting_approvals(session: AsyncSession, member: Member) -> list
         select(
             ApprovalRequest.id,
             ApprovalRequest.document_id,
-            ApprovalRequest.requester_id,
             ApprovalRequest.created_at,
-            Member.display_name,
+            Member,
+            Folder.in_collect,
             Document.title,
             Document.type.label("document_type"),
         )
@@ -49,7 +49,7 @@ async def _list_waiting_approvals(session: AsyncSession, member: Member) -> list
             destination=Destination(
                 screen="approval", document_id=row.document_id, approval_id=row.id
             ),
-            requester=Person(id=row.requester_id, display_name=row.display_name),
+            requester=describe_participant(member, row.Member, in_collect=row.in_collect),
             requested_at=row.created_at,
         )
         for row in rows

@@ -2,10 +2,8 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import datetime
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlalchemy import Select, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,9 +16,7 @@ from sheaf.schemas.files import FileSummary
 from sheaf.schemas.runs import RecordedRun, RunDetail, RunSummary, StepLogEntry
 from sheaf.schemas.templates import Step
 from sheaf.services.access import can_read_record, require_staff
-from sheaf.services.pagination import decode_cursor, encode_cursor
-
-RUN_CURSOR = TypeAdapter(tuple[datetime, UUID])
+from sheaf.services.pagination import TIME_CURSOR, decode_cursor, encode_cursor
 
 
 def describe_step_log(run: Run, step_log: StepLog, file: StoredFile | None) -> StepLogEntry:
@@ -60,7 +56,7 @@ async def load_run_page(
     """Return one page of `statement`, newest first, and the cursor of the next page."""
     if cursor:
         statement = statement.where(
-            tuple_(Run.started_at, Run.id) < decode_cursor(cursor, RUN_CURSOR)
+            tuple_(Run.started_at, Run.id) < decode_cursor(cursor, TIME_CURSOR)
         )
     statement = statement.order_by(Run.started_at.desc(), Run.id.desc()).limit(limit + 1)
     runs = (await session.scalars(statement)).all()

@@ -1,0 +1,49 @@
+"""Collect mode hides a partner who worked on another's document before it was turned on."""
+
+import pytest
+
+from tests.support.activity import follow_item
+
+
+@pytest.fixture
+async def nora(owner, folder):
+    return await owner.add_partner("Nora Lind", folder)
+
+
+@pytest.fixture
+async def route_ids(owner, folder, nora):
+    """Jonas saves, comments and asks for approval on Nora's document, then Collect is turned on."""
+    jonas = await owner.add_partner("Jonas Meier", folder)
+    document = await nora.create_document(folder=folder)
+    rule = await follow_item(nora, document, ["new_version", "comment"])
+    path = f"/documents/{document['id']}"
+    await jonas.save_version(document, "<p>Revised</p>")
+    await jonas.post_json(f"{path}/comments", body="Check the indemnity")
+    await jonas.post_json(f"{path}/approvals", approverIds=[nora.id])
+    await owner.patch(f"/folders/{folder['id']}", collectMode=True)
+    return {"document": document["id"], "rule": rule["id"]}
+
+
+@pytest.mark.parametrize(
+    "path",
+    [
+        "/documents/{document}",
+        "/documents/{document}/versions",
+        "/documents/{document}/versions/2",
+        "/documents/{document}/diff?from=1&to=2",
+        "/documents/{document}/comments",
+        "/documents/{document}/approvals",
+        "/follow-rules/{rule}/timeline",
+        "/activity",
+        "/activity/waiting",
+        "/notifications",
+    ],
+)
+async def test_route_masks_the_earlier_partner(nora, route_ids, path):
+    text = (await nora.request("GET", path.format(**route_ids))).text
+    assert ("Jonas" in text, "Another partner" in text) == (False, True)
+
+
+async def test_staff_still_see_the_earlier_partner(owner, route_ids):
+    document = await owner.get_json(f"/documents/{route_ids['document']}")
+    assert document["updatedBy"]["displayName"] == "Jonas Meier"
