@@ -123,7 +123,7 @@ async def end_membership(
         await reconcile_grants(session, await session.get_one(Folder, company.root_folder_id))
         await _cancel_sent_invites(session, member)
     await abandon_open_runs(session, member.id, reason)
-    await apply_access_loss(session, company.id)
+    await apply_access_loss(session, company.id, None if end_access else member)
     await publish_change(session, company.id, "members")
     await publish_member_removed(session, member.id)
 

@@ -84,7 +84,7 @@ export function WelcomeScreen() {
           <RowCard>
             {account.invites.map((invite) => (
               <ListRow
-                accessory={
+                badge={
                   <Button
                     aria-label={`Join ${invite.companyName}`}
                     disabled={isBusy}
