@@ -9,7 +9,7 @@ from sheaf.jobs.definitions import JobHandler, PeriodicTask
 from sheaf.models.accounts import RateLimit, SignInCode
 from sheaf.runtime import Runtime
 from sheaf.services.file_deletion import DELETION_JOB, delete_abandoned_uploads
-from sheaf.services.purge import purge_expired_items
+from sheaf.services.purge import PURGE_JOB, purge_expired_items
 from sheaf.services.sessions import end_sessions, is_session_valid
 
 # With retries at most 10 minutes apart, this outlasts a storage outage of a week.
@@ -18,6 +18,10 @@ MAX_DELETION_ATTEMPTS = 1000
 
 async def delete_stored_bytes(runtime: Runtime, payload: dict[str, Any]) -> None:
     await runtime.storage.delete_file(UUID(payload["ref"]))
+
+
+async def run_scheduled_purge(runtime: Runtime, _payload: dict[str, Any]) -> None:
+    await purge_expired_items(runtime)
 
 
 async def purge_trash(runtime: Runtime) -> None:
@@ -34,7 +38,10 @@ async def delete_expired_credentials(runtime: Runtime) -> None:
         await end_sessions(session, ~is_session_valid())
 
 
-HANDLERS = [JobHandler(DELETION_JOB, delete_stored_bytes, MAX_DELETION_ATTEMPTS)]
+HANDLERS = [
+    JobHandler(DELETION_JOB, delete_stored_bytes, MAX_DELETION_ATTEMPTS),
+    JobHandler(PURGE_JOB, run_scheduled_purge),
+]
 PERIODIC_TASKS = [
     PeriodicTask(purge_trash, timedelta(hours=1)),
     PeriodicTask(delete_expired_credentials, timedelta(hours=1)),

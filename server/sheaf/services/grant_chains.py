@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, literal, or_, select, true, update
+from sqlalchemy import ColumnElement, delete, func, literal, or_, select, union_all, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.models.documents import Document
@@ -100,17 +100,21 @@ def is_on_or_above(item: Folder | Document) -> ColumnElement[bool]:
     return or_(Grant.document_id == item.id, is_above)
 
 
-def _is_beneath(folder: Folder) -> ColumnElement[bool]:
+def _is_on_above_or_beneath(folder: Folder) -> ColumnElement[bool]:
     if folder.parent_id is None:
-        return true()
-    document_ids = select(Document.id).where(is_document_within(folder)).correlate(None)
-    return or_(
-        is_any_of(Grant.folder_id, select_subtree_ids(folder.id)),
-        is_any_of(Grant.document_id, document_ids),
+        return Grant.company_id == folder.company_id
+    subtree_ids = select_subtree_ids(folder.id)
+    grant_ids = union_all(
+        select(Grant.id).where(is_on_or_above(folder)),
+        select(Grant.id).where(is_any_of(Grant.folder_id, subtree_ids)),
+        select(Grant.id)
+        .join(Document, Document.id == Grant.document_id)
+        .where(is_document_within(folder)),
     )
+    return Grant.id.in_(grant_ids)
 
 
-async def _load_graph(session: AsyncSession, *conditions: ColumnElement[bool]) -> GrantGraph:
+async def _load_graph(session: AsyncSession, condition: ColumnElement[bool]) -> GrantGraph:
     ancestor_ids = (
         select(func.array_agg(FolderAncestor.ancestor_id))
         .where(FolderAncestor.folder_id == func.coalesce(Grant.folder_id, Document.folder_id))
@@ -120,7 +124,7 @@ async def _load_graph(session: AsyncSession, *conditions: ColumnElement[bool]) -
     statement = (
         select(Grant.id, Grant.member_id, Grant.granted_by_id, Grant.role, target_id, ancestor_ids)
         .outerjoin(Document, Document.id == Grant.document_id)
-        .where(*conditions)
+        .where(condition)
     )
     return GrantGraph(
         GrantNode(grant_id, member_id, granter_id, role, target, frozenset([target, *ancestors]))
@@ -134,10 +138,9 @@ async def load_grant_graph(
     session: AsyncSession, item: Folder | Document, *, include_subtree: bool = True
 ) -> GrantGraph:
     """Load the grants on `item`, above it and beneath it. No other grant can support them."""
-    condition = is_on_or_above(item)
     if include_subtree and isinstance(item, Folder):
-        condition |= _is_beneath(item)
-    return await _load_graph(session, Grant.company_id == item.company_id, condition)
+        return await _load_graph(session, _is_on_above_or_beneath(item))
+    return await _load_graph(session, is_on_or_above(item))
 
 
 async def load_member_grant_graph(

@@ -41,7 +41,10 @@ async def move_item(
 async def _get_partner_visibility(session: AsyncSession, item: Item) -> set[tuple[UUID, UUID]]:
     """Pairs of a partner and a folder or document, in or at `item`, that the partner can open."""
     partners = select(Member.id).where(
-        Member.company_id == item.company_id, Member.kind == "partner"
+        Member.company_id == item.company_id,
+        Member.kind == "partner",
+        Member.status != "removed",
+        Folder.in_shared,
     )
     documents = partners.add_columns(Document.id).where(
         Folder.id == Document.folder_id, can_open_document(Member)

@@ -3,7 +3,6 @@
 from typing import Any
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlalchemy import Select, and_, literal, null, or_, select, tuple_, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -14,18 +13,23 @@ from sheaf.limits import TRASH_RETENTION
 from sheaf.models.companies import Member
 from sheaf.models.documents import Document
 from sheaf.models.folders import Folder
-from sheaf.schemas.common import Page, Person, Timestamp
+from sheaf.schemas.common import Page, Person
 from sheaf.schemas.items import ItemType, MoveImpact, TrashItem
-from sheaf.services.access import get_visible_paths, select_document_role, select_folder_role
+from sheaf.services.access import (
+    get_visible_paths,
+    is_document_granted,
+    select_document_role,
+    select_folder_role,
+    select_granted_folder_ids,
+)
 from sheaf.services.access_changes import apply_access_loss
 from sheaf.services.folder_tree import refresh_inherited_flags
 from sheaf.services.items import Item, get_item_with_role
 from sheaf.services.locks import lock_company, lock_folder
 from sheaf.services.moves import relocate_item, simulate_move
-from sheaf.services.pagination import decode_cursor, encode_cursor
-from sheaf.services.purge import delete_item
+from sheaf.services.pagination import TIME_CURSOR, decode_cursor, encode_cursor
+from sheaf.services.purge import delete_item, schedule_purge
 
-TRASH_CURSOR = TypeAdapter(tuple[Timestamp, UUID])
 MODELS: dict[ItemType, type[Folder] | type[Document]] = {"folder": Folder, "document": Document}
 
 
@@ -36,6 +40,12 @@ def _select_restorable(member: Member, item_type: ItemType) -> Select[*tuple[Any
     is_folder = item_type == "folder"
     role = select_folder_role(member) if is_folder else select_document_role(member)
     is_own_deletion = and_(model.created_by_id == member.id, model.deleted_by_id == member.id)
+    # Hashed once, which spares most items their role lookup for a member who sees few of them.
+    is_granted = (
+        Folder.id.in_(select_granted_folder_ids(member))
+        if is_folder
+        else is_document_granted(member)
+    )
     return (
         select(
             literal(item_type).label("type"),
@@ -54,6 +64,7 @@ def _select_restorable(member: Member, item_type: ItemType) -> Select[*tuple[Any
         .where(
             model.company_id == member.company_id,
             model.deleted_at > get_current_time() - TRASH_RETENTION,
+            is_granted,
             or_(role == "manage", and_(role == "edit", is_own_deletion)),
         )
     )
@@ -127,22 +138,36 @@ async def purge_item(
     item, row = await _get_trashed_item(session, member, item_type, item_id)
     if not row.can_purge:
         raise NotAllowedError("Only a manager can delete this forever.")
-    await delete_item(session, item)
+    if isinstance(item, Folder):
+        await schedule_purge(session, item)
+    else:
+        await delete_item(session, item)
+
+
+def _select_newest(
+    member: Member, item_type: ItemType, cursor: str | None, row_count: int
+) -> Select[*tuple[Any, ...]]:
+    """Each type has its own limit, so that roles are checked only on the rows that are read."""
+    model = MODELS[item_type]
+    statement = _select_restorable(member, item_type)
+    if cursor:
+        key = tuple_(model.deleted_at, model.id)
+        statement = statement.where(key < decode_cursor(cursor, TIME_CURSOR))
+    return statement.order_by(model.deleted_at.desc(), model.id.desc()).limit(row_count)
 
 
 async def list_trash(
     session: AsyncSession, member: Member, cursor: str | None, limit: int
 ) -> Page[TrashItem]:
-    trashed = union_all(*(_select_restorable(member, item_type) for item_type in MODELS)).subquery()
+    trashed = union_all(
+        *(_select_newest(member, item_type, cursor, limit + 1) for item_type in MODELS)
+    ).subquery()
     statement = (
         select(trashed, Member.display_name)
         .join(Member, Member.id == trashed.c.deleted_by_id)
         .order_by(trashed.c.deleted_at.desc(), trashed.c.id.desc())
         .limit(limit + 1)
     )
-    if cursor:
-        key = tuple_(trashed.c.deleted_at, trashed.c.id)
-        statement = statement.where(key < decode_cursor(cursor, TRASH_CURSOR))
     rows = (await session.execute(statement)).all()
     paths = await get_visible_paths(session, member, {row.parent_id for row in rows})
     items = [

@@ -120,3 +120,12 @@ async def test_purged_item_cannot_be_restored(owner):
     await owner.delete(f"/folders/{legal['id']}")
     await owner.post_json(f"/folders/{legal['id']}/purge")
     assert (await owner.post(f"/folders/{legal['id']}/restore")).status_code == 403
+
+
+async def test_purging_folder_takes_its_trashed_items_out_of_the_trash(owner):
+    legal = await owner.create_folder("Legal")
+    document = await owner.create_document(folder=legal)
+    await owner.delete(f"/documents/{document['id']}")
+    await owner.delete(f"/folders/{legal['id']}")
+    await owner.post_json(f"/folders/{legal['id']}/purge")
+    assert await list_trash_titles(owner) == []

@@ -73,7 +73,7 @@ def can_track_share(member: MemberSource) -> ColumnElement[bool]:
     return or_(ExternalShare.created_by_id == member.id, select_document_role(member) == "manage")
 
 
-def _select_granted_folder_ids(member: Member) -> Select[UUID]:
+def select_granted_folder_ids(member: Member) -> Select[UUID]:
     return (
         select(_ancestor.folder_id)
         .join(_grant, _grant.folder_id == _ancestor.ancestor_id)
@@ -88,9 +88,17 @@ def select_granted_document_ids(member: Member) -> Select[UUID | None]:
     )
 
 
+def is_document_granted(member: Member) -> ColumnElement[bool]:
+    """Whether the member has any role on `Document`, for statements that check many documents."""
+    return or_(
+        Document.folder_id.in_(select_granted_folder_ids(member)),
+        Document.id.in_(select_granted_document_ids(member)),
+    )
+
+
 def select_visible_folder_ids(member: Member) -> Select[UUID]:
     return select(Folder.id).where(
-        Folder.id.in_(_select_granted_folder_ids(member)), ~Folder.in_trash
+        Folder.id.in_(select_granted_folder_ids(member)), ~Folder.in_trash
     )
 
 
@@ -99,11 +107,5 @@ def select_visible_documents(member: Member) -> Select[Document]:
     return (
         select(Document)
         .join(Folder, Folder.id == Document.folder_id)
-        .where(
-            is_document_available(member),
-            or_(
-                Document.folder_id.in_(_select_granted_folder_ids(member)),
-                Document.id.in_(select_granted_document_ids(member)),
-            ),
-        )
+        .where(is_document_available(member), is_document_granted(member))
     )
