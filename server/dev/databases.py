@@ -57,9 +57,27 @@ async def prepare_database(database_url: str) -> None:
     await migrate_database(database_url)
 
 
+def _generate_throwaway_url() -> str:
+    return get_database_url(f"sheaf_throwaway_{secrets.token_hex(6)}")
+
+
+@asynccontextmanager
+async def open_database_copy(source_url: str) -> AsyncIterator[str]:
+    """A throwaway copy of a database that has no open connection."""
+    database_url = _generate_throwaway_url()
+    source_name = make_url(source_url).database
+    try:
+        await _execute_on_server(
+            f'CREATE DATABASE {{name}} TEMPLATE "{source_name}" STRATEGY FILE_COPY', database_url
+        )
+        yield database_url
+    finally:
+        await drop_database(database_url)
+
+
 @asynccontextmanager
 async def open_throwaway_database(*, is_migrated: bool = True) -> AsyncIterator[str]:
-    database_url = get_database_url(f"sheaf_throwaway_{secrets.token_hex(6)}")
+    database_url = _generate_throwaway_url()
     try:
         await create_database(database_url)
         if is_migrated:
