@@ -3,11 +3,12 @@ import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
+import { maxHeadingScale } from '../../src/theme/tokens';
 import { ApiUser } from './ApiUser';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_DELAY_MS = 250;
-const LARGE_FONT_SCALE = 1.6;
+const LARGE_TEXT = { textScale: 1.6, headingScale: maxHeadingScale };
 
 export const getDemoPath = () => path.join(process.env.E2E_RUN_DIRECTORY, 'demo.json');
 
@@ -25,13 +26,14 @@ export function loadDemo() {
  * A browser has no font scale setting, so this adds a style sheet that scales the text that a phone
  * would. Icons, tiles and the tab bar keep their size.
  */
-function scaleText(scale) {
+function scaleText({ textScale, headingScale }) {
   const selector = '[dir="auto"], [dir="auto"] span, input, textarea';
   const rules = [...document.querySelectorAll(selector)].map((element, index) => {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
     const isFixed = element.closest('[role="tablist"], [aria-hidden="true"]:not([dir])');
     element.dataset.textIndex = index;
     if (isFixed || /material/i.test(fontFamily)) return '';
+    const scale = /Manrope/.test(fontFamily) ? headingScale : textScale;
     return `[data-text-index="${index}"] {
       font-size: calc(${fontSize} * ${scale}) !important;
       line-height: calc(${lineHeight} * ${scale}) !important;
@@ -60,7 +62,7 @@ export async function captureScreen(page, name, { isLoading = false } = {}) {
   const viewport = page.viewportSize();
   await page.setViewportSize({ width: 320, height: 640 });
   await page.waitForTimeout(SETTLE_DELAY_MS);
-  const largeTextStyle = await page.evaluateHandle(scaleText, LARGE_FONT_SCALE);
+  const largeTextStyle = await page.evaluateHandle(scaleText, LARGE_TEXT);
   await saveImage(page, `${name}-small`);
   await largeTextStyle.evaluate((element) => element.remove());
   await page.setViewportSize(viewport);

@@ -82,6 +82,9 @@ export const tones = {
 export const headingFontFamily = 'Manrope_800ExtraBold';
 const heading = { fontFamily: headingFontFamily, letterSpacing: -0.45 };
 
+// Headings are large already, so large text scales them less, as the platforms' own titles do.
+export const maxHeadingScale = 1.2;
+
 export const typography = {
   title: { ...heading, fontSize: 24, lineHeight: 31 },
   heading: { ...heading, fontSize: 21, lineHeight: 28 },

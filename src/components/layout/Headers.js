@@ -14,13 +14,7 @@ function HeaderText({ title, subtitle, variant }) {
   return (
     <View style={styles.text}>
       {title ? (
-        <Text
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.3}
-          minimumFontScale={0.75}
-          numberOfLines={1}
-          variant={variant}
-        >
+        <Text adjustsFontSizeToFit minimumFontScale={0.75} numberOfLines={1} variant={variant}>
           {title}
         </Text>
       ) : null}

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { showError } from '../../hooks/useAction';
 import { showOverlay } from '../../stores/overlays';
 import { createStyles, sizes, spacing } from '../../theme';
@@ -19,14 +21,16 @@ function ActionSheet({ actions, onClose, ...sheetProps }) {
           style={styles.action}
         >
           <Icon color={action.isDestructive ? 'error' : 'textSecondary'} name={action.icon} />
-          <Text color={action.isDestructive ? 'error' : 'text'} style={styles.label} variant="body">
-            {action.label}
+          <View style={styles.label}>
+            <Text color={action.isDestructive ? 'error' : 'text'} variant="body">
+              {action.label}
+            </Text>
             {action.description ? (
               <Text color="textSecondary" variant="caption">
-                {`\n${action.description}`}
+                {action.description}
               </Text>
             ) : null}
-          </Text>
+          </View>
           {action.isSelected ? <Icon color="accent" name="check" /> : null}
         </Touchable>
       ))}

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { typography, useColors } from '../../theme';
+import { maxHeadingScale, typography, useColors } from '../../theme';
 
 const HEADING_VARIANTS = ['title', 'heading', 'subheading'];
 const NestingContext = createContext(false);
@@ -14,9 +14,11 @@ export function Text({ variant, color, isBold, style, children, ...props }) {
   const colors = useColors();
   const isNested = use(NestingContext);
   const colorName = color ?? (isNested ? null : 'text');
+  const isHeading = HEADING_VARIANTS.includes(variant);
   return (
     <NativeText
-      role={HEADING_VARIANTS.includes(variant) && !isNested ? 'heading' : undefined}
+      maxFontSizeMultiplier={isHeading ? maxHeadingScale : undefined}
+      role={isHeading && !isNested ? 'heading' : undefined}
       style={[
         typography[variant ?? (isNested ? null : 'row')],
         colorName && { color: colors[colorName] },

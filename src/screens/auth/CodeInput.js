@@ -31,9 +31,7 @@ export function CodeInput({ value, onChange, hasError }) {
           key={index}
           style={[styles.box, hasError && styles.invalid, index === value.length && styles.current]}
         >
-          <Text maxFontSizeMultiplier={1.4} variant="heading">
-            {value[index]}
-          </Text>
+          <Text variant="heading">{value[index]}</Text>
         </View>
       ))}
       <TextInput

@@ -37,7 +37,9 @@ function DocumentDetails({ document }) {
       {hasChanged && approval ? null : ` · ${formatShortMoment(document.updatedAt)}`}
       {approval ? ' · ' : null}
       {approval ? <Text color={approval.tone}>{approval.label}</Text> : null}
-      {activeShareCount > 0 ? ` · ${formatCount(activeShareCount, 'share')}` : null}
+      {activeShareCount > 0
+        ? ` · ${formatCount(activeShareCount, 'share').replace(' ', '\u00a0')}`
+        : null}
     </>
   );
 }
