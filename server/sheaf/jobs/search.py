@@ -9,8 +9,9 @@ from sheaf.services.search.paging import delete_expired_pages
 
 
 async def match_saved_searches(runtime: Runtime, payload: dict[str, Any]) -> None:
+    actor_id = UUID(payload["actor_id"]) if payload["actor_id"] else None
     async with runtime.sessions.begin() as session:
-        await update_matches(session, UUID(payload["document_id"]))
+        await update_matches(session, UUID(payload["document_id"]), actor_id)
 
 
 async def delete_expired_search_pages(runtime: Runtime) -> None:

@@ -25,7 +25,7 @@ async def relocate_item(
         await set_parent(session, item, destination.folder)
     else:
         item.folder_id = destination_id
-        await enqueue_matching(session, item.company_id, item.id)
+        await enqueue_matching(session, item.company_id, item.id, member.id)
     return await reconcile_grants(session, item)
 
 

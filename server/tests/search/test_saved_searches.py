@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.activity import put_rule
+from tests.support.activity import decide_approval, put_rule, request_approval
 
 
 @pytest.fixture
@@ -91,6 +91,14 @@ async def test_document_moved_into_the_searched_folder_is_reported(
     document = await owner.create_document("Termination notice")
     await follow_search(liam, folderId=folder["id"])
     await owner.post_json(f"/documents/{document['id']}/move", destinationId=folder["id"])
+    assert await count_matches() == (1, 1)
+
+
+async def test_approval_of_own_document_is_reported(owner, liam, folder, count_matches):
+    document = await liam.create_document(folder=folder)
+    approval = await request_approval(liam, document, owner)
+    await follow_search(liam, "", approvalStatus=["approved"])
+    await decide_approval(owner, approval)
     assert await count_matches() == (1, 1)
 
 

@@ -37,6 +37,7 @@ async def route_ids(owner, folder, nora):
         "/activity",
         "/activity/waiting",
         "/notifications",
+        "/search?q=indemnity",
     ],
 )
 async def test_route_masks_the_earlier_partner(nora, route_ids, path):

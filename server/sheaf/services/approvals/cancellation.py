@@ -49,7 +49,7 @@ async def cancel_pending_approval(
         document.approval_status = earlier_status
     else:
         document.approval_status = "none"
-    await enqueue_matching(session, document.company_id, document.id)
+    await enqueue_matching(session, document.company_id, document.id, actor_id)
     event = Event(
         company_id=document.company_id,
         type="approval_cancelled",

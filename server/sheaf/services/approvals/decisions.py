@@ -55,7 +55,7 @@ async def record_decision(
     approval.status = access.document.approval_status = _derive_status(approvers)
     if approval.status != "pending":
         approval.closed_at = approver.decided_at
-        await enqueue_matching(session, approval.company_id, approval.document_id)
+        await enqueue_matching(session, approval.company_id, approval.document_id, member.id)
 
     detail = await describe_approval(session, member, access, approval)
     # The comment is part of this event, so that the requester gets one item and not two.

@@ -84,7 +84,7 @@ async def request_approval(
         for approver_id in approver_ids
     )
     document.approval_status = "pending"
-    await enqueue_matching(session, document.company_id, document.id)
+    await enqueue_matching(session, document.company_id, document.id, member.id)
     detail = await describe_approval(session, member, access, approval)
     await _notify_approvers(session, member, approval, approver_ids, is_reminder=False)
     return detail

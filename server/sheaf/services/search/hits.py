@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sheaf.content.highlighting import Highlighter, Segment, build_snippet, split_segments
 from sheaf.content.query_parser import ParsedQuery
 from sheaf.models.companies import Member
-from sheaf.schemas.common import PathSegment, Person
+from sheaf.schemas.common import PathSegment
 from sheaf.schemas.search import DocumentHit, FolderHit, HitGroup, MatchLocation, TextSegment
 from sheaf.services.access import get_visible_paths
 from sheaf.services.item_rows import (
@@ -20,6 +20,7 @@ from sheaf.services.item_rows import (
     select_folder_rows,
 )
 from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
+from sheaf.services.participants import describe_participant
 from sheaf.services.search.matches import Match
 from sheaf.services.search.ranking import COMPLETE_TIER, OWN_TIER, PARTIAL_TIER
 from sheaf.services.search.snippets import PassageRow, load_best_passages
@@ -88,7 +89,7 @@ class HitBuilder:
         is_document = match.target is DOCUMENTS
         item = (build_document_item if is_document else build_folder_item)(self._member, row)
         title_ranges = self._highlighter.find_ranges(item.title, is_title=True)
-        snippet, location = self._explain_match(passage, has_title_match=bool(title_ranges))
+        snippet, location = self._explain_match(row, passage, has_title_match=bool(title_ranges))
         return (DocumentHit if is_document else FolderHit)(
             **vars(item),
             group=GROUP_BY_TIER[match.tier] if self._has_query else None,
@@ -102,7 +103,7 @@ class HitBuilder:
         )
 
     def _explain_match(
-        self, passage: PassageRow | None, *, has_title_match: bool
+        self, row: ItemRow, passage: PassageRow | None, *, has_title_match: bool
     ) -> tuple[list[Segment], MatchLocation]:
         if passage is None:
             return [], MatchLocation(source="title")
@@ -115,9 +116,12 @@ class HitBuilder:
             # The start of the text serves as a preview.
             preview = build_snippet(passage.text, []) if passage.source == "text" else []
             return preview, MatchLocation(source="title" if has_title_match else "text")
-        author = passage.author_id and Person(
-            id=passage.author_id, display_name=passage.author_name
-        )
+        author = None
+        if passage.author_id:
+            commenter = Member(
+                id=passage.author_id, display_name=passage.author_name, kind=passage.author_kind
+            )
+            author = describe_participant(self._member, commenter, in_collect=row.in_collect)
         location = MatchLocation(
             source=passage.source,
             page_number=passage.page_number,

@@ -38,10 +38,16 @@ from sheaf.services.search.targets import DOCUMENTS
 MATCHING_JOB = "match_saved_searches"
 
 
-async def enqueue_matching(session: AsyncSession, company_id: UUID, document_id: UUID) -> None:
-    """Call it after a change that can make a document match: text, folder or approval status."""
+async def enqueue_matching(
+    session: AsyncSession, company_id: UUID, document_id: UUID, actor_id: UUID | None = None
+) -> None:
+    """Call it after a change that can make a document match: text, folder or approval status.
+
+    Without `actor_id`, the actor is the author of the latest version or comment.
+    """
     if await session.scalar(select(exists().where(SavedSearch.company_id == company_id))):
-        enqueue_job(session, "delivery", MATCHING_JOB, {"document_id": str(document_id)})
+        payload = {"document_id": str(document_id), "actor_id": actor_id and str(actor_id)}
+        enqueue_job(session, "delivery", MATCHING_JOB, payload)
 
 
 async def record_existing_matches(
@@ -59,7 +65,7 @@ async def record_existing_matches(
         await session.execute(insert(table).from_select(columns, rows), parameters)
 
 
-async def update_matches(session: AsyncSession, document_id: UUID) -> None:
+async def update_matches(session: AsyncSession, document_id: UUID, actor_id: UUID | None) -> None:
     """Publishes `search_match` for each followed search that the document has started to match."""
     # The lock orders the jobs of one document, so a match is reported once.
     document = await session.get(Document, document_id, with_for_update={"key_share": True})
@@ -74,8 +80,10 @@ async def update_matches(session: AsyncSession, document_id: UUID) -> None:
     )
     if not owner_ids:
         return
-    actor_id = await _get_last_actor_id(session, document)
-    is_import = actor_id == document.updated_by_id and await _is_imported(session, document)
+    is_import = False
+    if actor_id is None:
+        actor_id = await _get_last_actor_id(session, document)
+        is_import = actor_id == document.updated_by_id and await _is_imported(session, document)
     rows = [
         {
             "saved_search_id": search_id,

@@ -20,6 +20,7 @@ MAX_NEEDLES = 40
 BEST_PASSAGE_STATEMENT = text("""
     SELECT
         hit.key, passage.*, member.id AS author_id, member.display_name AS author_name,
+        member.kind AS author_kind,
         (
             SELECT text FROM document_passage
             WHERE :has_phrases AND key = hit.key AND position = passage.position + 1
