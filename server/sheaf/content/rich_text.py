@@ -61,8 +61,12 @@ class _NestingChecker(HTMLParser):
 
 
 def sanitize_html(html: str) -> str:
-    _NestingChecker().feed(html)
-    return _CLEANER.clean(html)
+    # HTMLParser raises on an overlong character reference and on an unknown marked section.
+    _NestingChecker().feed(html.replace("&", " ").replace("<![", "<! ["))
+    sanitized_html = _CLEANER.clean(html)
+    # The sanitizer's parser nests what the checker does not, such as `<div/>` and misnested tags.
+    _NestingChecker().feed(sanitized_html)
+    return sanitized_html
 
 
 def extract_plain_text(html: str) -> str:

@@ -91,3 +91,21 @@ async def test_opening_a_document_runs_four_statements(liam, path, record_statem
         await liam.get_json(path)
 
     assert len(statements) == 4
+
+
+@pytest.mark.parametrize(
+    "markup",
+    ["<![unknown]>", "<![ x>", f"&#{'9' * 5000};"],
+    ids=["section", "unnamed", "reference"],
+)
+async def test_markup_that_html_parser_rejects_is_sanitized(owner, markup):
+    document = await owner.create_document(html=f"<p>Text</p>{markup}")
+    assert document["contentHtml"].startswith("<p>Text</p>")
+
+
+@pytest.mark.parametrize("markup", ["<div/>", "<b><div></b>"])
+async def test_deep_nesting_without_matching_tags_is_refused(owner, markup):
+    response = await owner.post(
+        "/documents", folderId=owner.root_id, title="Deep", contentHtml=markup * 1000
+    )
+    assert response.json()["code"] == "rich_text_too_deep"
