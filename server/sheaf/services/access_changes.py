@@ -11,6 +11,7 @@ from sheaf.models.shares import ExternalShare
 from sheaf.services.approvals import cancel_unreachable_approvals
 from sheaf.services.events import publish_change
 from sheaf.services.folder_tree import is_document_within
+from sheaf.services.partner_invites import withdraw_unsupported_invites
 from sheaf.services.shares import revoke_unsupported_shares
 
 
@@ -28,6 +29,7 @@ async def apply_access_loss(
         approver_condition = Approver.member_id == scope.id
     else:
         share_condition = approver_condition = is_document_within(scope) if scope else true()
+    await withdraw_unsupported_invites(session, company_id)
     await revoke_unsupported_shares(session, company_id, share_condition)
     await cancel_unreachable_approvals(session, company_id, approver_condition)
     await publish_change(session, company_id, "access")

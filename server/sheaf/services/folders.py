@@ -14,7 +14,6 @@ from sheaf.services.access_changes import apply_access_loss
 from sheaf.services.events import publish_change
 from sheaf.services.folder_tree import insert_folder, refresh_inherited_flags
 from sheaf.services.locks import lock_company
-from sheaf.services.partner_invites import withdraw_folder_invites
 from sheaf.services.search import index_folder
 
 
@@ -88,6 +87,5 @@ async def _update_sharing(session: AsyncSession, folder: Folder, body: FolderUpd
         await session.execute(
             delete(Grant).where(Grant.folder_id == folder.id, Grant.member_id.in_(partner_ids))
         )
-        await withdraw_folder_invites(session, folder.id)
     await refresh_inherited_flags(session, folder)
     await apply_access_loss(session, folder.company_id, folder)

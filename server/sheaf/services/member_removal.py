@@ -18,7 +18,6 @@ from sheaf.services.events import publish_change, publish_member_removed
 from sheaf.services.grant_chains import load_grant_graph, reconcile_grants
 from sheaf.services.items import list_people
 from sheaf.services.members import get_current_member, lock_membership
-from sheaf.services.partner_invites import withdraw_folder_invites
 from sheaf.services.shares import is_share_live
 from sheaf.services.work.runs import abandon_open_runs
 
@@ -95,18 +94,15 @@ async def _mark_removed(session: AsyncSession, member: Member) -> None:
     member.status = "removed"
 
 
-async def _cancel_sent_invites(session: AsyncSession, inviter: Member) -> None:
-    """Call this once the inviter's grants are gone."""
-    rows = await session.execute(
-        select(Member, Invite.folder_id)
+async def _cancel_staff_invites(session: AsyncSession, inviter: Member) -> None:
+    """A partner's invite ends with their grant, in `apply_access_loss`."""
+    invitees = await session.scalars(
+        select(Member)
         .join(Invite, Invite.member_id == Member.id)
-        .where(Invite.invited_by_id == inviter.id)
+        .where(Invite.invited_by_id == inviter.id, Invite.folder_id.is_(None))
     )
-    for invitee, folder_id in rows.all():
-        if folder_id is None:
-            await _mark_removed(session, invitee)
-        else:
-            await withdraw_folder_invites(session, folder_id)
+    for invitee in invitees.all():
+        await _mark_removed(session, invitee)
 
 
 async def end_membership(
@@ -121,7 +117,7 @@ async def end_membership(
     await _mark_removed(session, member)
     if end_access:
         await reconcile_grants(session, await session.get_one(Folder, company.root_folder_id))
-        await _cancel_sent_invites(session, member)
+        await _cancel_staff_invites(session, member)
     await abandon_open_runs(session, member.id, reason)
     await apply_access_loss(session, company.id, None if end_access else member)
     await publish_change(session, company.id, "members")

@@ -7,16 +7,18 @@ from sheaf.models.companies import Invite, Member
 from sheaf.models.grants import Grant
 
 
-async def withdraw_folder_invites(session: AsyncSession, folder_id: UUID) -> None:
-    """Settle the pending invites to the folder whose partner no longer has a grant on it.
+async def withdraw_unsupported_invites(session: AsyncSession, company_id: UUID) -> None:
+    """Settle the pending invites whose partner no longer has a grant on the invite's folder.
 
     An invite moves to another folder that the partner was invited to, or else it is withdrawn.
     """
-    has_grant = select(Grant).where(Grant.member_id == Member.id, Grant.folder_id == folder_id)
+    has_grant = select(Grant.id).where(
+        Grant.member_id == Invite.member_id, Grant.folder_id == Invite.folder_id
+    )
     rows = await session.execute(
         select(Invite, Member)
         .join(Member, Member.id == Invite.member_id)
-        .where(Invite.folder_id == folder_id, ~has_grant.exists())
+        .where(Invite.company_id == company_id, Invite.folder_id.is_not(None), ~has_grant.exists())
     )
     for invite, partner in rows:
         grant = await session.scalar(select(Grant).where(Grant.member_id == partner.id).limit(1))

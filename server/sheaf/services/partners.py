@@ -19,7 +19,6 @@ from sheaf.services.grants import revoke_grant
 from sheaf.services.locks import lock_company
 from sheaf.services.members import MEMBER_CURSOR
 from sheaf.services.pagination import decode_cursor, encode_cursor
-from sheaf.services.partner_invites import withdraw_folder_invites
 from sheaf.services.shares.lifecycle import is_outside_trash
 
 
@@ -114,4 +113,3 @@ async def remove_partner(
     if grant is None:
         raise NoAccessError
     await revoke_grant(session, member, grant.id)
-    await withdraw_folder_invites(session, folder_id)

@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.clock import get_current_time
 from sheaf.limits import TRASH_RETENTION
-from sheaf.models.companies import Invite
 from sheaf.models.documents import Document, Version
 from sheaf.models.files import StoredFile
 from sheaf.models.folders import Folder
@@ -19,7 +18,7 @@ from sheaf.services.folder_tree import is_document_within, select_subtree_ids
 from sheaf.services.items import Item
 from sheaf.services.job_queue import enqueue_job
 from sheaf.services.locks import lock_company
-from sheaf.services.partner_invites import withdraw_folder_invites
+from sheaf.services.partner_invites import withdraw_unsupported_invites
 
 PURGE_JOB = "purge_expired_items"
 DOCUMENT_BATCH_SIZE = 50
@@ -40,9 +39,7 @@ async def _withdraw_subtree_invites(session: AsyncSession, folder: Folder) -> No
     """The cascade would delete an invite and leave its partner invited, with nothing to accept."""
     subtree_ids = select_subtree_ids(folder.id)
     await session.execute(delete(Grant).where(Grant.folder_id.in_(subtree_ids)))
-    invited_ids = subtree_ids.intersect(select(Invite.folder_id))
-    for folder_id in (await session.scalars(invited_ids)).all():
-        await withdraw_folder_invites(session, folder_id)
+    await withdraw_unsupported_invites(session, folder.company_id)
 
 
 async def delete_item(session: AsyncSession, item: Item) -> None:

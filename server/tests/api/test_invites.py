@@ -5,6 +5,7 @@ import time_machine
 
 from dev.api_user import ApiUser
 from sheaf.clock import get_current_time
+from sheaf.services.activity.email_delivery import send_due_emails
 from tests.support.members import get_member, list_invited_emails
 
 EMAIL = "noah@example.com"
@@ -114,3 +115,34 @@ async def test_declined_invite_leaves_directory(owner, noah):
 async def test_only_invitee_can_decline(owner, liam):
     invite = await owner.post_json("/invites", email=EMAIL)
     assert (await liam.post(f"/invites/{invite['id']}/decline")).status_code == 403
+
+
+async def grant_folder_to_invitee(owner, invite):
+    folder = await owner.create_folder("Contracts")
+    await owner.post_json(
+        "/grants",
+        targetType="folder",
+        targetId=folder["id"],
+        memberId=invite["memberId"],
+        role="view",
+    )
+
+
+async def test_role_granted_to_invitee_applies_once_they_accept(owner, noah):
+    invite = await owner.post_json("/invites", email=EMAIL)
+    await grant_folder_to_invitee(owner, invite)
+    noah.use_membership((await accept_invite(noah, invite)).json())
+    assert await noah.list_titles() == ["Contracts"]
+
+
+async def test_invitee_with_a_role_cannot_read_before_accepting(owner, noah):
+    await grant_folder_to_invitee(owner, await owner.post_json("/invites", email=EMAIL))
+    noah.company_id = owner.company_id
+    assert (await noah.get(f"/folders/{owner.root_id}")).status_code == 403
+
+
+async def test_invitee_with_a_role_gets_no_activity_email(owner, runtime):
+    await grant_folder_to_invitee(owner, await owner.post_json("/invites", email=EMAIL))
+    with time_machine.travel(get_current_time() + timedelta(hours=1)):
+        await send_due_emails(runtime)
+    assert runtime.mailer.emails == []

@@ -102,6 +102,24 @@ async def test_removing_a_pending_partner_withdraws_the_invite(owner, shared_fol
     assert (await accept_invite(owner, invite)).status_code == 403
 
 
+async def test_revoking_the_grant_of_a_pending_partner_withdraws_the_invite(owner, shared_folder):
+    invite = await invite_partner(owner, shared_folder)
+    [partner] = (await list_partners(owner, shared_folder))["items"]
+    await owner.delete(f"/grants/{partner['grantId']}")
+    assert (await accept_invite(owner, invite)).status_code == 403
+
+
+async def test_invite_to_a_second_folder_survives_a_revocation_on_one(
+    owner, liam, shared_folder, folder
+):
+    await owner.patch(f"/folders/{folder['id']}", isShared=True)
+    await invite_partner(owner, folder)
+    grant = await owner.grant_role(liam, "manage", shared_folder)
+    invite = await invite_partner(liam, shared_folder)
+    await owner.delete(f"/grants/{grant['id']}")
+    assert (await accept_invite(owner, invite)).status_code == 200
+
+
 async def test_unsharing_withdraws_pending_invites(owner, shared_folder):
     invite = await invite_partner(owner, shared_folder)
     await owner.patch(f"/folders/{shared_folder['id']}", isShared=False)
