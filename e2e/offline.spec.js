@@ -1,6 +1,6 @@
 import { readPhoneStorage } from './support/company';
 import { expect, findButton, findText, openTab, test } from './support/fixtures';
-import { buildPdf, disconnect, findHit, findPageImage, getSearchField } from './support/search';
+import { buildPdf, disconnectPage, findHit, findPageImage, getSearchField } from './support/search';
 import { getApiUrl } from './support/server';
 
 async function uploadPdf(owner, name, pageTexts, folder) {
@@ -14,7 +14,7 @@ const waitUntilSaved = (page, text) =>
   expect.poll(() => readPhoneStorage(page), { timeout: 30_000 }).toContain(text);
 
 async function restartOffline(page, href) {
-  await disconnect(page, getApiUrl());
+  await disconnectPage(page, getApiUrl());
   await page.goto(href);
 }
 

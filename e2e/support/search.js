@@ -18,7 +18,7 @@ export const findPageImage = (page, pageNumber) =>
   page.getByRole('img', { name: `Page ${pageNumber}`, exact: true });
 
 /** Fails every request to the server from now on, also after a reload, and reports no network. */
-export async function disconnect(page, apiUrl) {
+export async function disconnectPage(page, apiUrl) {
   await page.context().route(`${apiUrl}/**`, (route) => route.abort());
   await page.routeWebSocket(/\/ws$/, (socket) => socket.close());
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));

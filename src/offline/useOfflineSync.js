@@ -65,7 +65,7 @@ export function startOfflineSync() {
     retryTimer = setTimeout(revalidation.requestCall, REVALIDATION_RETRY_MS);
   }
 
-  function synchronize() {
+  function synchronizeCache() {
     revalidation.requestCall();
     clearTimeout(prefetchTimer);
     prefetchTimer = setTimeout(
@@ -75,7 +75,7 @@ export function startOfflineSync() {
   }
 
   function handleFrame(frame) {
-    if (isResyncFrame(frame)) synchronize();
+    if (isResyncFrame(frame)) synchronizeCache();
     else if (frame.topic === 'access') revalidation.requestCall();
     else if (frame.topic === 'document' && isPinned(memberId, frame.id)) {
       runTasks([() => downloadPin(memberId, frame.id)]);
@@ -84,7 +84,7 @@ export function startOfflineSync() {
 
   const unsubscribeFromFrames = subscribeToFrames(handleFrame);
   const unsubscribeFromResources = useResources.subscribe(maintenance.requestCall);
-  synchronize();
+  synchronizeCache();
 
   return function stopOfflineSync() {
     isStopped = true;

@@ -35,7 +35,7 @@ async def _receive_text(websocket: WebSocket) -> str:
     return message.get("text") or ""
 
 
-async def _authenticate(websocket: WebSocket, runtime: Runtime) -> Connection:
+async def _authenticate_socket(websocket: WebSocket, runtime: Runtime) -> Connection:
     try:
         async with asyncio.timeout(HANDSHAKE_TIMEOUT_SECONDS):
             handshake = Handshake.model_validate_json(await _receive_text(websocket))
@@ -47,7 +47,7 @@ async def _authenticate(websocket: WebSocket, runtime: Runtime) -> Connection:
     return Connection(member.company_id, member.id, identity.session_id)
 
 
-async def _close(websocket: WebSocket, closure: Closure) -> None:
+async def _close_socket(websocket: WebSocket, closure: Closure) -> None:
     await websocket.send_json({"type": "error", "code": closure.error_code})
     await websocket.close(closure.status_code, closure.error_code)
 
@@ -57,7 +57,7 @@ async def _send_frames(websocket: WebSocket, connection: Connection) -> None:
     with contextlib.suppress(WebSocketDisconnect, RuntimeError):
         while not isinstance(frame := await connection.outbox.get(), Closure):
             await websocket.send_text(to_json(frame).decode())
-        await _close(websocket, frame)
+        await _close_socket(websocket, frame)
 
 
 async def _answer_pings(websocket: WebSocket, connection: Connection) -> None:
@@ -67,7 +67,9 @@ async def _answer_pings(websocket: WebSocket, connection: Connection) -> None:
         connection.send_frame({"type": "pong"})
 
 
-async def _serve(websocket: WebSocket, listener: Listener, connection: Connection) -> None:
+async def _serve_connection(
+    websocket: WebSocket, listener: Listener, connection: Connection
+) -> None:
     try:
         await asyncio.wait_for(listener.is_listening.wait(), HANDSHAKE_TIMEOUT_SECONDS)
     except TimeoutError:
@@ -90,9 +92,9 @@ async def open_websocket(websocket: WebSocket, runtime: RuntimeDependency) -> No
     await websocket.accept()
     with contextlib.suppress(WebSocketDisconnect):
         try:
-            connection = await _authenticate(websocket, runtime)
+            connection = await _authenticate_socket(websocket, runtime)
         except ProductError as error:
             status_code = APPLICATION_CLOSE_CODE_BASE + error.status_code
-            await _close(websocket, Closure(status_code, error.code))
+            await _close_socket(websocket, Closure(status_code, error.code))
         else:
-            await _serve(websocket, websocket.app.state.listener, connection)
+            await _serve_connection(websocket, websocket.app.state.listener, connection)

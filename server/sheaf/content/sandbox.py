@@ -101,7 +101,7 @@ class Sandbox:
         loop = asyncio.get_running_loop()
         return await loop.run_in_executor(self._executor, self._send, (function, args, kwargs))
 
-    def _send(self, request: object) -> Any:
+    def _send_request(self, request: object) -> Any:
         child: SandboxProcess | None = getattr(self._thread_state, "child", None)
         if child is None or child.process.poll() is not None:
             child = self._thread_state.child = SandboxProcess(self.timeout_seconds)

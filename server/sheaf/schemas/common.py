@@ -59,8 +59,6 @@ def validate_time_zone(name: str) -> str:
     return name
 
 
-
-
 def limit_length(max_length: int) -> StringConstraints:
     return StringConstraints(strip_whitespace=True, min_length=1, max_length=max_length)
 

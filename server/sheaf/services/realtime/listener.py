@@ -57,7 +57,7 @@ class Listener:
         self.registry = ConnectionRegistry(runtime.push_service)
         self.is_listening = asyncio.Event()
 
-    async def _broadcast(self, frame_type: str) -> None:
+    async def _broadcast_frame(self, frame_type: str) -> None:
         connections = self.registry.get_all_connections()
         async with self.runtime.sessions() as session:
             await close_unauthorized(session, connections)
@@ -69,7 +69,7 @@ class Listener:
             await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
             # A connection that the network has dropped shows no error until it is used.
             await database.execute("SELECT 1", timeout=CONNECT_TIMEOUT_SECONDS)
-            await self._broadcast("heartbeat")
+            await self._broadcast_frame("heartbeat")
 
     async def _dispatch_payloads(self, payloads: asyncio.Queue[str | None]) -> None:
         while (payload := await payloads.get()) is not None:
@@ -78,7 +78,7 @@ class Listener:
                 await dispatch_message(session, self.registry, message)
         raise ConnectionError("the LISTEN connection was closed")
 
-    async def _listen(self) -> None:
+    async def _receive_notifications(self) -> None:
         payloads: asyncio.Queue[str | None] = asyncio.Queue()
         database = await asyncpg.connect(
             self.runtime.settings.database_url,
@@ -91,7 +91,7 @@ class Listener:
                 CHANNEL_NAME, lambda _connection, _pid, _channel, text: payloads.put_nowait(text)
             )
             # Messages sent while nothing listened are lost, so every client refetches.
-            await self._broadcast("resync")
+            await self._broadcast_frame("resync")
             self.is_listening.set()
             async with asyncio.TaskGroup() as tasks:
                 tasks.create_task(self._send_heartbeats(database))
@@ -103,7 +103,7 @@ class Listener:
     async def listen_forever(self) -> None:
         while True:
             try:
-                await self._listen()
+                await self._receive_notifications()
             except Exception:
                 logger.exception("listener_interrupted")
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
