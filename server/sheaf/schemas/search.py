@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field
+from pydantic import BeforeValidator, Field, field_validator
 
 from sheaf.content.file_types import DocumentType
 from sheaf.content.query_parser import MAX_QUERY_LENGTH
@@ -43,6 +43,13 @@ class SearchFilters(Schema):
     folder_id: UUID | None = None
     author_id: UUID | None = None
     approval_status: Annotated[list[DocumentApprovalStatus], CommaSeparated] = Field(default=[])
+
+    @field_validator(
+        "updated_from", "updated_to", "updated_within_days", "folder_id", "author_id", mode="before"
+    )
+    @classmethod
+    def treat_empty_as_absent(cls, value: Any) -> Any:
+        return None if value == "" else value
 
 
 class SearchRequest(SearchFilters):

@@ -44,6 +44,12 @@ async def test_filter_selects_documents(liam, contracts, search_titles, query, p
     assert set(await search_titles(query, by=liam, **params)) == expected
 
 
+async def test_empty_parameter_filters_nothing(owner, search_titles):
+    await owner.create_document("Report")
+    params = dict.fromkeys(["filters", "type", "updatedFrom", "updatedTo", "folderId"], "")
+    assert await search_titles("report", **params) == ["Report"]
+
+
 async def test_author_filter_selects_the_creator(liam, contracts, search_titles):
     assert await search_titles("report", authorId=liam.id) == ["Own report"]
 
