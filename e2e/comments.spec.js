@@ -122,3 +122,44 @@ test('a refused comment keeps its text and is sent on Retry', async ({
   await findButton(page, 'Retry').click();
   await expect.poll(() => listBodies(owner, path)).toEqual(['Please keep this']);
 });
+
+async function openOwnComment(openApp, { liam, path }) {
+  const page = await openApp(liam, `${path}/comments`);
+  await sendComment(page, 'Why 45 days?');
+  await expect(findButton(page, 'Resolve')).toBeVisible();
+  return page;
+}
+
+test('an author edits their comment', async ({ review, openApp }) => {
+  const page = await openOwnComment(openApp, review);
+  await findButton(page, 'Comment options').click();
+  await findButton(page, 'Edit').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Why not 30 days?');
+  await findButton(page, 'Save').click();
+  await expect.poll(() => listBodies(review.liam, review.path)).toEqual(['Why not 30 days?']);
+});
+
+test('an author deletes their comment', async ({ review, openApp }) => {
+  const page = await openOwnComment(openApp, review);
+  await findButton(page, 'Comment options').click();
+  await findButton(page, 'Delete').click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(findText(page, 'No comments yet')).toBeVisible();
+});
+
+test('Undo reopens a resolved thread', async ({ review, openApp }) => {
+  const page = await openOwnComment(openApp, review);
+  await findButton(page, 'Resolve').click();
+  await expect(findText(page, '1 resolved thread')).toBeVisible();
+  await findButton(page, 'Undo').click();
+  await expect(findButton(page, 'Resolve')).toBeVisible();
+});
+
+test('the snackbar stays above a footer of two rows', async ({ review, openApp }) => {
+  await review.priya.post(`${review.path}/approvals`, { approverIds: [review.liam.id] });
+  const page = await openOwnComment(openApp, review);
+  await findButton(page, 'Resolve').click();
+  const snackbar = await findButton(page, 'Undo').boundingBox();
+  const composer = await page.getByLabel('Your comment').boundingBox();
+  expect(snackbar.y + snackbar.height).toBeLessThan(composer.y);
+});

@@ -20,7 +20,7 @@ test('a colleague finds an uploaded file, follows it, and sees its next version 
     await maya.getByLabel('Company name').fill('Acme Trial');
     await findButton(maya, 'Create company').click();
     await openTab(maya, 'Documents');
-    await findButton(maya, 'Invite colleagues').click();
+    await findButton(maya, 'Invite staff').click();
     await maya.getByLabel('Email addresses').fill(liamEmail);
     await findButton(maya, 'Send 1 invite').click();
     await expect.poll(() => listEmails(liamEmail)[0]?.subject).toContain('Maya Chen invited you');

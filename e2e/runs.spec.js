@@ -116,7 +116,7 @@ test('the team view shows a step as it is finished', async ({ openApp, owner, mi
 test("a superior exports a report's record as CSV", async ({ openApp, owner, mia, template }) => {
   await startRunAtStep2(mia, template, '=供应商');
   const page = await openApp(owner, '/templates');
-  await findButton(page, 'Team').click();
+  await findButton(page, 'My team').click();
   await findButton(page, 'Work record of Mia Torres').click();
   expect(String(await readDownload(page, 'Export as CSV'))).toContain(`"'=供应商"`);
 });

@@ -13,7 +13,8 @@ export function TabsLayout() {
         tabBar={(props) => <TabBar {...props} />}
       >
         {TABS.map((tab) => (
-          <Tabs.Screen key={tab.name} name={tab.name} />
+          // Mounted lazily, the stack would start at a folder opened from another tab, with no root.
+          <Tabs.Screen key={tab.name} name={tab.name} options={{ lazy: tab.name !== 'folders' }} />
         ))}
       </Tabs>
     </TabBarClearanceContext>

@@ -1,6 +1,4 @@
-import { router } from 'expo-router';
-
-import { routes } from './routes';
+import { openHref, routes } from './routes';
 
 const HREF_BUILDERS = {
   document: ({ documentId }) => routes.document(documentId),
@@ -17,7 +15,7 @@ const HREF_BUILDERS = {
 /** @param {import('../api/schema').components['schemas']['Destination']} destination */
 export const getDestinationHref = (destination) => HREF_BUILDERS[destination.screen](destination);
 
-export const openDestination = (destination) => router.push(getDestinationHref(destination));
+export const openDestination = (destination) => openHref(getDestinationHref(destination));
 
 const TARGET_HREF_BUILDERS = {
   document: routes.document,
@@ -27,4 +25,4 @@ const TARGET_HREF_BUILDERS = {
 };
 
 /** Opens the target of a follow rule. */
-export const openTarget = (target) => router.navigate(TARGET_HREF_BUILDERS[target.type](target.id));
+export const openTarget = (target) => openHref(TARGET_HREF_BUILDERS[target.type](target.id));

@@ -56,6 +56,13 @@ export const routes = {
   welcome: () => '/welcome',
 };
 
+/** Opens any href. Pushing a tab's screen over a detail screen would mount a second tab bar. */
+export function openHref(href) {
+  const isInTabs = [routes.documents(), routes.search()].some((path) => href.startsWith(path));
+  if (isInTabs && router.canDismiss()) router.dismissAll();
+  router.push(href);
+}
+
 /** A screen opened by a deep link has nothing to go back to. */
 export function goBack() {
   if (router.canGoBack()) router.back();

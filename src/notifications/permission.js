@@ -40,3 +40,9 @@ async function enableNotifications() {
 export function usePushPermission() {
   return { status: usePermission((state) => state.status), enableNotifications };
 }
+
+export const PERMISSION_PILLS = {
+  granted: { label: 'On', tone: 'success' },
+  denied: { label: 'Off', tone: 'warning' },
+  undetermined: { label: 'Not set up', tone: 'neutral' },
+};

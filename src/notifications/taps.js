@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { adapters } from '../adapters/registry';
 import { updateFeedItem } from '../api/activity';
-import { routes } from '../navigation/routes';
+import { openHref, routes } from '../navigation/routes';
 import { switchCompany, useSession } from '../stores/session';
 import { listMemberships } from './notificationCenter';
 
@@ -20,7 +20,7 @@ function followTap(tap, currentMemberId) {
   }
   usePendingTap.setState({ tap: null });
   if (!membership) return;
-  router.push(tap.href);
+  openHref(tap.href);
   // Without a connection the item stays unread on Home.
   if (tap.itemId) updateFeedItem(tap.itemId, { read: true }).catch(() => {});
 }

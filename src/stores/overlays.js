@@ -2,6 +2,7 @@ import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import { durations } from '../theme/tokens';
+import { hideSnackbar } from './snackbar';
 
 export const useOverlays = create(() => ({ overlays: [] }));
 
@@ -18,6 +19,8 @@ function updateOverlays(update) {
 export function showOverlay(Component, props) {
   // A focused field beneath the overlay would keep the keyboard and receive what is typed.
   Keyboard.dismiss();
+  // The snackbar is drawn above overlays, so that their own errors are visible.
+  hideSnackbar();
   return new Promise((resolve) => {
     const id = nextOverlayId++;
     function closeOverlay(result) {

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
-export const useSnackbar = create(() => ({ snackbar: null }));
+/** `footerHeight` is that of the focused screen's footer, which the snackbar stays above. */
+export const useSnackbar = create(() => ({ snackbar: null, footerHeight: 0 }));
 
 /** @param {{ label: string, onPress: () => void }} [action] */
 export function showSnackbar(message, action) {

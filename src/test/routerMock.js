@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 export const router = {
   back: jest.fn(),
+  canDismiss: () => false,
   canGoBack: () => true,
   dismissAll: jest.fn(),
   dismissTo: jest.fn(),

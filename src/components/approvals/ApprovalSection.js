@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 
 import { routes } from '../../navigation/routes';
+import { useOpenDocument } from '../documents/useOpenDocument';
 import { RowCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
-import { IconTile } from '../ui/Tiles';
+import { IconTile, ItemTile } from '../ui/Tiles';
 import { ApprovalCard } from './ApprovalCard';
 
 function ChangesNotice({ approval, lastDecidedVersion }) {
@@ -17,6 +18,21 @@ function ChangesNotice({ approval, lastDecidedVersion }) {
   );
 }
 
+function ReadDocumentRow({ document }) {
+  const openDocument = useOpenDocument(document.id);
+  return (
+    <RowCard>
+      <ListRow
+        hasChevron
+        leading={<ItemTile item={{ ...document, type: 'document' }} />}
+        onPress={openDocument}
+        subtitle={document.title}
+        title={`Read v${document.currentVersion}`}
+      />
+    </RowCard>
+  );
+}
+
 /**
  * The latest request of `document`, and the way to make the next one. Without `isProminent`, a
  * document that was never in approval shows nothing.
@@ -26,10 +42,9 @@ export function ApprovalSection({ document, approvals, isProminent }) {
   if (!approval && !isProminent) return null;
 
   const { lastDecidedVersion } = approvals;
+  const canDecide = approval?.allowedActions.includes('decide');
   const hasChangesToReview =
-    approval?.allowedActions.includes('decide') &&
-    lastDecidedVersion !== null &&
-    lastDecidedVersion < approval.versionNumber;
+    canDecide && lastDecidedVersion !== null && lastDecidedVersion < approval.versionNumber;
   const isCurrentVersionCovered =
     approval?.versionNumber === document.currentVersion &&
     ['pending', 'approved'].includes(approval.status);
@@ -55,6 +70,7 @@ export function ApprovalSection({ document, approvals, isProminent }) {
         </Notice>
       ) : null}
       {approval ? <ApprovalCard approval={approval} /> : null}
+      {canDecide && isProminent ? <ReadDocumentRow document={document} /> : null}
       {hasChangesToReview ? (
         <ChangesNotice approval={approval} lastDecidedVersion={lastDecidedVersion} />
       ) : null}

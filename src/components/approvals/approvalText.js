@@ -9,7 +9,7 @@ export const STATUS_PILLS = {
 
 export const DECISION_PILLS = {
   approve: { label: 'Approved', icon: 'check', tone: 'success' },
-  changes: { label: 'Asked for changes', icon: 'pencil-outline', tone: 'error' },
+  changes: { label: 'Requested changes', icon: 'pencil-outline', tone: 'error' },
 };
 
 export const CANCEL_REASONS = {

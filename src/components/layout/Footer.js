@@ -1,8 +1,10 @@
-import { Children } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { Children, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSnackbar } from '../../stores/snackbar';
 import { createStyles, spacing } from '../../theme';
 
 /** The bottom safe-area inset, which the open keyboard covers. */
@@ -15,7 +17,21 @@ export function useBottomInset() {
 export function Footer({ children, style }) {
   const styles = useStyles();
   const paddingBottom = Math.max(useBottomInset(), spacing.gutter);
-  return <View style={[styles.footer, { paddingBottom }, style]}>{children}</View>;
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      useSnackbar.setState({ footerHeight: height });
+      return () => useSnackbar.setState({ footerHeight: 0 });
+    }, [height]),
+  );
+  return (
+    <View
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom }, style]}
+    >
+      {children}
+    </View>
+  );
 }
 
 /** Buttons side by side at equal widths; they stack when large text does not fit. */

@@ -34,7 +34,7 @@ export function TabHeader({ title, subtitle, onBack, children }) {
   return (
     <View style={[styles.header, !onBack && styles.indented]}>
       {onBack ? <IconButton icon="arrow-left" label="Back" onPress={onBack} /> : null}
-      <HeaderText subtitle={subtitle} title={title} variant="title" />
+      <HeaderText subtitle={subtitle} title={title} variant={onBack ? 'heading' : 'title'} />
       {children}
       <Touchable
         aria-label="Profile"

@@ -16,8 +16,9 @@ export function SnackbarHost() {
   const styles = useStyles();
   const snackbar = useSnackbar((state) => state.snackbar);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  // Above the tab bar, and so also above a screen's footer.
-  const bottom = Math.max(useTabBarOffset(), keyboardHeight) + sizes.tabBar + spacing.gutter;
+  const footerHeight = useSnackbar((state) => state.footerHeight);
+  const tabBarTop = useTabBarOffset() + sizes.tabBar;
+  const bottom = Math.max(tabBarTop, keyboardHeight + footerHeight) + spacing.gutter;
 
   useEffect(() => {
     if (!snackbar) return undefined;

@@ -21,7 +21,7 @@ export function StepRow({ step, isCurrent }) {
       {hasPills ? (
         <PillRow>
           {isCurrent ? <Pill label="Current step" tone="accent" /> : null}
-          {step.needsAttachment ? <Pill icon="paperclip" label="Needs a file" /> : null}
+          {step.needsAttachment ? <Pill icon="paperclip" label="Needs an attachment" /> : null}
         </PillRow>
       ) : null}
     </ListRow>

@@ -8,7 +8,8 @@ export const isShareLive = (share) => share.status === 'active' || share.status 
 export const formatDeadline = (date) => `${formatDate(date)}, ${formatTime(date)}`;
 
 export function describeStatus({ status, maxOpeners }) {
-  const exhaustedLabel = maxOpeners === 1 ? 'Only opener used' : `All ${maxOpeners} openers used`;
+  const exhaustedLabel =
+    maxOpeners === 1 ? 'Opener limit reached' : `All ${maxOpeners} openers used`;
   return {
     active: { label: 'Active', tone: 'success' },
     exhausted: { label: exhaustedLabel, tone: 'warning' },

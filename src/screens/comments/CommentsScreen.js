@@ -1,4 +1,4 @@
-import { router, useRoute } from 'expo-router';
+import { useRoute } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { getApprovalsResource } from '../../api/approvals';
@@ -11,12 +11,12 @@ import { CommentList } from '../../components/comments/CommentList';
 import { StrandedComments } from '../../components/comments/StrandedComments';
 import { buildThreads } from '../../components/comments/threads';
 import { useQueuedComments } from '../../components/comments/useQueuedComments';
+import { useOpenDocument } from '../../components/documents/useOpenDocument';
 import { DetailHeader } from '../../components/layout/Headers';
 import { ResourceView } from '../../components/layout/ResourceView';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
-import { routes } from '../../navigation/routes';
 import { invalidateResources } from '../../stores/resources';
 import { useResource } from '../../stores/useResource';
 
@@ -42,6 +42,7 @@ export function CommentsScreen({ isApprovalProminent }) {
   const queuedComments = useQueuedComments(documentId);
   const [lastQueuedId, setLastQueuedId] = useState(null);
   const footerRef = useRef(null);
+  const openDocument = useOpenDocument(documentId);
 
   const isHidden = comments.error?.status === 403;
   const document = isHidden ? undefined : documentResource.data;
@@ -60,11 +61,7 @@ export function CommentsScreen({ isApprovalProminent }) {
   const header = (
     <DetailHeader subtitle={document?.title} title={isApprovalProminent ? 'Approval' : 'Comments'}>
       {document ? (
-        <IconButton
-          icon="file-document-outline"
-          label="Open document"
-          onPress={() => router.dismissTo(routes.document(documentId))}
-        />
+        <IconButton icon="file-document-outline" label="Open document" onPress={openDocument} />
       ) : null}
       {document && approval ? <ApprovalMenuButton approval={approval} document={document} /> : null}
     </DetailHeader>

@@ -40,7 +40,7 @@ export function FolderEmptyState({ folder }) {
     >
       {folder.isRoot && isAdmin ? (
         <Button
-          label="Invite colleagues"
+          label="Invite staff"
           onPress={() => router.push(routes.inviteStaff())}
           variant="text"
         />

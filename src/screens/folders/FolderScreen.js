@@ -14,17 +14,26 @@ import { useMembership } from '../../stores/session';
 import { useUploads } from '../../stores/uploads';
 import { useResource } from '../../stores/useResource';
 import { FolderEmptyState } from './FolderEmptyState';
-import { createSearchAction, showCreateMenu, showFolderMenu } from './folderMenus';
+import {
+  createSearchAction,
+  isSelectable,
+  openParent,
+  showCreateMenu,
+  showFolderMenu,
+} from './folderMenus';
 import { FolderToolbar } from './FolderToolbar';
 import { ItemRow } from './ItemRow';
 import { SelectionHeader } from './SelectionHeader';
 import { SharingNotice } from './SharingNotice';
 import { UploadRow } from './UploadRow';
 
-function FolderHeader({ folder, fallbackTitle, onSelect }) {
+function FolderHeader({ folder, isRoot, onSelect }) {
   const isStaff = useMembership().kind === 'staff';
   return (
-    <TabHeader title={folder?.name ?? fallbackTitle}>
+    <TabHeader
+      onBack={isRoot ? undefined : () => openParent(folder)}
+      title={folder?.name ?? (isRoot ? 'Documents' : '')}
+    >
       {folder ? (
         <IconButton
           icon="dots-vertical"
@@ -57,7 +66,7 @@ export function FolderScreen() {
 
   function showMenu(item) {
     const extraActions = [
-      {
+      isSelectable(item) && {
         label: 'Select',
         icon: 'checkbox-marked-circle-outline',
         onPress: () => setSelectedIds([item.id]),
@@ -84,8 +93,8 @@ export function FolderScreen() {
       <SelectionHeader folder={folder} selectedIds={selectedIds} setSelectedIds={setSelectedIds} />
     ) : (
       <FolderHeader
-        fallbackTitle={folderId === rootFolderId ? 'Documents' : ''}
         folder={folder}
+        isRoot={folderId === rootFolderId}
         onSelect={() => setSelectedIds([])}
       />
     );

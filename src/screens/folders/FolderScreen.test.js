@@ -102,3 +102,27 @@ it('creates no document for a cancelled upload', async () => {
   await act(async () => finishUpload({ ref: 'ref' }));
   expect(findRequests('POST /documents')).toEqual([]);
 });
+
+it('hides the snackbar when a sheet opens', async () => {
+  mockRequest('DELETE /documents/prices', null);
+  renderFolder();
+  await pressButton('More for Price list');
+  await pressButton('Delete');
+  await screen.findByText(/to the trash/);
+  await pressButton('Add');
+  expect(screen.queryByText(/to the trash/)).toBeNull();
+});
+
+it('offers no selection where nothing can be moved or deleted', async () => {
+  renderFolder({ items: [{ ...PRICE_LIST, allowedActions: ['follow'] }] });
+  await pressButton('Folder options');
+  await screen.findByRole('button', { name: 'Trash' });
+  expect(screen.queryByRole('button', { name: 'Select items' })).toBeNull();
+});
+
+it('offers no document to link in an empty folder', async () => {
+  renderFolder({ allowedActions: ['upload', 'link'], items: [] });
+  await pressButton('Add');
+  await screen.findByRole('button', { name: 'Upload file' });
+  expect(screen.queryByRole('button', { name: 'Link document' })).toBeNull();
+});

@@ -10,6 +10,9 @@ import { formatShortMoment } from '../../formatting/dates';
 import { APPROVAL_STATUSES, formatCount, joinDetails, ROLE_LABELS } from '../../formatting/text';
 
 const MAX_COUNTED_ITEMS = 1000;
+const NO_BREAK_SPACE = '\u00a0';
+// A wrapped line never starts with the dot.
+const SEPARATOR = `${NO_BREAK_SPACE}· `;
 
 function describeFolder({ itemCount, isShared, partnerCount, collectMode }) {
   const countText =
@@ -34,11 +37,14 @@ function DocumentDetails({ document }) {
       ) : (
         `v${currentVersion}`
       )}
-      {hasChanged && approval ? null : ` · ${formatShortMoment(document.updatedAt)}`}
-      {approval ? ' · ' : null}
-      {approval ? <Text color={approval.tone}>{approval.label}</Text> : null}
+      {SEPARATOR}
+      {approval ? (
+        <Text color={approval.tone}>{approval.label}</Text>
+      ) : (
+        formatShortMoment(document.updatedAt)
+      )}
       {activeShareCount > 0
-        ? ` · ${formatCount(activeShareCount, 'share').replace(' ', '\u00a0')}`
+        ? SEPARATOR + formatCount(activeShareCount, 'share').replace(' ', NO_BREAK_SPACE)
         : null}
     </>
   );
@@ -50,7 +56,7 @@ export function ItemRow({ item, isSelected, onPress, onShowMenu }) {
   const subtitle = (
     <>
       {item.type === 'folder' ? describeFolder(item) : <DocumentDetails document={item} />}
-      {item.isFollowing ? ' · ' : null}
+      {item.isFollowing ? NO_BREAK_SPACE.repeat(2) : null}
       {item.isFollowing ? <Icon name="bell-outline" size={13} /> : null}
     </>
   );

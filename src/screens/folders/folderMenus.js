@@ -6,8 +6,18 @@ import { showItemMenu } from '../../components/items/itemMenu';
 import { showActionSheet } from '../../components/overlays/ActionSheet';
 import { promptForText } from '../../components/overlays/TextPromptSheet';
 import { requireOnline } from '../../hooks/useAction';
-import { goBack, routes } from '../../navigation/routes';
+import { routes } from '../../navigation/routes';
 import { enqueueUploads } from '../../stores/uploads';
+
+/** `folder` is undefined until it has loaded. */
+export function openParent(folder) {
+  const parent = folder?.path.at(-1);
+  router.dismissTo(parent ? routes.folder(parent.id) : routes.documents());
+}
+
+/** A selection can only be moved or deleted. */
+export const isSelectable = ({ allowedActions }) =>
+  allowedActions.includes('move') || allowedActions.includes('delete');
 
 export function showCreateMenu(folder) {
   if (!requireOnline()) return;
@@ -44,11 +54,12 @@ export function showCreateMenu(folder) {
         icon: 'file-document-edit-outline',
         onPress: () => router.push(routes.newDocument(folder.id)),
       },
-      isAllowed('link') && {
-        label: 'Link document',
-        icon: 'link-box-outline',
-        onPress: () => router.push(routes.linkDocuments(folder.id)),
-      },
+      isAllowed('link') &&
+        folder.items.length > 0 && {
+          label: 'Link document',
+          icon: 'link-box-outline',
+          onPress: () => router.push(routes.linkDocuments(folder.id)),
+        },
     ],
   });
 }
@@ -63,7 +74,7 @@ export const createSearchAction = (folderId, folderName) => ({
 export function showFolderMenu(folder, { isStaff, onSelect }) {
   const extraActions = [
     !folder.isRoot && createSearchAction(folder.id, folder.name),
-    folder.items.length > 0 && {
+    folder.items.some(isSelectable) && {
       label: 'Select items',
       icon: 'checkbox-marked-circle-outline',
       onPress: onSelect,
@@ -82,6 +93,6 @@ export function showFolderMenu(folder, { isStaff, onSelect }) {
   ];
   showItemMenu(
     { ...folder, type: 'folder', title: folder.name },
-    { extraActions, folderId: folder.path.at(-1)?.id, onDeleted: goBack },
+    { extraActions, folderId: folder.path.at(-1)?.id, onDeleted: () => openParent(folder) },
   );
 }

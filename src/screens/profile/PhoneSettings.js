@@ -11,7 +11,7 @@ import { Text } from '../../components/ui/Text';
 import { formatBytes, formatCount, joinDetails } from '../../formatting/text';
 import { showError, useAction } from '../../hooks/useAction';
 import { routes } from '../../navigation/routes';
-import { usePushPermission } from '../../notifications/permission';
+import { PERMISSION_PILLS, usePushPermission } from '../../notifications/permission';
 import { measureCache } from '../../offline/cacheSize';
 import { updatePreferences, usePreferences } from '../../stores/preferences';
 
@@ -20,12 +20,6 @@ const THEME_OPTIONS = [
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
 ];
-
-const PERMISSION_PILLS = {
-  granted: { label: 'On', tone: 'success' },
-  denied: { label: 'Off', tone: 'warning' },
-  undetermined: { label: 'Not set up', tone: 'neutral' },
-};
 
 export function PushHint() {
   const { status, enableNotifications } = usePushPermission();

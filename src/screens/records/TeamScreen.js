@@ -80,7 +80,7 @@ function groupReports(reports) {
 export function TeamScreen() {
   const team = useResource(getTeamResource());
   return (
-    <Screen header={<DetailHeader subtitle="Your reports and their runs" title="Team" />}>
+    <Screen header={<DetailHeader subtitle="Your reports and their runs" title="My team" />}>
       <ResourceView resource={team}>
         {({ items }) => (
           <CardList

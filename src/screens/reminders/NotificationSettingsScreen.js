@@ -19,7 +19,7 @@ import { Text } from '../../components/ui/Text';
 import { IconTile } from '../../components/ui/Tiles';
 import { getPhoneTimeZone } from '../../formatting/dates';
 import { requireOnline, showError } from '../../hooks/useAction';
-import { usePushPermission } from '../../notifications/permission';
+import { PERMISSION_PILLS, usePushPermission } from '../../notifications/permission';
 import { createQueue } from '../../notifications/queue';
 import { saveOptimistically } from '../../stores/optimisticChange';
 import { showOverlay } from '../../stores/overlays';
@@ -57,7 +57,7 @@ function PermissionRow() {
   const isGranted = status === 'granted';
   return (
     <ListRow
-      accessory={<Pill label={isGranted ? 'On' : 'Off'} tone={isGranted ? 'success' : 'warning'} />}
+      accessory={status ? <Pill {...PERMISSION_PILLS[status]} /> : null}
       hasChevron
       leading={<IconTile icon={isGranted ? 'bell-ring-outline' : 'bell-off-outline'} />}
       onPress={enableNotifications}

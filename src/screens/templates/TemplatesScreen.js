@@ -32,7 +32,7 @@ function RecordLinks({ hasTeam }) {
       {hasTeam ? (
         <Button
           icon="account-group-outline"
-          label="Team"
+          label="My team"
           onPress={() => router.push(routes.team())}
           variant="soft"
         />

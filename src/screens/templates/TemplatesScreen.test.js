@@ -25,7 +25,7 @@ it('offers no way to create to a member who cannot', async () => {
 
 it('opens the team view for a superior', async () => {
   openTab({ hasTeam: true });
-  await pressButton('Team');
+  await pressButton('My team');
   expect(router.push).toHaveBeenCalledWith('/team');
 });
 

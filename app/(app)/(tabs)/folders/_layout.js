@@ -1,3 +1,3 @@
-export { StackLayout as default } from '../../../../src/navigation/StackLayout';
+export { FoldersLayout as default } from '../../../../src/navigation/FoldersLayout';
 
 export const unstable_settings = { anchor: 'index' };
