@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sheaf.jobs.definitions import JobHandler, PeriodicTask
 from sheaf.runtime import Runtime
+from sheaf.services.search.folder_moves import FOLDER_MATCHING_JOB, update_folder_matches
 from sheaf.services.search.match_tracking import MATCHING_JOB, update_matches
 from sheaf.services.search.paging import delete_expired_pages
 
@@ -14,10 +15,17 @@ async def match_saved_searches(runtime: Runtime, payload: dict[str, Any]) -> Non
         await update_matches(session, UUID(payload["document_id"]), actor_id)
 
 
+async def match_moved_folder(runtime: Runtime, payload: dict[str, Any]) -> None:
+    await update_folder_matches(runtime, UUID(payload["folder_id"]), UUID(payload["actor_id"]))
+
+
 async def delete_expired_search_pages(runtime: Runtime) -> None:
     async with runtime.sessions.begin() as session:
         await delete_expired_pages(session)
 
 
-HANDLERS = [JobHandler(MATCHING_JOB, match_saved_searches)]
+HANDLERS = [
+    JobHandler(MATCHING_JOB, match_saved_searches),
+    JobHandler(FOLDER_MATCHING_JOB, match_moved_folder),
+]
 PERIODIC_TASKS = [PeriodicTask(delete_expired_search_pages, timedelta(hours=1))]

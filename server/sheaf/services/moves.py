@@ -14,6 +14,7 @@ from sheaf.services.grant_chains import reconcile_grants
 from sheaf.services.items import Item, get_item_with_role, list_people
 from sheaf.services.locks import lock_company
 from sheaf.services.search import enqueue_matching
+from sheaf.services.search.folder_moves import enqueue_folder_matching
 
 
 async def relocate_item(
@@ -22,6 +23,7 @@ async def relocate_item(
     """Put `item` in the destination; return the ids of the members who lose grants by it."""
     destination = await get_folder_access(session, member, destination_id, "create_folder")
     if isinstance(item, Folder):
+        await enqueue_folder_matching(session, item, destination_id, member.id)
         await set_parent(session, item, destination.folder)
     else:
         item.folder_id = destination_id

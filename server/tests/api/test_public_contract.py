@@ -62,6 +62,7 @@ async def test_emailed_code_gives_a_token(runtime, client):
         ),
         ("/documents/{document}/comments", "items nextCursor"),
         ("/search?q=lease&filters=mine,followed", "items totalCount correctedQuery nextCursor"),
+        ("/search?q=lease&filters=&type=&updatedFrom=&updatedTo=&folderId=", "items totalCount"),
         ("/follow-rules?cursor=&limit=100", "items nextCursor"),
         ("/activity", "items unreadCount nextCursor"),
         ("/shares/{share}", "id token url status openerCount confirmCount events"),

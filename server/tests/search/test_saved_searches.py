@@ -178,3 +178,14 @@ async def test_deleting_a_search_deletes_its_follow_rule(liam):
 async def test_search_of_a_colleague_cannot_be_deleted(owner, liam):
     saved_search = await follow_search(liam)
     assert (await owner.delete(f"/saved-searches/{saved_search['id']}")).status_code == 403
+
+
+async def test_folder_moved_into_the_searched_folder_is_reported(
+    owner, liam, folder, count_matches
+):
+    archive = await owner.create_folder("Archive")
+    await owner.create_document("Termination notice", folder=archive)
+    await follow_search(liam, folderId=folder["id"])
+    await count_matches()
+    await owner.post_json(f"/folders/{archive['id']}/move", destinationId=folder["id"])
+    assert await count_matches() == (1, 1)
