@@ -99,7 +99,9 @@ class Sandbox:
     ) -> Result:
         """Calls a module-level function, raising UnreadableFileError if the file cannot be read."""
         loop = asyncio.get_running_loop()
-        return await loop.run_in_executor(self._executor, self._send, (function, args, kwargs))
+        return await loop.run_in_executor(
+            self._executor, self._send_request, (function, args, kwargs)
+        )
 
     def _send_request(self, request: object) -> Any:
         child: SandboxProcess | None = getattr(self._thread_state, "child", None)
