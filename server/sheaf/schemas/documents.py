@@ -10,6 +10,7 @@ from sheaf.models.files import ProcessingStatus
 from sheaf.models.grants import Action, Role
 from sheaf.schemas.common import PathSegment, Person, PositiveInteger, RequestSchema, Schema, Title
 from sheaf.schemas.files import FileSummary
+from sheaf.schemas.previews import Preview
 from sheaf.schemas.review_summary import ReviewSummary
 
 ChangeNote = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200)]
@@ -63,4 +64,6 @@ class DocumentDetail(Schema):
     updated_at: datetime
     content_html: str | None
     file: FileSummary | None
+    # What `GET /files/{ref}/preview` returns, so that a file opens without waiting for that.
+    preview: Preview | None
     processing_status: ProcessingStatus

@@ -14,6 +14,7 @@ from sheaf.services.access import get_document_actions, get_grantable_roles, get
 from sheaf.services.item_rows import select_document_rows
 from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 from sheaf.services.participants import describe_participant
+from sheaf.services.previews import describe_preview
 from sheaf.services.review_summary import get_review_summary
 from sheaf.settings import Settings
 
@@ -65,5 +66,6 @@ async def get_document(
         updated_at=document.updated_at,
         content_html=row.content_html,
         file=FileSummary.from_file(file) if file else None,
+        preview=describe_preview(file) if file else None,
         processing_status=file.processing_status if file else "done",
     )

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, literal, or_, select, union_all, update
+from sqlalchemy import ColumnElement, Uuid, delete, func, literal, or_, select, union_all, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.models.documents import Document
@@ -147,7 +147,7 @@ async def load_member_grant_graph(
     session: AsyncSession, member_id: UUID, owner_id: UUID
 ) -> GrantGraph:
     """Load the grants that can depend on the member's, and every grant that can support those."""
-    grantees = select(literal(member_id).label("id")).cte(recursive=True)
+    grantees = select(literal(member_id, Uuid).label("id")).cte(recursive=True)
     grantees = grantees.union(select(Grant.member_id).where(Grant.granted_by_id == grantees.c.id))
     holders = select(grantees.c.id).cte(recursive=True)
     holders = holders.union(select(Grant.granted_by_id).where(Grant.member_id == holders.c.id))

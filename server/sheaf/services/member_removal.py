@@ -15,7 +15,7 @@ from sheaf.schemas.members import RemovalImpact
 from sheaf.services.access import require_admin
 from sheaf.services.access_changes import apply_access_loss
 from sheaf.services.events import publish_change, publish_member_removed
-from sheaf.services.grant_chains import load_grant_graph, reconcile_grants
+from sheaf.services.grant_chains import load_grant_graph, load_member_grant_graph, reconcile_grants
 from sheaf.services.items import list_people
 from sheaf.services.members import get_current_member, lock_membership
 from sheaf.services.shares import is_share_live
@@ -50,8 +50,7 @@ async def get_removal_impact(
     session: AsyncSession, actor: Member, member_id: UUID
 ) -> RemovalImpact:
     member = await _get_removable_member(session, actor, member_id)
-    root_folder = await session.get_one(Folder, actor.company.root_folder_id)
-    graph = await load_grant_graph(session, root_folder)
+    graph = await load_member_grant_graph(session, member.id, actor.company.owner_id)
     changes = graph.plan_reconciliation(
         {node.id: None for node in graph.nodes.values() if node.member_id == member.id}
     )

@@ -57,6 +57,7 @@ export function DocumentContent({
       activeMatchIndex={activeIndex}
       file={version.file}
       initialPage={initialPage}
+      initialPreview={version.preview}
       key={version.file.ref}
       onActiveMatchChange={find.setActiveIndex}
       onOpenFile={openFile}

@@ -28,13 +28,14 @@ import { createStyles, spacing } from '../../theme';
 
 /** The fields of a document that describe its current version, in the shape of any other version. */
 function getCurrentVersion(document) {
-  const { contentHtml, file, documentType, approvalStatus } = document;
+  const { contentHtml, file, preview, documentType, approvalStatus } = document;
   return {
     number: document.currentVersion,
     author: document.updatedBy,
     createdAt: document.updatedAt,
     contentHtml,
     file,
+    preview,
     documentType,
     approvalStatus,
   };
