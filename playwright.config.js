@@ -19,7 +19,12 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: './e2e', testIgnore: ['screenshots/**', 'benchmarks/**'], testMatch: '*.spec.js' },
+    {
+      name: 'e2e',
+      testDir: './e2e',
+      testIgnore: ['screenshots/**', 'benchmarks/**'],
+      testMatch: '*.spec.js',
+    },
     { name: 'benchmarks', testDir: './e2e/benchmarks', timeout: 300_000 },
     { name: 'demo', testDir: './e2e/support', testMatch: 'demo.setup.js' },
     { name: 'screenshots', testDir: './e2e/screenshots', dependencies: ['demo'], timeout: 300_000 },

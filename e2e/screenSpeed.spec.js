@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { expect, findText, test } from './support/fixtures';
 import {
   createScreenData,
   findSpinners,
@@ -6,6 +6,7 @@ import {
   openStartScreen,
 } from './support/mainScreens';
 import { getApiUrl } from './support/server';
+import { buildPdf } from './support/shares';
 
 /** From now on, an API request gets no answer until the test continues its route. */
 async function holdRequests(page) {
@@ -14,18 +15,21 @@ async function holdRequests(page) {
   return heldRoutes;
 }
 
-const waitForIdle = (page) => page.evaluate(() => new Promise(requestIdleCallback));
+/** Answers the requests that the click itself causes, and none that follow from their answers. */
+async function clickWithOneRoundTrip(page, opener) {
+  const heldRoutes = await holdRequests(page);
+  await opener.click();
+  await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  await Promise.all(heldRoutes.map((route) => route.continue()));
+}
 
 for (const screen of MAIN_SCREENS) {
   test(`${screen.name} opens with one round trip`, async ({ owner, openApp }) => {
     const page = await openStartScreen(openApp, owner, screen, await createScreenData(owner));
-    const heldRoutes = await holdRequests(page);
     await expect(screen.findContent(page)).toBeHidden();
 
-    await screen.findOpener(page).click();
-    await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
-    await waitForIdle(page);
-    await Promise.all(heldRoutes.map((route) => route.continue()));
+    await clickWithOneRoundTrip(page, screen.findOpener(page));
 
     await expect(screen.findContent(page)).toBeVisible();
     await expect(findSpinners(page)).toHaveCount(0);
@@ -49,3 +53,15 @@ for (const screen of MAIN_SCREENS) {
     expect(failedUrls).toEqual([]);
   });
 }
+
+test('a PDF lays out its pages after one round trip', async ({ owner, openApp }) => {
+  const document = await owner.uploadDocument('Terms.pdf', buildPdf(2));
+  const getStatus = async () => (await owner.get(`/documents/${document.id}`)).processingStatus;
+  await expect.poll(getStatus).toBe('done');
+  const page = await openApp(owner, '/folders');
+  await expect(findText(page, 'Terms.pdf')).toBeVisible();
+
+  await clickWithOneRoundTrip(page, findText(page, 'Terms.pdf'));
+
+  await expect(page.getByLabel('Page 1 of 2')).toBeVisible();
+});

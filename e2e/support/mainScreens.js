@@ -60,12 +60,15 @@ export const MAIN_SCREENS = [
   describeTab('Search', 'warranty'),
   describeTab('Reminders', /^All \d/),
   describeTab('Templates', 'Supplier onboarding'),
-  describeScreen(
-    'Folder',
-    () => '/folders',
-    findFirstText('Contracts'),
-    findFirstText('Office lease'),
-  ),
+  {
+    ...describeScreen(
+      'Folder',
+      () => '/folders',
+      findFirstText('Contracts'),
+      findFirstText('Office lease'),
+    ),
+    findCloser: (page) => page.getByRole('link', { name: 'Documents' }),
+  },
   describeScreen('Document', getFolderHref, findFirstText('Office lease'), (page) =>
     findReader(page).getByText('Rent is due monthly'),
   ),

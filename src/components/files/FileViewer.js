@@ -14,12 +14,13 @@ import { VideoViewer } from './VideoViewer';
  * Shows a file as page images, text or video, or says why it has no preview. `textView` is the
  * element that shows the file's text, with its own find. For page images, `query` is marked,
  * `activeMatchIndex` is scrolled to, and `initialPage` is where the viewer opens.
+ * `initialPreview` is shown until the preview has been fetched.
  */
-export function FileViewer({ onOpenFile, ...props }) {
+export function FileViewer({ initialPreview, onOpenFile, ...props }) {
   const styles = useStyles();
   const { file, query, textView, onMatchCountChange } = props;
   const resource = useResource(getPreviewResource(file.ref));
-  const preview = resource.data;
+  const preview = resource.data ?? initialPreview;
   const showsText = preview?.kind === 'text' || (preview?.kind === 'none' && preview.hasText);
   const hasNothingToFind = Boolean(preview) && preview.kind !== 'pages' && !showsText;
 
