@@ -7,6 +7,7 @@ import { isPinned, loadPins, unpinDocuments } from './pins';
 import { getFileRef, listNamedItemIds, redactResponse } from './resourceItems';
 import { deleteStoredResources, readStoredResource } from './resourceStorage';
 import { buildItemDeletion, buildItemUpdate } from './search/itemIndex';
+import { listDraftedItemIds, strandDrafts } from './strandedDrafts';
 import { getTemporaryDirectory } from './temporaryDownload';
 
 async function selectValues(sql, parameters) {
@@ -30,8 +31,9 @@ async function listCachedIds(scope) {
   const entries = isCurrentScope(scope) ? [...useResources.getState().entries] : [];
   const loadedIds = entries.flatMap(([key, { data }]) => (data ? listNamedItemIds(key, data) : []));
   const pinnedIds = (await loadPins(scope)).map((pin) => pin.id);
+  const draftedIds = await listDraftedItemIds(scope);
   return {
-    itemIds: removeDuplicates([...storedIds, ...loadedIds, ...pinnedIds]),
+    itemIds: removeDuplicates([...storedIds, ...loadedIds, ...pinnedIds, ...draftedIds]),
     fileRefs: removeDuplicates(fileKeys.map(getFileRef)),
   };
 }
@@ -76,6 +78,7 @@ async function evictRevoked(scope, itemIds, fileRefs) {
   await deleteStoredResources(scope, revokedKeys);
   await adapters.database.runStatements(buildItemDeletion(scope, itemIds));
   for (const ref of fileRefs) await deleteCachedFiles(scope, ref);
+  await strandDrafts(scope, revokedIds);
   if (itemIds.some((id) => isPinned(scope, id))) await unpinDocuments(scope, itemIds);
   // The last file that was handed to another app can be one of the revoked ones.
   await adapters.fileSystem.deleteDirectory(getTemporaryDirectory(scope));

@@ -46,9 +46,9 @@ function ConflictDialog({ onClose }) {
 
 export const confirmReopening = () => showOverlay(ConflictDialog);
 
-function ConflictingDraftSheet({ draft, onClose }) {
+function DraftSheet({ html, subtitle, onClose }) {
   async function copyAndClose() {
-    await copyRichText(draft.html);
+    await copyRichText(html);
     onClose();
   }
   async function discardAndClose() {
@@ -61,16 +61,11 @@ function ConflictingDraftSheet({ draft, onClose }) {
     </ButtonRow>
   );
   return (
-    <Sheet
-      footer={footer}
-      isFullHeight
-      subtitle={`Your unsaved changes to v${draft.baseVersion}`}
-      title="Your draft"
-    >
-      <RichTextView html={draft.html} />
+    <Sheet footer={footer} isFullHeight subtitle={subtitle} title="Your draft">
+      <RichTextView html={html} />
     </Sheet>
   );
 }
 
 /** Resolves to "discard" if the user no longer needs the draft. */
-export const showConflictingDraft = (draft) => showOverlay(ConflictingDraftSheet, { draft });
+export const showDraft = (html, subtitle) => showOverlay(DraftSheet, { html, subtitle });

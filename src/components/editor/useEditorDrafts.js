@@ -10,8 +10,8 @@ const getDraftName = (documentId) => `document/${documentId}`;
 
 /**
  * A member's unsaved text for one document. `working` is the text in the editor, and `conflicting`
- * lists the texts that a newer version displaced. Each is `{ id, html, baseVersion }`. They are
- * one stored value, so that moving a text from one to the other cannot lose it.
+ * lists the texts that a newer version displaced. Each is `{ id, html, baseVersion, baseHtml }`.
+ * They are one stored value, so that moving a text from one to the other cannot lose it.
  */
 export function useEditorDrafts(documentId) {
   const { draft, setDraft, discardDraft } = useDraft(getDraftName(documentId));
@@ -27,8 +27,8 @@ export function useEditorDrafts(documentId) {
     working,
     conflicting,
     // `id` becomes the version's id: resending the same text is one save, and other text is not.
-    setWorking: (html, baseVersion) =>
-      storeDrafts({ working: { id: randomUUID(), html, baseVersion } }),
+    setWorking: (html, { baseVersion, baseHtml }) =>
+      storeDrafts({ working: { id: randomUUID(), html, baseVersion, baseHtml } }),
     discardWorking: () => storeDrafts({ working: null }),
     markWorkingConflicting: () =>
       storeDrafts({ working: null, conflicting: [...conflicting, working] }),

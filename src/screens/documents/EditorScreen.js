@@ -8,7 +8,7 @@ import {
   askHowToLeave,
   confirmReopening,
   copyRichText,
-  showConflictingDraft,
+  showDraft,
 } from '../../components/editor/draftOverlays';
 import { EditorLayout } from '../../components/editor/EditorLayout';
 import { useEditorDrafts } from '../../components/editor/useEditorDrafts';
@@ -27,7 +27,11 @@ import { useResource } from '../../stores/useResource';
 
 function DocumentEditor({ document, drafts }) {
   const { working } = drafts;
-  const latestContent = { html: document.contentHtml, baseVersion: document.currentVersion };
+  const latestContent = {
+    html: document.contentHtml,
+    baseHtml: document.contentHtml,
+    baseVersion: document.currentVersion,
+  };
   // What was last loaded into the page. Without unsaved text, it follows the latest version.
   const [content, setContent] = useState(working ? { ...working, isDraft: true } : latestContent);
   if (!working && content.baseVersion !== document.currentVersion) setContent(latestContent);
@@ -79,7 +83,7 @@ function DocumentEditor({ document, drafts }) {
   }
 
   async function viewConflictingDraft(draft) {
-    const choice = await showConflictingDraft(draft);
+    const choice = await showDraft(draft.html, `Your unsaved changes to v${draft.baseVersion}`);
     if (choice === 'discard') await draftsRef.current.discardConflicting(draft.id);
   }
 
@@ -88,7 +92,7 @@ function DocumentEditor({ document, drafts }) {
     <EditorLayout
       canSave={Boolean(working)}
       content={content}
-      onChange={(html) => drafts.setWorking(html, content.baseVersion)}
+      onChange={(html) => drafts.setWorking(html, content)}
       onSave={saveDraft}
       subtitle={document.title}
       title="Edit"

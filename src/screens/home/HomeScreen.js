@@ -18,6 +18,7 @@ import { useMembership } from '../../stores/session';
 import { useResource } from '../../stores/useResource';
 import { readAllItems } from './feedActions';
 import { FeedRow } from './FeedRow';
+import { StrandedDraftNotices } from './StrandedDraftNotices';
 import { WaitingCard } from './WaitingCard';
 
 const FILTERS = [
@@ -104,6 +105,7 @@ export function HomeScreen() {
   );
   const listHeader = (
     <>
+      <StrandedDraftNotices />
       {isWaiting ? <WaitingCard waiting={waiting.data} /> : null}
       {hasFilters ? (
         <FilterChips
