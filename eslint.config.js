@@ -53,6 +53,20 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['src/**'],
+    // errors.js holds a message that the specification spells with straight apostrophes.
+    ignores: ['src/api/errors.js', 'src/test/**', '**/*.test.js'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "Literal[value=/[a-z]'[a-z]/i], TemplateElement[value.raw=/[a-z]'[a-z]/i]",
+          message: 'Use the typographic apostrophe (’) in text that users see.',
+        },
+      ],
+    },
+  },
   { files: ['**/*.test.js', 'src/test/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.config.js', '.ci/**', 'scripts/**', 'e2e/**', 'src/test/**', '**/*.test.js'],

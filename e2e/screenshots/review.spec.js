@@ -3,7 +3,7 @@ import { captureScreen, loadDemo } from '../support/gallery';
 import { sendComment, test } from '../support/review';
 
 const SUGGESTION = {
-  body: "Finance can't go above 40 for this supplier.",
+  body: 'Finance can’t go above 40 for this supplier.',
   anchorText: '45 days after delivery',
   suggestedText: '40 days after delivery',
 };

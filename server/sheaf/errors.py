@@ -23,13 +23,13 @@ class NoAccessError(ForbiddenError):
     """The one answer for hidden, trashed and unknown ids, so that they cannot be told apart."""
 
     def __init__(self) -> None:
-        super().__init__("no_access", "This item doesn't exist, or you don't have access to it.")
+        super().__init__("no_access", "This item doesn’t exist, or you don’t have access to it.")
 
 
 class NotAllowedError(ForbiddenError):
     """The member can open the item, but may not perform the action."""
 
-    def __init__(self, message: str = "Your role doesn't allow this.") -> None:
+    def __init__(self, message: str = "Your role doesn’t allow this.") -> None:
         super().__init__("not_allowed", message)
 
 

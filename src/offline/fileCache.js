@@ -60,11 +60,11 @@ export async function deleteCachedFiles(scope, ref) {
 }
 
 async function downloadEntry(scope, entry, path) {
-  if (!useConnection.getState().isOnline) throw new ApiError('offline', "You're offline.");
+  if (!useConnection.getState().isOnline) throw new ApiError('offline', 'You’re offline.');
   if (scope !== getScope()) throw new ApiError('cancelled', 'Cancelled');
   const { uri, headers } = getAuthorizedSource(entry.apiPath);
   const file = await adapters.fileSystem.downloadFile(uri, path, { headers }).catch(() => {
-    throw new ApiError('download_failed', "Couldn't download the file. Check your connection.");
+    throw new ApiError('download_failed', 'Couldn’t download the file. Check your connection.');
   });
   // After a sign-out, the download would otherwise outlive the erased cache.
   if (getScope() === null) {

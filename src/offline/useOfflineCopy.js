@@ -18,7 +18,7 @@ export function useOfflineCopy(document) {
   useEffect(() => void saveCopy(), [id, currentVersion, processingStatus, isOnline]);
 
   async function keepOffline() {
-    showSnackbar(isOnline ? 'Saving to this phone…' : "It will be saved when you're back online");
+    showSnackbar(isOnline ? 'Saving to this phone…' : 'It will be saved when you’re back online');
     try {
       await pinDocument(memberId, id);
       showSnackbar(`${document.title} is kept offline`);

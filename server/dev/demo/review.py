@@ -31,7 +31,7 @@ async def add_supply_agreement_review(demo: Demo) -> None:
             demo, "priya", title, question, anchorText="Antwerp warehouse", versionNumber=4
         )
     with demo.travel_back(days=3.9):
-        answer = "We don't. It says Rotterdam now."
+        answer = "We don’t. It says Rotterdam now."
         await add_comment(demo, "liam", title, answer, parentId=resolved["id"], versionNumber=5)
         path = f"/comments/{resolved['id']}/resolution"
         parse_response(await demo.people["liam"].put(path, resolution="resolved"))
@@ -42,7 +42,7 @@ async def add_supply_agreement_review(demo: Demo) -> None:
             demo,
             "liam",
             title,
-            "Finance can't go above 40 for this supplier.",
+            "Finance can’t go above 40 for this supplier.",
             anchorText="45 days after delivery",
             suggestedText="40 days after delivery",
         )

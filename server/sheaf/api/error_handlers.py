@@ -67,7 +67,7 @@ def register_error_handlers(app: FastAPI) -> None:
             raise error
         logger.error("dependency_unavailable", error=type(error).__name__)
         if isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT):
-            message = "The server's storage is full, so nothing was saved. Tell your administrator."
+            message = "The server’s storage is full, so nothing was saved. Tell your administrator."
             return build_error_response(507, "storage_full", message)
         return build_error_response(503, "unavailable", UNAVAILABLE_MESSAGE, {"Retry-After": "5"})
 

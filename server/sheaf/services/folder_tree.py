@@ -88,7 +88,7 @@ async def insert_folder(session: AsyncSession, folder: Folder) -> None:
 
 async def set_parent(session: AsyncSession, folder: Folder, parent: Folder) -> None:
     if await session.get(FolderAncestor, (parent.id, folder.id)) is not None:
-        raise InvalidInputError("move_into_itself", "A folder can't be moved into itself.")
+        raise InvalidInputError("move_into_itself", "A folder can’t be moved into itself.")
     subtree_ids = select_subtree_ids(folder.id)
     await session.execute(
         delete(FolderAncestor).where(

@@ -36,17 +36,17 @@ def _get_change_refusal(
     graph: GrantGraph, grant: Grant, actor: Member, actor_role: Role
 ) -> str | None:
     if grant.member_id == graph.owner_node.member_id:
-        return "The Owner's access can't be changed."
+        return "The Owner’s access can’t be changed."
     if grant.granted_by_id != actor.id and actor_role != "manage":
         return "Only the person who gave this access, or a manager, can change it."
     if graph.supports_access_of(grant.id, actor.id):
-        return "You can't change a grant that your own access comes from."
+        return "You can’t change a grant that your own access comes from."
     return None
 
 
 def _check_role(item: Item, grantee: Member, role: Role, actor_role: Role) -> None:
     if not has_role(actor_role, role):
-        raise NotAllowedError("You can't give a role higher than your own.")
+        raise NotAllowedError("You can’t give a role higher than your own.")
     if grantee.is_staff:
         return
     if not (isinstance(item, Folder) and item.is_shared) or role == "manage":
@@ -126,7 +126,7 @@ async def change_grant(session: AsyncSession, actor: Member, grant_id: UUID, rol
     await lock_company(session, actor.company_id)
     grant, item, actor_role, graph = await _load_changeable_grant(session, actor, grant_id)
     if grant.member_id == actor.id:
-        raise NotAllowedError("You can't change your own role.")
+        raise NotAllowedError("You can’t change your own role.")
     grantee = await get_current_member(session, actor.company_id, grant.member_id)
     _check_role(item, grantee, role, actor_role)
 

@@ -27,9 +27,9 @@ REMOVAL_REASON = "Removed from the company"
 async def get_removal_refusal(session: AsyncSession, admin: Member, member_id: UUID) -> str | None:
     """Why `admin` may neither remove the member nor end their admin role; None if they may."""
     if member_id == admin.company.owner_id:
-        return "The Owner can't be removed."
+        return "The Owner can’t be removed."
     if member_id == admin.id:
-        return "You can't remove yourself. Ask the Owner or another admin."
+        return "You can’t remove yourself. Ask the Owner or another admin."
     root_folder = await session.get_one(Folder, admin.company.root_folder_id)
     graph = await load_grant_graph(session, root_folder, include_subtree=False)
     for node in graph.nodes.values():

@@ -12,7 +12,7 @@ from sheaf.services.members import get_current_member, lock_membership
 async def get_eligible_superior(session: AsyncSession, company_id: UUID, member_id: UUID) -> Member:
     superior = await get_current_member(session, company_id, member_id)
     if not superior.is_staff:
-        raise InvalidInputError("invalid_superior", "A partner can't be anyone's superior.")
+        raise InvalidInputError("invalid_superior", "A partner can’t be anyone’s superior.")
     return superior
 
 
@@ -24,16 +24,16 @@ async def change_superior(
     member = await get_current_member(session, actor.company_id, member_id)
     superior = await get_eligible_superior(session, actor.company_id, superior_id)
     if not member.is_staff:
-        raise InvalidInputError("invalid_superior", "A partner doesn't report to anyone.")
+        raise InvalidInputError("invalid_superior", "A partner doesn’t report to anyone.")
     if member.id == actor.company.owner_id:
-        raise NotAllowedError("The Owner doesn't report to anyone.")
+        raise NotAllowedError("The Owner doesn’t report to anyone.")
 
     old_chain_ids = set(await session.scalars(select_superior_ids(member.id)))
     new_chain_ids = {superior.id, *await session.scalars(select_superior_ids(superior.id))}
     if member.id in new_chain_ids:
         raise ConflictError(
             "reporting_cycle",
-            f"{member.display_name} can't report to themselves or to someone below them.",
+            f"{member.display_name} can’t report to themselves or to someone below them.",
         )
     # Any position in the chain, not only the direct one, opens the member's work record.
     if actor.id in new_chain_ids - old_chain_ids and not actor.is_owner:

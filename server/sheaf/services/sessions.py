@@ -96,8 +96,8 @@ def resolve_member(identity: Identity, company_id: UUID | None) -> Member:
     if active_members:
         raise ProductError("company_required", "X-Company-Id is required with several memberships")
     if members:
-        raise ForbiddenError("membership_removed", "You're no longer a member of this company.")
-    raise ForbiddenError("not_a_member", "You're not a member of this company.")
+        raise ForbiddenError("membership_removed", "You’re no longer a member of this company.")
+    raise ForbiddenError("not_a_member", "You’re not a member of this company.")
 
 
 async def end_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:

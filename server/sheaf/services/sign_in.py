@@ -68,7 +68,7 @@ async def send_code(runtime: Runtime, email: str, ip_address: str) -> None:
         async with runtime.sessions.begin() as session:
             await refund_quota(session, code_quota)
         raise UnavailableError(
-            "mail_unavailable", "We couldn't send the email. Check the address and try again."
+            "mail_unavailable", "We couldn’t send the email. Check the address and try again."
         ) from error
 
 

@@ -51,7 +51,7 @@ it('says that a page is not saved while offline', async () => {
   await screen.findByTestId('page-viewer');
   act(() => useConnection.setState({ isOnline: false }));
   await layOutViewer();
-  expect(await screen.findByText("Page 1 isn't saved offline")).toBeOnTheScreen();
+  expect(await screen.findByText('Page 1 isn’t saved offline')).toBeOnTheScreen();
 });
 
 it("starts at the first match on the hit's page", async () => {

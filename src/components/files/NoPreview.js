@@ -10,13 +10,13 @@ const STATES = {
   damaged: { icon: 'file-alert-outline', title: 'Damaged file' },
   unplayable: {
     icon: 'video-off-outline',
-    title: "Can't play this video",
+    title: 'Can’t play this video',
     message: 'Another app on your phone may be able to play it.',
   },
   not_saved: {
     icon: 'cloud-off-outline',
-    title: "You're offline",
-    message: "This video isn't saved on your phone. It will play when you're back online.",
+    title: 'You’re offline',
+    message: 'This video isn’t saved on your phone. It will play when you’re back online.',
   },
 };
 const DEFAULT_STATE = { icon: 'file-eye-outline', title: 'No preview' };

@@ -18,7 +18,7 @@ function Placeholder({ pageNumber, image }) {
     <>
       <Icon name={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'} size={32} />
       <Text color="textSecondary">
-        {isOffline ? `Page ${pageNumber} isn't saved offline` : `Couldn't load page ${pageNumber}`}
+        {isOffline ? `Page ${pageNumber} isn’t saved offline` : `Couldn’t load page ${pageNumber}`}
       </Text>
       {isOffline ? null : <Button label="Retry" onPress={image.retry} variant="soft" />}
     </>

@@ -10,9 +10,9 @@ const NO_MATCHES = [];
 
 /** Why the matches can be shown only in the file's text, or null if the pages can show them. */
 function getTextViewReason({ data, error }) {
-  if (!data) return error ? "Showing the text, because Sheaf can't search the pages now." : null;
+  if (!data) return error ? 'Showing the text, because Sheaf can’t search the pages now.' : null;
   const isOffPage = data.pageMatches.length === 0 && data.textMatches.length > 0;
-  return isOffPage ? "Showing the text, because the match isn't on a page." : null;
+  return isOffPage ? 'Showing the text, because the match isn’t on a page.' : null;
 }
 
 /** A file with page images, and find in them. The props are those of `FileViewer`. */

@@ -43,7 +43,7 @@ async function removeSavedSearch(saved) {
     !saved.isFollowing ||
     (await confirmAction({
       title: 'Delete this search?',
-      message: "You'll no longer hear when a document starts to match it.",
+      message: 'You’ll no longer hear when a document starts to match it.',
       confirmLabel: 'Delete',
       isDestructive: true,
     }));

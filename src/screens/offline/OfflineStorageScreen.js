@@ -27,7 +27,7 @@ function UsageCard({ usage, onCleared }) {
     const isConfirmed = await confirmAction({
       title: 'Clear saved copies?',
       message:
-        "Documents and folders you've viewed won't open offline until you view them again. Documents you keep offline, drafts and unsent comments stay.",
+        'Documents and folders you’ve viewed won’t open offline until you view them again. Documents you keep offline, drafts and unsent comments stay.',
       confirmLabel: 'Clear',
       isDestructive: true,
     });

@@ -31,7 +31,7 @@ function useRouteSearch(savedResource, { startSearch, openSavedSearch }) {
   const applyParams = useEffectEvent(() => {
     if (folderId) startSearch({ filters: { folderId, folderName } });
     else if (savedSearch) openSavedSearch(savedSearch);
-    else showSnackbar("That saved search isn't available.");
+    else showSnackbar('That saved search isn’t available.');
     router.setParams({ folderId: undefined, folderName: undefined, savedSearchId: undefined });
   });
   useEffect(() => {

@@ -128,4 +128,4 @@ async def require_admin(session: AsyncSession, member: Member) -> None:
 
 def require_staff(member: Member) -> None:
     if not member.is_staff:
-        raise NotAllowedError("Partners can't do this.")
+        raise NotAllowedError("Partners can’t do this.")
