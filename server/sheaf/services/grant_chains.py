@@ -115,17 +115,21 @@ def _is_on_above_or_beneath(folder: Folder) -> ColumnElement[bool]:
 
 
 async def _load_graph(session: AsyncSession, condition: ColumnElement[bool]) -> GrantGraph:
+    document_folder_id = (
+        select(Document.folder_id)
+        .where(Document.id == Grant.document_id)
+        .correlate(Grant)
+        .scalar_subquery()
+    )
     ancestor_ids = (
         select(func.array_agg(FolderAncestor.ancestor_id))
-        .where(FolderAncestor.folder_id == func.coalesce(Grant.folder_id, Document.folder_id))
+        .where(FolderAncestor.folder_id == func.coalesce(Grant.folder_id, document_folder_id))
         .scalar_subquery()
     )
     target_id = func.coalesce(Grant.folder_id, Grant.document_id)
-    statement = (
-        select(Grant.id, Grant.member_id, Grant.granted_by_id, Grant.role, target_id, ancestor_ids)
-        .outerjoin(Document, Document.id == Grant.document_id)
-        .where(condition)
-    )
+    statement = select(
+        Grant.id, Grant.member_id, Grant.granted_by_id, Grant.role, target_id, ancestor_ids
+    ).where(condition)
     return GrantGraph(
         GrantNode(grant_id, member_id, granter_id, role, target, frozenset([target, *ancestors]))
         for grant_id, member_id, granter_id, role, target, ancestors in await session.execute(

@@ -38,6 +38,7 @@ def _select_restorable(member: Member, item_type: ItemType) -> Select[*tuple[Any
     model = MODELS[item_type]
     parent = aliased(Folder)
     is_folder = item_type == "folder"
+    parent_id = Folder.parent_id if is_folder else Document.folder_id
     role = select_folder_role(member) if is_folder else select_document_role(member)
     is_own_deletion = and_(model.created_by_id == member.id, model.deleted_by_id == member.id)
     # Hashed once, which spares most items their role lookup for a member who sees few of them.
@@ -46,27 +47,22 @@ def _select_restorable(member: Member, item_type: ItemType) -> Select[*tuple[Any
         if is_folder
         else is_document_granted(member)
     )
-    return (
-        select(
-            literal(item_type).label("type"),
-            model.id,
-            (Folder.name if is_folder else Document.title).label("title"),
-            (null() if is_folder else Document.type).label("document_type"),
-            model.deleted_at,
-            model.deleted_by_id,
-            parent.id.label("parent_id"),
-            parent.in_trash.label("needs_destination"),
-            (role == "manage").label("can_purge"),
-        )
-        .join_from(
-            model, parent, parent.id == (Folder.parent_id if is_folder else Document.folder_id)
-        )
-        .where(
-            model.company_id == member.company_id,
-            model.deleted_at > get_current_time() - TRASH_RETENTION,
-            is_granted,
-            or_(role == "manage", and_(role == "edit", is_own_deletion)),
-        )
+    return select(
+        literal(item_type).label("type"),
+        model.id,
+        (Folder.name if is_folder else Document.title).label("title"),
+        (null() if is_folder else Document.type).label("document_type"),
+        model.deleted_at,
+        model.deleted_by_id,
+        parent_id.label("parent_id"),
+        # Not a join, which the planner would run as a nested loop over every folder.
+        select(parent.in_trash).where(parent.id == parent_id).label("needs_destination"),
+        (role == "manage").label("can_purge"),
+    ).where(
+        model.company_id == member.company_id,
+        model.deleted_at > get_current_time() - TRASH_RETENTION,
+        is_granted,
+        or_(role == "manage", and_(role == "edit", is_own_deletion)),
     )
 
 
