@@ -28,8 +28,6 @@ def split_commas(value: Any) -> Any:
 
 
 CommaSeparated = BeforeValidator(split_commas)
-# A query parameter without a value, as in `?folderId=`, sets no filter.
-EmptyAsNone = BeforeValidator(lambda value: None if value == "" else value)
 QueryText = Annotated[str, Field(max_length=MAX_QUERY_LENGTH)]
 
 
@@ -38,12 +36,12 @@ class SearchFilters(Schema):
 
     filters: Annotated[list[Relation], CommaSeparated] = Field(default=[])
     type: Annotated[list[SearchType], CommaSeparated] = Field(default=[])
-    updated_from: Annotated[Timestamp | None, EmptyAsNone] = None
-    updated_to: Annotated[Timestamp | None, EmptyAsNone] = None
+    updated_from: Timestamp | None = None
+    updated_to: Timestamp | None = None
     # The last N calendar days in the member's time zone, today included.
     updated_within_days: int | None = Field(default=None, ge=1, le=3660)
-    folder_id: Annotated[UUID | None, EmptyAsNone] = None
-    author_id: Annotated[UUID | None, EmptyAsNone] = None
+    folder_id: UUID | None = None
+    author_id: UUID | None = None
     approval_status: Annotated[list[DocumentApprovalStatus], CommaSeparated] = Field(default=[])
 
     @field_validator(
