@@ -63,3 +63,10 @@ test('an approver returns from the document to the decision', async ({ openApp, 
   await findButton(page, 'Back').click();
   await expect(findButton(page, 'Approve')).toBeVisible();
 });
+
+test('"Search in this folder" focuses the search field', async ({ openApp, owner }) => {
+  const page = await openApp(owner, `/folders/${(await owner.createFolder('Legal')).id}`);
+  await findButton(page, 'Folder options').click();
+  await findButton(page, 'Search in this folder').click();
+  await expect(page.getByPlaceholder('Search in Legal')).toBeFocused();
+});

@@ -51,11 +51,15 @@ function showVersionMenu(document, version) {
   });
 }
 
-function CompareFooter({ documentId, pickedNumbers, onChange }) {
+function CompareFooter({ documentId, latestNumber, pickedNumbers, onChange }) {
+  function startComparing() {
+    if (latestNumber === 2) router.push(routes.compare(documentId, { from: 1, to: 2 }));
+    else onChange([]);
+  }
   if (pickedNumbers === null) {
     return (
       <Footer>
-        <Button icon="file-compare" label="Compare two versions" onPress={() => onChange([])} />
+        <Button icon="file-compare" label="Compare two versions" onPress={startComparing} />
       </Footer>
     );
   }
@@ -117,7 +121,12 @@ export function VersionsScreen() {
   }
 
   const footer = latestNumber > 1 && (
-    <CompareFooter documentId={id} onChange={setPickedNumbers} pickedNumbers={pickedNumbers} />
+    <CompareFooter
+      documentId={id}
+      latestNumber={latestNumber}
+      onChange={setPickedNumbers}
+      pickedNumbers={pickedNumbers}
+    />
   );
   const firstVersionHint = latestNumber === 1 && (
     <Notice icon="history">Every save adds a version here, to compare or restore.</Notice>

@@ -1,12 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createDocumentDetail, createVersionSummary } from '../../test/documentFixtures';
 import { mockRefusal, mockRequest } from '../../test/mockServer';
 import { pressButton, renderScreen } from '../../test/renderScreen';
 import { VersionsScreen } from './VersionsScreen';
 
-function openVersions(documentFields) {
-  const items = [5, 4, 3].map((number) =>
+function openVersions(documentFields, numbers = [5, 4, 3]) {
+  const items = numbers.map((number) =>
     createVersionSummary(number, { approvalStatus: number === 4 ? 'approved' : null }),
   );
   mockRequest('GET /documents/terms', createDocumentDetail(documentFields));
@@ -51,4 +52,12 @@ it('says so when a restore meets a newer version', async () => {
   await pressButton('Restore');
 
   expect(await screen.findByText(/Someone saved a newer version/)).toBeOnTheScreen();
+});
+
+it('compares the only two versions without picking', async () => {
+  openVersions({}, [2, 1]);
+
+  await pressButton('Compare two versions');
+
+  expect(router.push).toHaveBeenCalledWith('/documents/terms/compare?from=1&to=2');
 });

@@ -18,6 +18,7 @@ import { useMembership } from '../../stores/session';
 import { useResource } from '../../stores/useResource';
 import { readAllItems } from './feedActions';
 import { FeedRow } from './FeedRow';
+import { InviteNotices } from './InviteNotices';
 import { StrandedDraftNotices } from './StrandedDraftNotices';
 import { WaitingCard } from './WaitingCard';
 
@@ -105,6 +106,7 @@ export function HomeScreen() {
   );
   const listHeader = (
     <>
+      <InviteNotices />
       <StrandedDraftNotices />
       {isWaiting ? <WaitingCard waiting={waiting.data} /> : null}
       {hasFilters ? (

@@ -13,7 +13,7 @@ import {
   TRAVEL_POLICY,
 } from '../../test/reminderFixtures';
 import { pressButton, renderScreen } from '../../test/renderScreen';
-import { MEMBERSHIP } from '../../test/resetApp';
+import { ACCOUNT, MEMBERSHIP } from '../../test/resetApp';
 import { waitForRequest } from '../../test/waitForRequest';
 import { HomeScreen } from './HomeScreen';
 
@@ -157,4 +157,11 @@ it('hides the staff filters from a partner', async () => {
   renderHome([buildFeedItem()]);
   await screen.findByRole('button', { name: UNREAD_ROW });
   expect(screen.queryByRole('button', { name: /^(Shares|Team)$/ })).toBeNull();
+});
+
+it('shows an invite from another company', async () => {
+  const invites = [{ id: 'invite', inviterName: 'Olga Petrova', companyName: 'Brightside' }];
+  useSession.setState({ account: { ...ACCOUNT, invites } });
+  renderHome([]);
+  expect(await screen.findByText('Olga Petrova invited you to Brightside.')).toBeOnTheScreen();
 });

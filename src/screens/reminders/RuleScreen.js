@@ -1,3 +1,4 @@
+import { compareDesc } from 'date-fns';
 import { useLocalSearchParams } from 'expo-router';
 
 import { getRuleResource, getTimelineResource } from '../../api/followRules';
@@ -25,6 +26,9 @@ import { combineResources } from '../../stores/combineResources';
 import { useResource } from '../../stores/useResource';
 import { createStyles, spacing } from '../../theme';
 import { RuleSwitch } from './RuleSwitch';
+
+// The server pages by event id, whose order can differ from that of the timestamps.
+const sortByTime = (entries) => [...entries].sort((a, b) => compareDesc(a.at, b.at));
 
 const OPEN_LABELS = {
   document: 'Open document',
@@ -107,7 +111,7 @@ export function RuleScreen() {
             <ActivityRow entry={entry} onPress={() => openDestination(entry.destination)} />
           )}
           resource={timeline}
-          sections={groupByDay(timeline.data?.items ?? [])}
+          sections={groupByDay(sortByTime(timeline.data?.items ?? []))}
         />
       ) : (
         <ResourceView resource={ruleResource} />

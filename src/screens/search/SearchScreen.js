@@ -1,5 +1,5 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 
 import { getSavedSearchesResource, markMatchesRead } from '../../api/search';
@@ -21,7 +21,7 @@ const MAX_QUERY_LENGTH = 500;
 const EMPTY_SEARCH = { query: '', filters: {}, sort: 'relevance', asTyped: false };
 
 /** Starts the search that another screen asked for, and clears the parameters so it can ask again. */
-function useRouteSearch(savedResource, { startSearch, openSavedSearch }) {
+function useRouteSearch(savedResource, { searchInFolder, openSavedSearch }) {
   const { folderId, folderName, savedSearchId } = useLocalSearchParams();
   const savedSearch = savedResource.data?.items.find(({ id }) => id === savedSearchId);
   const isListSettled =
@@ -29,7 +29,7 @@ function useRouteSearch(savedResource, { startSearch, openSavedSearch }) {
   const isReady = Boolean(folderId || savedSearch || (savedSearchId && isListSettled));
 
   const applyParams = useEffectEvent(() => {
-    if (folderId) startSearch({ filters: { folderId, folderName } });
+    if (folderId) searchInFolder({ folderId, folderName });
     else if (savedSearch) openSavedSearch(savedSearch);
     else showSnackbar('That saved search isn’t available.');
     router.setParams({ folderId: undefined, folderName: undefined, savedSearchId: undefined });
@@ -43,6 +43,7 @@ export function SearchScreen() {
   const styles = useStyles();
   // Null while the tab shows its header and no search has started.
   const [search, setSearch] = useState(null);
+  const fieldRef = useRef(null);
   const recentSearches = useRecentSearches();
   const savedResource = useResource(getSavedSearchesResource());
   const { query, filters } = search ?? EMPTY_SEARCH;
@@ -57,13 +58,18 @@ export function SearchScreen() {
     return true;
   }, []);
 
+  function searchInFolder(folderFilter) {
+    startSearch({ filters: folderFilter });
+    fieldRef.current.focus();
+  }
+
   function openSavedSearch(saved) {
     startSearch({ query: saved.query, filters: getSavedFilters(saved) });
     // After a failure the count stays, and the next visit clears it.
     markMatchesRead(saved.id).catch(() => {});
   }
 
-  useRouteSearch(savedResource, { startSearch, openSavedSearch });
+  useRouteSearch(savedResource, { searchInFolder, openSavedSearch });
   // Android's back button ends the search before it leaves the tab.
   const isSearching = search !== null;
   useFocusEffect(
@@ -87,6 +93,7 @@ export function SearchScreen() {
             placeholder={
               filters.folderId ? `Search in ${filters.folderName}` : 'Titles, text, comments'
             }
+            ref={fieldRef}
             style={styles.field}
             value={query}
           />
