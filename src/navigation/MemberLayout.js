@@ -1,5 +1,5 @@
-import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { Redirect, router, Stack, useFocusEffect, usePathname } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useNotifications } from '../notifications/useNotifications';
 import { useCommentQueueSender } from '../offline/useCommentQueueSender';
@@ -17,13 +17,16 @@ function MemberStack() {
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 
-function SignInRedirect({ keepsLink }) {
-  const [href] = useState(useUnstableGlobalHref());
-  const isSignedIn = useSession((state) => Boolean(state.token));
-  useEffect(() => {
-    if (keepsLink) usePendingLink.setState({ href });
-  }, [keepsLink, href]);
-  return <Redirect href={isSignedIn ? '/welcome' : '/sign-in'} />;
+/** Stores the link. It can arrive during sign-in, where `Redirect` would add a second form. */
+function LinkRedirect({ href }) {
+  const [linkPath] = useState(usePathname());
+  useFocusEffect(
+    useCallback(() => {
+      usePendingLink.setState({ href: linkPath });
+      router.dismissTo(href);
+    }, [linkPath, href]),
+  );
+  return null;
 }
 
 /** The screens that need a membership. They are mounted anew for each membership. */
@@ -31,6 +34,7 @@ export function MemberLayout() {
   const membership = useSession((state) => state.membership);
   // The screen that was open at sign-out is not a link to follow after the next sign-in.
   const [wasOpenedSignedOut] = useState(!membership);
-  if (!membership) return <SignInRedirect keepsLink={wasOpenedSignedOut} />;
-  return <MemberStack key={membership.memberId} />;
+  const entryHref = useSession((state) => (state.token ? '/welcome' : '/sign-in'));
+  if (membership) return <MemberStack key={membership.memberId} />;
+  return wasOpenedSignedOut ? <LinkRedirect href={entryHref} /> : <Redirect href={entryHref} />;
 }
