@@ -48,6 +48,8 @@ async function prefetchContent(membership) {
 /** Keeps the cache complete, within its cap and free of revoked items. Returns the stop function. */
 export function startOfflineSync() {
   const { membership } = useSession.getState();
+  // The session can end between a render and its effects.
+  if (!membership) return undefined;
   const { memberId } = membership;
   const revalidation = createThrottle(revalidateUntilDone, REVALIDATION_INTERVAL_MS);
   const maintenance = createThrottle(

@@ -16,6 +16,8 @@ const ACCOUNT_TOPICS = ['access', 'members'];
 /** Opens one connection per membership, so that every company's notifications arrive. */
 export function startRealtime() {
   const { token, account, membership: currentMembership } = useSession.getState();
+  // The session can end between a render and its effects.
+  if (!currentMembership) return undefined;
   const resourceRefetch = createThrottle(invalidateResources, REFETCH_INTERVAL_MS);
   const accountRefetch = createThrottle(refreshAccountQuietly, REFETCH_INTERVAL_MS);
 

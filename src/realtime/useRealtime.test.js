@@ -60,3 +60,8 @@ it('signs out when the server ends the session', async () => {
   await jest.advanceTimersByTimeAsync(100);
   expect(useSession.getState().token).toBeNull();
 });
+
+it('starts nothing once the session has ended', () => {
+  useSession.setState(useSession.getInitialState());
+  expect(startRealtime()).toBeUndefined();
+});
