@@ -70,3 +70,11 @@ test('"Search in this folder" focuses the search field', async ({ openApp, owner
   await findButton(page, 'Search in this folder').click();
   await expect(page.getByPlaceholder('Search in Legal')).toBeFocused();
 });
+
+test('Compare leads to the document', async ({ openApp, owner }) => {
+  const document = await owner.createDocument('Lease');
+  await owner.saveVersion(document, '<p>New text</p>');
+  const page = await openApp(owner, `/documents/${document.id}/compare?from=1&to=2`);
+  await findButton(page, 'Open document').click();
+  await expect(page.getByRole('heading', { name: 'Lease' })).toBeVisible();
+});

@@ -9,11 +9,13 @@ import { DiffList } from '../../components/compare/DiffList';
 import { FileComparison } from '../../components/compare/FileComparison';
 import { VersionRange } from '../../components/compare/VersionRange';
 import { WordCountPills } from '../../components/documents/VersionRow';
+import { useOpenDocument } from '../../components/documents/useOpenDocument';
 import { DetailHeader } from '../../components/layout/Headers';
 import { ResourceView } from '../../components/layout/ResourceView';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
 import { PillRow } from '../../components/ui/Pill';
 import { TextSkeleton } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
@@ -77,6 +79,7 @@ export function CompareScreen() {
   const document = documentResource.data;
   const to = Number(params.to) || document?.currentVersion;
   const from = Number(params.from) || Math.max(to - 1, 1);
+  const openDocument = useOpenDocument(params.id);
   const [includesFileText, setIncludesFileText] = useState(false);
   const diffResource = useResource(
     to ? getDiffResource(params.id, { from, to, includeFileText: includesFileText }) : null,
@@ -87,8 +90,15 @@ export function CompareScreen() {
     router.setParams({ from, to, ...changes });
   }
 
+  const header = (
+    <DetailHeader subtitle={document?.title} title="Compare">
+      {document ? (
+        <IconButton icon="file-document-outline" label="Open document" onPress={openDocument} />
+      ) : null}
+    </DetailHeader>
+  );
   return (
-    <Screen header={<DetailHeader subtitle={document?.title} title="Compare" />}>
+    <Screen header={header}>
       <ResourceView resource={to ? diffResource : documentResource} skeleton={<TextSkeleton />}>
         {(diff) => (
           <Comparison
