@@ -41,7 +41,13 @@ def upgrade() -> None:
         sa.Column("term", sa.Text(collation="C"), nullable=False),
         sa.Column("weight", sa.SmallInteger(), nullable=False),
         sa.Column("neighbors", sa.Integer(), nullable=False),
-        sa.PrimaryKeyConstraint("company_id", "term", "key", name=op.f("document_posting_pkey")),
+        sa.PrimaryKeyConstraint(
+            "company_id",
+            "term",
+            "key",
+            name=op.f("document_posting_pkey"),
+            postgresql_include=["neighbors", "weight"],
+        ),
     )
     op.create_index(op.f("document_posting_key_index"), "document_posting", ["key"], unique=False)
     op.create_table(
