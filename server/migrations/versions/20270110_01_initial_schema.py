@@ -10,6 +10,66 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "activity_item",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("last_event_id", sa.BigInteger(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("read_sequence", sa.Integer(), nullable=False),
+        sa.Column("emailed_sequence", sa.Integer(), nullable=False),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.Column("actor_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("from_version", sa.Integer(), nullable=True),
+        sa.Column(
+            "delivery_mode",
+            sa.Enum("immediate", "digest", "home_only", name="delivery_mode"),
+            nullable=False,
+        ),
+        sa.Column("email_pending_since", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email_actor_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("rule_target_id", sa.Uuid(), nullable=True),
+        sa.Column("alert_event_id", sa.BigInteger(), nullable=True),
+        sa.Column("alerted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("snoozed_until", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("activity_item_pkey")),
+        sa.UniqueConstraint(
+            "ref_id", "type", "member_id", name=op.f("activity_item_ref_id_type_member_id_key")
+        ),
+    )
+    op.create_index(
+        "activity_item_email_index",
+        "activity_item",
+        ["member_id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "read_sequence < last_sequence AND emailed_sequence < last_sequence AND activity_item.delivery_mode <> 'home_only'"
+        ),
+    )
+    op.create_index(
+        op.f("activity_item_member_id_at_id_index"),
+        "activity_item",
+        ["member_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("activity_item_snoozed_until_index"),
+        "activity_item",
+        ["snoozed_until"],
+        unique=False,
+        postgresql_where=sa.text("snoozed_until IS NOT NULL"),
+    )
+    op.create_index(
+        "activity_item_unread_index",
+        "activity_item",
+        ["member_id", "at", "id"],
+        unique=False,
+        postgresql_where=sa.text("read_sequence < last_sequence"),
+    )
+    op.create_table(
         "company",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -152,69 +212,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("user_session_pkey")),
     )
     op.create_index(op.f("user_session_user_id_index"), "user_session", ["user_id"], unique=False)
-    op.create_table(
-        "activity_item",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("member_id", sa.Uuid(), nullable=False),
-        sa.Column("type", sa.Text(), nullable=False),
-        sa.Column("ref_id", sa.Uuid(), nullable=False),
-        sa.Column("last_event_id", sa.BigInteger(), nullable=False),
-        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("last_sequence", sa.Integer(), nullable=False),
-        sa.Column("read_sequence", sa.Integer(), nullable=False),
-        sa.Column("emailed_sequence", sa.Integer(), nullable=False),
-        sa.Column("event_count", sa.Integer(), nullable=False),
-        sa.Column("actor_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column("from_version", sa.Integer(), nullable=True),
-        sa.Column(
-            "delivery_mode",
-            sa.Enum("immediate", "digest", "home_only", name="delivery_mode"),
-            nullable=False,
-        ),
-        sa.Column("email_pending_since", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("email_actor_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column("rule_target_id", sa.Uuid(), nullable=True),
-        sa.Column("alert_event_id", sa.BigInteger(), nullable=True),
-        sa.Column("alerted_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("snoozed_until", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["member_id"], ["member.id"], name=op.f("activity_item_member_id_fkey")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("activity_item_pkey")),
-        sa.UniqueConstraint(
-            "ref_id", "type", "member_id", name=op.f("activity_item_ref_id_type_member_id_key")
-        ),
-    )
-    op.create_index(
-        "activity_item_email_index",
-        "activity_item",
-        ["member_id"],
-        unique=False,
-        postgresql_where=sa.text(
-            "read_sequence < last_sequence AND emailed_sequence < last_sequence AND activity_item.delivery_mode <> 'home_only'"
-        ),
-    )
-    op.create_index(
-        op.f("activity_item_member_id_at_id_index"),
-        "activity_item",
-        ["member_id", "at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("activity_item_snoozed_until_index"),
-        "activity_item",
-        ["snoozed_until"],
-        unique=False,
-        postgresql_where=sa.text("snoozed_until IS NOT NULL"),
-    )
-    op.create_index(
-        "activity_item_unread_index",
-        "activity_item",
-        ["member_id", "at", "id"],
-        unique=False,
-        postgresql_where=sa.text("read_sequence < last_sequence"),
-    )
     op.create_table(
         "device",
         sa.Column("session_id", sa.Uuid(), nullable=False),

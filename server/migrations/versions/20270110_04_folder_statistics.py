@@ -15,8 +15,3 @@ PARENT_COLUMN_BY_TABLE = {"document": "folder_id", "folder": "parent_id"}
 def upgrade() -> None:
     for table, column in PARENT_COLUMN_BY_TABLE.items():
         op.execute(f"ALTER TABLE {table} ALTER {column} SET (n_distinct = -0.02)")
-
-
-def downgrade() -> None:
-    for table, column in PARENT_COLUMN_BY_TABLE.items():
-        op.execute(f"ALTER TABLE {table} ALTER {column} RESET (n_distinct)")

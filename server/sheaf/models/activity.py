@@ -6,7 +6,7 @@ from sqlalchemy import BigInteger, Index, UniqueConstraint, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sheaf.models.base import Base, MemberId, PrimaryKey
+from sheaf.models.base import Base, PrimaryKey
 from sheaf.models.events import EventType
 from sheaf.models.follow_rules import DeliveryMode, delivery_mode_type
 
@@ -23,7 +23,7 @@ EMAIL_PENDING_SQL = (
 class ActivityItem(Base):
     """A member's events of one type on one target. Its text is rendered when it is read.
 
-    Only `member_id` has a foreign key, because each key costs a lookup per follower on every save.
+    It has no foreign keys, because each costs a check per follower on every save.
     An item whose event is gone is never shown, and a periodic task deletes it.
     """
 
@@ -40,7 +40,7 @@ class ActivityItem(Base):
 
     id: Mapped[PrimaryKey]
     company_id: Mapped[UUID]
-    member_id: Mapped[MemberId]
+    member_id: Mapped[UUID]
     type: Mapped[ActivityType]
     ref_id: Mapped[UUID]
     last_event_id: Mapped[int] = mapped_column(BigInteger)

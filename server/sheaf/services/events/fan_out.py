@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import timedelta
 from functools import cache
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import (
     BigInteger,
@@ -12,11 +12,13 @@ from sqlalchemy import (
     DateTime,
     Integer,
     Subquery,
+    Text,
     Uuid,
     and_,
     any_,
     bindparam,
     case,
+    cast,
     func,
     literal,
     null,
@@ -34,6 +36,10 @@ from sheaf.services.events.recipients import COMPANY_ID, DOCUMENT_ID, Scope, sel
 # An unread item raises another notification only this long after its previous one.
 ALERT_INTERVAL = timedelta(minutes=15)
 
+UUID_TEXT_LENGTH = 36
+ID_PREFIX_LENGTH = 18
+
+ID_PREFIX = bindparam("item_id_prefix", type_=Text)
 EVENT_ID = bindparam("event_id", type_=BigInteger)
 EVENT_AT = bindparam("event_at", type_=DateTime(timezone=True))
 REF_ID = bindparam("event_ref_id", type_=Uuid)
@@ -66,10 +72,20 @@ def _get_scope(event: Event) -> Scope:
     return "folder" if event.folder_id else "run"
 
 
+def _build_item_id(member_id: ColumnElement[UUID]) -> ColumnElement[UUID]:
+    """A random prefix per event and the end of the member's id.
+
+    The items of one fan-out are then adjacent in the primary key. With wholly random ids, each of
+    them would write to another page of it, at every later merge too.
+    """
+    member_suffix = func.right(cast(member_id, Text), UUID_TEXT_LENGTH - ID_PREFIX_LENGTH)
+    return cast(ID_PREFIX + member_suffix, Uuid)
+
+
 def _build_new_values(event_type: EventType, recipient: Subquery) -> dict[str, Any]:
     is_immediate = recipient.c.delivery_mode == "immediate"
     values = {
-        "id": func.gen_random_uuid(),
+        "id": _build_item_id(recipient.c.member_id),
         "company_id": COMPANY_ID,
         "member_id": recipient.c.member_id,
         "type": literal(event_type),
@@ -166,6 +182,7 @@ async def deliver_event(
     """Return the number of recipients."""
     mentioned_ids = event.payload.get("mentioned_member_ids", [])
     parameters = {
+        "item_id_prefix": str(uuid4())[:ID_PREFIX_LENGTH],
         "event_id": event.id,
         "event_at": event.at,
         "event_company_id": event.company_id,
