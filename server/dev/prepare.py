@@ -25,7 +25,12 @@ async def main() -> None:
     await connection.close()
     if not has_company:
         print("Creating the demo company...", flush=True)
-        await seed_demo(settings)
+        try:
+            await seed_demo(settings)
+        except BaseException:
+            name = make_url(settings.database_url).database
+            print(f"The demo company is incomplete. Drop the database {name} to create it anew.")
+            raise
 
 
 if __name__ == "__main__":
