@@ -8,7 +8,7 @@ import httpx
 
 from dev.api_user import ApiUser, Json, parse_response
 from dev.demo.sample_files import FILE_BUILDERS, build_html
-from dev.demo.state import Demo
+from dev.demo.state import Demo, upload_in_present
 from sheaf.runtime import Runtime
 
 OWNER = "Maya Chen"
@@ -100,7 +100,9 @@ async def create_company(demo: Demo, runtime: Runtime, client: httpx.AsyncClient
 async def _build_content_fields(author: ApiUser, entry: Json, outline: str) -> Json:
     if extension := entry.get("extension"):
         content = FILE_BUILDERS[extension](outline)
-        return {"fileRef": await author.upload_file(f"{entry['title']}.{extension}", content)}
+        return {
+            "fileRef": await upload_in_present(author, f"{entry['title']}.{extension}", content)
+        }
     return {"contentHtml": build_html(outline)}
 
 

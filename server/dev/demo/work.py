@@ -4,7 +4,7 @@ from datetime import timedelta
 from itertools import count
 
 from dev.api_user import ApiUser, Json, parse_response
-from dev.demo.state import Demo
+from dev.demo.state import Demo, upload_in_present
 
 # Each step is (title, guidance, the note that its logs get, the name of a required attachment).
 STEPS_BY_TEMPLATE: dict[str, list[tuple[str, str, str, str | None]]] = {
@@ -62,7 +62,7 @@ async def add_run(
     for order, hours, (title, _, note, file_name) in zip(count(1), step_hours, steps):
         with demo.travel_back(days=days_ago, hours=-hours):
             content = f"{title}\n\n{note}\n".encode()
-            ref = await member.upload_file(file_name, content) if file_name else None
+            ref = await upload_in_present(member, file_name, content) if file_name else None
             await member.post_json(f"/runs/{run['id']}/steps", order=order, note=note, fileRef=ref)
     return run
 
