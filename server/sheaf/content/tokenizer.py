@@ -11,7 +11,8 @@ import Stemmer
 MAX_WORD_LENGTH = 64
 # Normalization can shorten a word, so more of the original is read.
 MAX_ORIGINAL_LENGTH = 4 * MAX_WORD_LENGTH
-CACHE_SIZE = 100_000
+# About 6 MB for each cache. A larger one mostly holds words that occur once.
+CACHE_SIZE = 20_000
 
 # Scripts written without spaces between words, and Hangul, whose particles attach to the noun.
 UNSPACED_CHARACTER = (
