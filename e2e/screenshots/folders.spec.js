@@ -6,7 +6,10 @@ import { chooseFiles } from '../support/steps';
 const LONG_TITLE =
   'Amended and restated master services agreement for warehousing, customs clearance and returns, second revision (final).';
 
-const closeSheet = (page) => findButton(page, 'Close').click();
+async function closeSheet(page) {
+  await findButton(page, 'Close').click();
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+}
 
 test('folders and their menus', async ({ openApp }) => {
   const { people, folders } = loadDemo();
