@@ -16,13 +16,25 @@ const CARET_MARGIN_PX = 48;
 
 let editor = null;
 let changeTimer = null;
+let hasUnreportedChange = false;
 // Identifies the `load` message whose content is being edited.
 let loadId = null;
 
 function reportChange() {
-  clearTimeout(changeTimer);
-  changeTimer = null;
+  if (!hasUnreportedChange) return;
+  hasUnreportedChange = false;
   postToApp('change', { loadId, html: editor.getHTML() });
+  clearTimeout(changeTimer);
+  changeTimer = setTimeout(() => {
+    changeTimer = null;
+    reportChange();
+  }, CHANGE_THROTTLE_MS);
+}
+
+/** The first change is reported at once, so that leaving right after it asks about the draft. */
+function recordChange() {
+  hasUnreportedChange = true;
+  if (changeTimer === null) reportChange();
 }
 
 function getEditingOptions() {
@@ -40,9 +52,9 @@ function getEditingOptions() {
     },
     onUpdate: ({ transaction }) => {
       // An update that only appends the trailing paragraph is not an edit.
-      if (transaction.docChanged) changeTimer ??= setTimeout(reportChange, CHANGE_THROTTLE_MS);
+      if (transaction.docChanged) recordChange();
     },
-    onBlur: () => changeTimer !== null && reportChange(),
+    onBlur: reportChange,
     onTransaction: (event) => postToApp('toolbarState', { state: getToolbarState(event.editor) }),
   };
 }
@@ -60,6 +72,7 @@ function loadContent({ id, html, plainText, isEditable }) {
   const { scrollY } = window;
   clearTimeout(changeTimer);
   changeTimer = null;
+  hasUnreportedChange = false;
   editor?.destroy();
   editor = new Editor({
     element: document.querySelector('main'),
