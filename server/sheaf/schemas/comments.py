@@ -53,7 +53,7 @@ class ResolutionUpdate(RequestSchema):
 
 
 class SuggestionAccept(RequestSchema):
-    # The change note of the new version; by default it names the suggestion's author.
+    # The change note of the new version; "Accepted a suggestion" by default.
     note: ChangeNote = ""
 
 

@@ -7,6 +7,8 @@ from sheaf.models.companies import Member, MemberKind
 from sheaf.schemas.common import Person
 
 HIDDEN_PARTNER_NAME = "Another partner"
+# A note is immutable and shown to every reader, so the default one names nobody.
+ACCEPTED_SUGGESTION_NOTE = "Accepted a suggestion"
 
 
 class Viewer(NamedTuple):
@@ -24,3 +26,10 @@ def describe_participant(
     is_hidden = in_collect and is_other_partner
     display_name = HIDDEN_PARTNER_NAME if is_hidden else participant.display_name
     return Person(id=participant.id, display_name=display_name)
+
+
+def mask_version_note(viewer: Member | Viewer, note: str, *, in_collect: bool) -> str:
+    """In release 1.0.0, the default note of an accepted suggestion ended with its author's name."""
+    start, separator, _ = note.partition(f"{ACCEPTED_SUGGESTION_NOTE} from ")
+    is_hidden = separator and in_collect and viewer.kind == "partner"
+    return start + ACCEPTED_SUGGESTION_NOTE if is_hidden else note

@@ -19,7 +19,7 @@ from sheaf.schemas.files import FileSummary
 from sheaf.schemas.version_history import SaveImpact, VersionDetail, VersionSummary
 from sheaf.services.access import DocumentAccess, get_document_access
 from sheaf.services.pagination import decode_cursor, encode_cursor
-from sheaf.services.participants import describe_participant
+from sheaf.services.participants import describe_participant, mask_version_note
 from sheaf.services.shares import count_live_shares
 
 VersionRow = Row[*tuple[Any, ...]]
@@ -61,7 +61,7 @@ def build_version_summary(
         id=version.id,
         number=version.number,
         author=describe_participant(viewer, row.Member, in_collect=access.folder.in_collect),
-        note=version.note,
+        note=mask_version_note(viewer, version.note, in_collect=access.folder.in_collect),
         created_at=version.created_at,
         size_bytes=version.size_bytes,
         added_word_count=version.added_word_count,

@@ -4,6 +4,8 @@ import pytest
 
 from tests.support.activity import follow_item
 
+STORED_NOTE = "Accepted a suggestion from Jonas Meier"
+
 
 @pytest.fixture
 async def nora(owner, folder):
@@ -48,3 +50,45 @@ async def test_route_masks_the_earlier_partner(nora, route_ids, path):
 async def test_staff_still_see_the_earlier_partner(owner, route_ids):
     document = await owner.get_json(f"/documents/{route_ids['document']}")
     assert document["updatedBy"]["displayName"] == "Jonas Meier"
+
+
+async def test_default_note_of_accepted_suggestion_names_nobody(owner, folder, nora):
+    document = await nora.create_document(html="<p>Net 30 days</p>", folder=folder)
+    path = f"/documents/{document['id']}"
+    comment = await nora.post_json(
+        f"{path}/comments", body="Longer", anchorText="30", suggestedText="45"
+    )
+    await owner.post_json(f"/comments/{comment['id']}/accept")
+    assert (await owner.get_json(f"{path}/versions/2"))["note"] == "Accepted a suggestion"
+
+
+@pytest.fixture
+async def stored_note_ids(owner, folder, nora):
+    """Nora's document has a note as release 1.0.0 wrote it, then Collect is turned on."""
+    document = await nora.create_document(folder=folder)
+    rule = await follow_item(nora, document)
+    await owner.post_json(
+        f"/documents/{document['id']}/versions", baseVersion=1, contentHtml="", note=STORED_NOTE
+    )
+    await owner.patch(f"/folders/{folder['id']}", collectMode=True)
+    return {"document": document["id"], "rule": rule["id"]}
+
+
+@pytest.mark.parametrize(
+    "path",
+    [
+        "/documents/{document}/versions",
+        "/documents/{document}/versions/2",
+        "/documents/{document}/diff?from=1&to=2",
+        "/follow-rules/{rule}/timeline",
+        "/activity",
+    ],
+)
+async def test_route_masks_the_name_in_a_stored_note(nora, stored_note_ids, path):
+    text = (await nora.request("GET", path.format(**stored_note_ids))).text
+    assert ("Jonas" in text, "Accepted a suggestion" in text) == (False, True)
+
+
+async def test_staff_still_see_the_name_in_a_stored_note(owner, stored_note_ids):
+    version = await owner.get_json(f"/documents/{stored_note_ids['document']}/versions/2")
+    assert version["note"] == STORED_NOTE

@@ -26,7 +26,7 @@ export async function promptToAccept(comment) {
     title: 'Accept this change?',
     subtitle: 'It saves a new version with the suggested text.',
     submitLabel: 'Accept',
-    initialNote: `Accepted a suggestion from ${comment.author.displayName}`,
+    initialNote: 'Accepted a suggestion',
     onSave: (note) => acceptSuggestion(comment.id, note),
   });
   if (result?.saved) showSnackbar(`Saved as v${result.saved.acceptedVersionNumber}`);

@@ -11,7 +11,7 @@ from sheaf.models.companies import Member
 from sheaf.schemas.activity import Destination, Progress, Screen, Target, VersionChange
 from sheaf.services.activity.sentences import build_sentence
 from sheaf.services.activity.statements import MAX_QUOTE_LENGTH
-from sheaf.services.participants import Viewer, describe_participant
+from sheaf.services.participants import Viewer, describe_participant, mask_version_note
 
 CANCELLATION_DETAILS = {
     "withdrawn": "The request was withdrawn",
@@ -71,8 +71,10 @@ def _build_version_change(row: Any) -> VersionChange | None:
     )
 
 
-def _build_quote(row: Any) -> str | None:
+def _build_quote(viewer: Member | Viewer, row: Any) -> str | None:
     quote = " ".join((row.quote or row.reminder_note or "").split())
+    if row.type == "new_version":
+        quote = mask_version_note(viewer, quote, in_collect=row.in_collect)
     if len(row.quote or "") > MAX_QUOTE_LENGTH:
         return quote[:MAX_QUOTE_LENGTH] + "…"
     return quote or None
@@ -124,7 +126,7 @@ def build_entry_fields(
             to_version=version_change.to_version if version_change else None,
         ),
         "version_change": version_change,
-        "quote": _build_quote(row),
+        "quote": _build_quote(viewer, row),
         "detail": _build_detail(row),
         "progress": _build_progress(row),
     }

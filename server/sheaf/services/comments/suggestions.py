@@ -15,6 +15,7 @@ from sheaf.schemas.comments import CommentDetail
 from sheaf.services.comments.anchoring import get_outdated_comment_ids
 from sheaf.services.comments.listing import describe_comment
 from sheaf.services.comments.permissions import lock_comment
+from sheaf.services.participants import ACCEPTED_SUGGESTION_NOTE
 from sheaf.services.versions import Content, append_version, build_rich_text_content
 
 
@@ -56,8 +57,7 @@ async def accept_suggestion(
             "suggestion_closed", f"This suggestion was already {comment.resolution}."
         )
     content = await _apply_suggestion(session, access.document, comment)
-    author = await session.get_one(Member, comment.author_id)
-    note = note or f"Accepted a suggestion from {author.display_name}"
+    note = note or ACCEPTED_SUGGESTION_NOTE
     version = await append_version(session, member, access.document, content, note)
     comment.resolution = "accepted"
     comment.resolved_by_id = member.id
