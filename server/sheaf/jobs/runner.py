@@ -19,7 +19,13 @@ from sheaf.services import job_queue
 
 logger = structlog.get_logger()
 
-CONSUMER_COUNTS: dict[QueueName, int] = {"extraction": 2, "conversion": 1, "delivery": 2, "bulk": 2}
+CONSUMER_COUNTS: dict[QueueName, int] = {
+    "extraction": 2,
+    "conversion": 1,
+    "delivery": 2,
+    "bulk": 2,
+    "import": 2,
+}
 POLL_INTERVAL_SECONDS = 0.5
 
 

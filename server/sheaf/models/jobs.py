@@ -7,7 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from sheaf.models.base import Base, CreatedAt
 
 # `bulk` holds the work that nobody waits for, so that it delays no upload and no delivery.
-QueueName = Literal["extraction", "conversion", "delivery", "bulk"]
+# `import` holds the files of a directory import, whose processing can take hours.
+QueueName = Literal["extraction", "conversion", "delivery", "bulk", "import"]
 
 
 class Job(Base):

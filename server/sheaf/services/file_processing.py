@@ -35,14 +35,14 @@ logger = structlog.get_logger()
 OCR_BATCH_SIZE = 4
 RETRYABLE_REASONS = ("tool_missing", "unknown_encoding", "too_complex", "server_error")
 
-# One process for each consumer of the extraction, conversion and bulk queues.
+# One process for each consumer of the extraction, conversion and import queues.
 sandbox = Sandbox(process_count=5, timeout_seconds=180)
 
 
 def _enqueue_file_job(
     session: AsyncSession, file: StoredFile, queue: QueueName, kind: str, **payload: Any
 ) -> None:
-    queue = "bulk" if file.is_imported else queue
+    queue = "import" if file.is_imported else queue
     enqueue_job(session, queue, kind, {"ref": str(file.id), **payload})
 
 

@@ -1,6 +1,7 @@
 import asyncio
 import os
 from datetime import UTC, datetime
+from uuid import UUID
 
 import pytest
 from sqlalchemy import func, select
@@ -184,3 +185,12 @@ async def test_upload_does_not_wait_behind_an_import(runtime, owner, run_import)
     document = await owner.upload_document("urgent.txt", b"Urgent")
     await run_next_job(runtime, "extraction")
     assert (await owner.get_json(f"/documents/{document['id']}"))["processingStatus"] == "done"
+
+
+async def test_deletion_does_not_wait_behind_an_import(runtime, owner, run_import):
+    await run_import()
+    document = await owner.upload_document("obsolete.txt", b"Obsolete")
+    await owner.delete(f"/documents/{document['id']}")
+    await owner.post_json(f"/documents/{document['id']}/purge")
+    await run_next_job(runtime, "bulk")
+    assert not runtime.storage.get_directory(UUID(document["file"]["ref"])).exists()
