@@ -12,6 +12,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from sheaf.api.validation_messages import build_validation_message
 from sheaf.errors import ProductError
 
 logger = structlog.get_logger()
@@ -45,10 +46,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_input(request: Request, error: RequestValidationError) -> JSONResponse:
-        """Names the field and the rule, and never echoes the input."""
-        detail = error.errors()[0]
-        field = ".".join(str(part) for part in detail["loc"][1:] or detail["loc"])
-        message = f"{field}: {detail['msg'].removeprefix('Value error, ')}"
+        message = build_validation_message(error.errors()[0])
         return build_error_response(422, "invalid_input", message.encode(errors="replace").decode())
 
     @app.exception_handler(HTTPException)

@@ -6,7 +6,14 @@ from pydantic import Field, StringConstraints, model_validator
 
 from sheaf.models.approvals import ApprovalStatus, CancelReason, Decision
 from sheaf.schemas.comments import CommentText, MentionedMemberIds
-from sheaf.schemas.common import Page, Person, PositiveInteger, RequestSchema, Schema
+from sheaf.schemas.common import (
+    Page,
+    Person,
+    PositiveInteger,
+    RequestSchema,
+    Schema,
+    build_user_error,
+)
 
 MAX_APPROVER_COUNT = 20
 
@@ -28,7 +35,7 @@ class DecisionCreate(RequestSchema):
     @model_validator(mode="after")
     def require_comment_for_changes(self) -> Self:
         if self.decision == "changes" and not self.comment:
-            raise ValueError('comment is required when decision is "changes"')
+            raise build_user_error("Add a comment that says what should change.")
         return self
 
 

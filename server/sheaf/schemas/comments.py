@@ -8,7 +8,7 @@ from sheaf.content.diff import Operation
 from sheaf.models.approvals import Decision
 from sheaf.models.comments import Resolution
 from sheaf.models.companies import MemberKind
-from sheaf.schemas.common import Person, PositiveInteger, RequestSchema, Schema
+from sheaf.schemas.common import Person, PositiveInteger, RequestSchema, Schema, build_user_error
 from sheaf.schemas.documents import ChangeNote
 
 CommentAction = Literal["reply", "edit", "delete", "resolve", "reopen", "accept", "dismiss"]
@@ -37,7 +37,7 @@ class CommentCreate(RequestSchema):
         if self.suggested_text is not None and self.anchor_text is None:
             raise ValueError("suggestedText requires anchorText")
         if self.suggested_text is not None and self.suggested_text == self.anchor_text:
-            raise ValueError("suggestedText must differ from anchorText")
+            raise build_user_error("The suggestion is the same as the selected passage.")
         if self.parent_id is not None and self.anchor_text is not None:
             raise ValueError("anchorText is not allowed together with parentId")
         return self

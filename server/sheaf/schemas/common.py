@@ -1,7 +1,7 @@
 import re
 import unicodedata
 from datetime import UTC, datetime
-from typing import Annotated, Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, LiteralString, TypeVar
 from uuid import UUID
 from zoneinfo import available_timezones
 
@@ -16,6 +16,7 @@ from pydantic import (
     field_validator,
 )
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
 
 UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 TIME_ZONE_NAMES = frozenset(available_timezones())
@@ -42,14 +43,21 @@ class RequestSchema(Schema):
     def reject_unstorable_text(cls, value: Any) -> Any:
         for element in value if isinstance(value, list) else [value]:
             if isinstance(element, str) and UNSTORABLE_CHARACTERS.search(element):
-                raise ValueError("must not contain NUL or unpaired surrogate characters")
+                raise PydanticCustomError(
+                    "unstorable_text", "must not contain NUL or unpaired surrogate characters"
+                )
         return value
+
+
+def build_user_error(message: LiteralString) -> PydanticCustomError:
+    """A validation error whose `message` is shown to the user as it is."""
+    return PydanticCustomError("user_message", message)
 
 
 def normalize_line(text: str) -> str:
     line = " ".join(unicodedata.normalize("NFC", text).split())
     if not line:
-        raise ValueError("must not be blank")
+        raise PydanticCustomError("blank_text", "must not be blank")
     return line
 
 

@@ -15,7 +15,7 @@ class DateRange:
 
     def __post_init__(self) -> None:
         if self.first_day and self.last_day and self.first_day > self.last_day:
-            raise InvalidInputError("invalid_input", "from: must not be later than to")
+            raise InvalidInputError("invalid_input", "The first day can’t be after the last day.")
 
     def get_day_start(self, day: date) -> datetime:
         return datetime.combine(day, time.min, self.time_zone)
