@@ -11,3 +11,7 @@ export const getUnreadCountResource = () => ({ path: '/activity/unread-count' })
 export const updateFeedItem = (itemId, changes) => api.patch(`/activity/${itemId}`, changes);
 
 export const markAllRead = () => api.post('/activity/read-all');
+
+/** @param {import('./schema').components['schemas']['ViewedTarget']} target */
+export const markTargetRead = (target) =>
+  api.post('/activity/read', target, { invalidatesCache: false });

@@ -4,7 +4,14 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from sheaf.api.dependencies import CurrentMember, Paging, Session
-from sheaf.schemas.activity import ActivityFilter, Feed, FeedItemUpdate, UnreadCount
+from sheaf.schemas.activity import (
+    ActivityFilter,
+    Feed,
+    FeedItemUpdate,
+    ReadCount,
+    UnreadCount,
+    ViewedTarget,
+)
 from sheaf.schemas.reminders import WaitingList
 from sheaf.services.activity import feed
 from sheaf.services.reminders import waiting
@@ -36,6 +43,13 @@ async def get_unread_count(session: Session, member: CurrentMember) -> UnreadCou
 async def mark_all_read(session: Session, member: CurrentMember) -> UnreadCount:
     await feed.mark_all_read(session, member)
     return await get_unread_count(session, member)
+
+
+@router.post("/read")
+async def mark_target_read(
+    body: ViewedTarget, session: Session, member: CurrentMember
+) -> ReadCount:
+    return ReadCount(read_count=await feed.mark_target_read(session, member, body))
 
 
 @router.patch("/{item_id}")

@@ -104,6 +104,16 @@ class UnreadCount(Schema):
     unread_count: int
 
 
+class ViewedTarget(RequestSchema):
+    # "document" stands for the document's comments.
+    target_type: Literal["document", "share", "run"]
+    target_id: UUID
+
+
+class ReadCount(Schema):
+    read_count: int
+
+
 class FeedItemUpdate(RequestSchema):
     """Omitted fields stay as they are. A null `snoozedUntil` ends the snooze."""
 

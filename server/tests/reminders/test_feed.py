@@ -173,3 +173,11 @@ async def test_cancelled_approval_clears_its_request(owner, follower, policy):
     assert await get_unread_count(follower) == 1
     await owner.save_version(policy, "<p>New</p>")
     assert await get_unread_count(follower) == 0
+
+
+async def test_viewing_the_comments_leaves_a_new_version_unread(owner, follower, policy, item):
+    await follow_item(follower, policy, ["new_version", "comment"])
+    await owner.post_json(f"/documents/{policy['id']}/comments", body="Is rail included?")
+    await follower.post_json("/activity/read", targetType="document", targetId=policy["id"])
+    read_states = {item["type"]: item["read"] for item in await list_items(follower)}
+    assert read_states == {"comment": True, "new_version": False}

@@ -97,3 +97,30 @@ async def test_confirmed_share_does_not_warn(recipient, count_warnings):
 async def test_share_that_needs_no_confirmation_does_not_warn(owner, document, count_warnings):
     await create_share(owner, document, requireConfirm=False)
     assert await count_warnings() == 0
+
+
+async def list_read_states(member):
+    return [item["read"] for item in await list_items(member)]
+
+
+async def test_viewing_the_tracking_marks_only_that_shares_items_read(
+    owner, client, document, share, recipient
+):
+    await recipient.post_event("confirm", versionNumber=1)
+    other_recipient = await open_share(client, await create_share(owner, document))
+    await other_recipient.post_event("confirm", versionNumber=1)
+    assert await owner.post_json("/activity/read", targetType="share", targetId=share["id"]) == {
+        "readCount": 1
+    }
+    assert await list_read_states(owner) == [False, True]
+
+
+async def test_viewing_the_tracking_leaves_other_members_items_unread(
+    owner, liam, document, share, recipient
+):
+    await owner.grant_role(liam, "manage", document)
+    await recipient.post_event("confirm", versionNumber=1)
+    assert await liam.post_json("/activity/read", targetType="share", targetId=share["id"]) == {
+        "readCount": 0
+    }
+    assert await list_read_states(owner) == [False]

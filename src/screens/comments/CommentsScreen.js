@@ -17,6 +17,7 @@ import { ResourceView } from '../../components/layout/ResourceView';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
+import { useMarkActivityRead } from '../../hooks/useMarkActivityRead';
 import { invalidateResources } from '../../stores/resources';
 import { useResource } from '../../stores/useResource';
 
@@ -43,6 +44,7 @@ export function CommentsScreen({ isApprovalProminent }) {
   const [lastQueuedId, setLastQueuedId] = useState(null);
   const footerRef = useRef(null);
   const openDocument = useOpenDocument(documentId);
+  useMarkActivityRead('document', documentId, comments.data?.items.length);
 
   const isHidden = comments.error?.status === 403;
   const document = isHidden ? undefined : documentResource.data;

@@ -17,6 +17,7 @@ import { formatRunDuration, RUN_STATUSES } from '../../formatting/runs';
 import { joinDetails } from '../../formatting/text';
 import { useActiveCardScroll } from '../../hooks/useActiveCardScroll';
 import { useListedResource } from '../../hooks/useListedResource';
+import { useMarkActivityRead } from '../../hooks/useMarkActivityRead';
 import { useMembership } from '../../stores/session';
 import { createStyles, spacing } from '../../theme';
 import { showRunMenu } from './runMenu';
@@ -100,6 +101,8 @@ export function RunScreen() {
   const resource = useListedResource(getRunResource(id, memberId), getOpenRunsResource(), id);
   const run = resource.data;
   const form = useStepForm(id, run);
+  // A member receives no items about their own run.
+  useMarkActivityRead('run', id, run?.member.id === memberId ? undefined : run?.completedStepCount);
 
   const header = (
     <DetailHeader subtitle={run && describeRun(run, memberId)} title={run?.name ?? 'Run'}>

@@ -25,6 +25,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
 import { formatCount } from '../../formatting/text';
 import { useAction } from '../../hooks/useAction';
+import { useMarkActivityRead } from '../../hooks/useMarkActivityRead';
 import { routes } from '../../navigation/routes';
 import { useResource } from '../../stores/useResource';
 
@@ -148,6 +149,7 @@ export function ShareTrackingScreen() {
   const { id } = useLocalSearchParams();
   const resource = useResource(getShareResource(id));
   const share = resource.data;
+  useMarkActivityRead(id, share && `${share.events[0]?.id}:${share.refusalCount}`);
 
   const header = (
     <DetailHeader subtitle={share?.document.title} title={share?.recipientLabel ?? 'Outside link'}>

@@ -99,3 +99,10 @@ it('sets a reminder on the share', async () => {
     targetId: 'share',
   });
 });
+
+it('marks the Home items about the share as read', async () => {
+  mockRequest('POST /activity/read', { readCount: 0 });
+  renderTracking();
+  await screen.findByRole('button', { name: 'Revoke' });
+  expect(findRequests('POST /activity/read').map(({ body }) => body)).toEqual([{ refId: 'share' }]);
+});

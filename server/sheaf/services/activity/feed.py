@@ -1,5 +1,6 @@
 """The Home feed and its read state."""
 
+from collections.abc import Awaitable, Callable
 from functools import lru_cache
 from uuid import UUID
 
@@ -10,7 +11,8 @@ from sheaf.clock import get_current_time
 from sheaf.errors import InvalidInputError, NoAccessError
 from sheaf.models.activity import ActivityItem, ActivityType
 from sheaf.models.companies import Member
-from sheaf.schemas.activity import ActivityFilter, Feed, FeedItemUpdate
+from sheaf.schemas.activity import ActivityFilter, Feed, FeedItemUpdate, ViewedTarget
+from sheaf.services.access import get_document_access
 from sheaf.services.activity.items import load_items
 from sheaf.services.activity.statements import IS_READABLE, select_item_rows
 from sheaf.services.events.messages import (
@@ -22,7 +24,9 @@ from sheaf.services.events.read_state import IS_UNREAD, mark_items_read
 from sheaf.services.events.recipients import AnySelect
 from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 from sheaf.services.pagination import BOUND_TIME_CURSOR, encode_cursor, get_time_cursor_parameters
+from sheaf.services.shares.tracking import get_tracked_share
 from sheaf.services.sql_expressions import inline_integer, is_any_of
+from sheaf.services.work.run_details import load_readable_run
 
 # Each counted item needs an access check, so the count is bounded. Badges show "99+".
 MAX_UNREAD_COUNT = 100
@@ -53,6 +57,14 @@ TYPES_BY_FILTER: dict[ActivityFilter, tuple[ActivityType, ...]] = {
     "shares": ("share_opened", "share_confirmed", "share_refused", "share_expiring"),
     "team": ("step_done",),
     "mentions": ("mention", "reply"),
+}
+# Mentions and replies ask for an answer, so they stay unread until the member opens each.
+TYPES_CLEARED_BY_VIEWING = (*TYPES_BY_FILTER["shares"], "step_done", "comment")
+# Each raises `NoAccessError` for a target that the member cannot open.
+TARGET_LOADERS: dict[str, Callable[[AsyncSession, Member, UUID], Awaitable[object]]] = {
+    "document": get_document_access,
+    "share": get_tracked_share,
+    "run": load_readable_run,
 }
 
 
@@ -132,16 +144,31 @@ async def update_item(
     await publish_personal_change(session, "activity", [member.id])
 
 
-async def mark_all_read(session: AsyncSession, member: Member) -> None:
+async def _mark_awake_items_read(
+    session: AsyncSession, member: Member, *conditions: ColumnElement[bool]
+) -> int:
     # An item that is locked is receiving a new event. Waiting for it could deadlock with a
     # transaction that publishes two events.
     unlocked_ids = (
         select(ActivityItem.id)
-        .where(ActivityItem.member_id == member.id, IS_UNREAD, IS_AWAKE)
+        .where(ActivityItem.member_id == member.id, IS_UNREAD, IS_AWAKE, *conditions)
         .with_for_update(skip_locked=True, key_share=True)
         .correlate(None)
     )
-    await mark_items_read(session, ActivityItem.id.in_(unlocked_ids))
+    return await mark_items_read(session, ActivityItem.id.in_(unlocked_ids))
+
+
+async def mark_all_read(session: AsyncSession, member: Member) -> None:
+    await _mark_awake_items_read(session, member)
+
+
+async def mark_target_read(session: AsyncSession, member: Member, target: ViewedTarget) -> int:
+    """Mark the items that the target's screen makes obsolete, and return their number."""
+    await TARGET_LOADERS[target.target_type](session, member, target.target_id)
+    is_cleared = ActivityItem.type.in_(TYPES_CLEARED_BY_VIEWING)
+    return await _mark_awake_items_read(
+        session, member, ActivityItem.ref_id == target.target_id, is_cleared
+    )
 
 
 async def wake_snoozed_items(session: AsyncSession) -> None:

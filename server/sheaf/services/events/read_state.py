@@ -19,15 +19,18 @@ def is_approval_closed(event: Event) -> bool:
     return is_final_result or event.type == "approval_cancelled"
 
 
-async def mark_items_read(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
-    member_ids = await session.scalars(
+async def mark_items_read(session: AsyncSession, *conditions: ColumnElement[bool]) -> int:
+    """Return the number of items that were unread."""
+    result = await session.scalars(
         update(ActivityItem)
         .where(IS_UNREAD, *conditions)
         .values(read_sequence=ActivityItem.last_sequence, snoozed_until=None)
         .returning(ActivityItem.member_id)
         .execution_options(synchronize_session=False)
     )
-    await publish_personal_change(session, "activity", member_ids.all())
+    member_ids = result.all()
+    await publish_personal_change(session, "activity", member_ids)
+    return len(member_ids)
 
 
 async def mark_superseded_items_read(session: AsyncSession, event: Event) -> None:
