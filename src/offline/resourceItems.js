@@ -32,10 +32,9 @@ export function listNamedItemIds(key, data) {
 
 function convertDocument(document, savedAt) {
   const { contentHtml, review, file, updatedBy, ...fields } = document;
-  const fileExtension = file?.name.match(/\.([^.]+)$/)?.[1];
   // A listing can later report a newer `currentVersion` than the one that is saved.
   const savedCopy = { fileRef: file?.ref, savedAt, savedVersion: document.currentVersion };
-  return { ...fields, ...savedCopy, type: 'document', fileExtension };
+  return { ...fields, ...savedCopy, type: 'document' };
 }
 
 /** The items of the response that offline search should find. */

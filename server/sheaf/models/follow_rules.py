@@ -1,7 +1,7 @@
-from typing import Any, Literal, get_args
+from typing import Literal, get_args
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Enum, Index, Text, UniqueConstraint, exists, text
+from sqlalchemy import Enum, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -36,13 +36,3 @@ class FollowRule(Base):
     muted: Mapped[bool] = mapped_column(default=False)
     delivery_mode: Mapped[DeliveryMode] = mapped_column(delivery_mode_type, default="immediate")
     created_at: Mapped[CreatedAt]
-
-
-def has_active_rule(member_id: Any, target_id: Any) -> ColumnElement[bool]:
-    """Whether the member follows the target itself, whatever it inherits."""
-    return exists().where(
-        FollowRule.member_id == member_id,
-        FollowRule.target_id == target_id,
-        FollowRule.enabled,
-        ~FollowRule.muted,
-    )

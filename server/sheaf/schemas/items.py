@@ -36,7 +36,6 @@ class DocumentItem(Schema):
     updated_at: datetime
     is_following: bool
     document_type: DocumentType
-    file_extension: str | None
     current_version: int
     last_viewed_version: int | None
     approval_status: DocumentApprovalStatus

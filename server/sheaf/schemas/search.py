@@ -86,7 +86,7 @@ class HitFields(Schema):
     # From the highest visible ancestor to the item's parent.
     path: list[PathSegment]
     is_mine: bool
-    # Directly or through a folder; `is_following` is only the item's own rule.
+    # Directly or through a folder.
     is_followed: bool
 
 

@@ -12,12 +12,9 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import aliased
 
-from sheaf.content.file_types import get_extension
 from sheaf.models.companies import Member
-from sheaf.models.documents import Document, ReadMark, Version
-from sheaf.models.files import StoredFile
+from sheaf.models.documents import Document, ReadMark
 from sheaf.models.folders import Folder
-from sheaf.models.follow_rules import has_active_rule
 from sheaf.models.grants import Grant
 from sheaf.models.shares import ExternalShare
 from sheaf.schemas.items import DocumentItem, FolderItem
@@ -31,6 +28,7 @@ from sheaf.services.access import (
     select_document_role,
     select_folder_role,
 )
+from sheaf.services.follow_conditions import is_following_document, is_following_folder
 from sheaf.services.member_parameters import BOUND_NOW
 
 MAX_COUNTED_ITEMS = 1000
@@ -60,7 +58,7 @@ def select_folder_rows(member: Member) -> Select[*tuple[Any, ...]]:
         select_folder_role(member).label("role"),
         (document_count + subfolder_count).label("item_count"),
         partner_count.label("partner_count"),
-        has_active_rule(member.id, Folder.id).label("is_following"),
+        is_following_folder(member).label("is_following"),
     ).where(can_open_folder(member))
 
 
@@ -84,11 +82,6 @@ def select_document_rows(member: Member) -> Select[*tuple[Any, ...]]:
     last_viewed_version = select(ReadMark.last_viewed_version).where(
         ReadMark.document_id == Document.id, ReadMark.member_id == member.id
     )
-    file_name = (
-        select(StoredFile.name)
-        .join(Version, Version.file_ref == StoredFile.id)
-        .where(Version.document_id == Document.id, Version.number == Document.current_version)
-    )
     active_share_count = select(func.count()).where(
         ExternalShare.document_id == Document.id,
         ExternalShare.revoked_at.is_(None),
@@ -100,9 +93,8 @@ def select_document_rows(member: Member) -> Select[*tuple[Any, ...]]:
             Document,
             select_document_role(member).label("role"),
             last_viewed_version.label("last_viewed_version"),
-            file_name.label("file_name"),
             active_share_count.label("active_share_count"),
-            has_active_rule(member.id, Document.id).label("is_following"),
+            is_following_document(member).label("is_following"),
             Folder.in_collect,
         )
         .join(Folder, Folder.id == Document.folder_id)
@@ -120,7 +112,6 @@ def build_document_item(member: Member, row: Row[*tuple[Any, ...]]) -> DocumentI
         updated_at=document.updated_at,
         is_following=row.is_following,
         document_type=document.type,
-        file_extension=get_extension(row.file_name) if row.file_name else None,
         current_version=document.current_version,
         last_viewed_version=row.last_viewed_version,
         approval_status=document.approval_status,

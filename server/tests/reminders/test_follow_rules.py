@@ -227,3 +227,34 @@ async def test_document_with_the_id_of_a_folder_does_not_hide_its_rule(owner):
         "/documents", id=folder["id"], folderId=owner.root_id, title="Notes", contentHtml=""
     )
     assert (await owner.get_json(f"/follow-rules/{rule['id']}"))["target"]["title"] == "Legal"
+
+
+async def list_follow_states(member, folder, document):
+    """`isFollowing` in the Document view, in the folder's listing and in search."""
+    detail = await member.get_json(f"/documents/{document['id']}")
+    (row,) = (await member.get_json(f"/folders/{folder['id']}"))["items"]
+    (hit,) = (await member.get_json("/search", q=document["title"]))["items"]
+    return [detail["isFollowing"], row["isFollowing"], hit["isFollowing"], hit["isFollowed"]]
+
+
+@pytest.mark.parametrize(
+    ("muted_name", "expected_state"), [(None, True), ("subfolder", False), ("document", False)]
+)
+async def test_document_followed_through_a_folder_has_one_state_everywhere(
+    owner, liam, muted_name, expected_state
+):
+    folder = await owner.create_folder("Legal")
+    subfolder = await owner.create_folder("Signed", folder)
+    document = await owner.create_document("Lease", "<p>Text</p>", subfolder)
+    await owner.grant_role(liam, "view", folder)
+    await follow_item(liam, folder)
+    if muted_name:
+        await mute_item(liam, {"subfolder": subfolder, "document": document}[muted_name])
+    assert await list_follow_states(liam, subfolder, document) == [expected_state] * 4
+
+
+async def test_subfolder_of_a_followed_folder_is_followed(owner):
+    folder = await owner.create_folder("Legal")
+    subfolder = await owner.create_folder("Signed", folder)
+    await follow_item(owner, folder)
+    assert (await owner.get_json(f"/folders/{subfolder['id']}"))["isFollowing"] is True

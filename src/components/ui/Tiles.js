@@ -42,10 +42,9 @@ export function FolderTile({ id, isShared }) {
   );
 }
 
-export function FileBadge({ documentType, fileExtension }) {
+export function FileBadge({ documentType }) {
   const styles = useStyles();
-  const label =
-    fileExtension?.length <= 3 ? fileExtension.toUpperCase() : TYPE_LABELS[documentType];
+  const label = TYPE_LABELS[documentType];
   return (
     <View aria-hidden style={styles.tile}>
       <View style={[styles.page, { backgroundColor: documentTypeColors[documentType] }]}>
@@ -71,9 +70,7 @@ export function FileBadge({ documentType, fileExtension }) {
 /** The tile of anything with a `type` of "folder" or "document". */
 export function ItemTile({ item }) {
   if (item.type === 'folder') return <FolderTile id={item.id} isShared={item.isShared} />;
-  return (
-    <FileBadge documentType={item.documentType ?? 'other'} fileExtension={item.fileExtension} />
-  );
+  return <FileBadge documentType={item.documentType ?? 'other'} />;
 }
 
 const useStyles = createStyles((colors) => ({

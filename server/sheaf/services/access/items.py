@@ -11,7 +11,6 @@ from sheaf.errors import NoAccessError, NotAllowedError
 from sheaf.models.companies import Member
 from sheaf.models.documents import Document
 from sheaf.models.folders import Folder
-from sheaf.models.follow_rules import has_active_rule
 from sheaf.models.grants import Action, Role
 from sheaf.services.access.actions import get_document_actions, get_folder_actions
 from sheaf.services.access.conditions import (
@@ -19,6 +18,7 @@ from sheaf.services.access.conditions import (
     select_document_role,
     select_folder_role,
 )
+from sheaf.services.follow_conditions import is_following_folder
 from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 
 _child = aliased(Folder, name="child_folder")
@@ -54,7 +54,7 @@ FOLDER_STATEMENT = (
         Folder,
         select_folder_role(BOUND_MEMBER),
         has_content(),
-        has_active_rule(BOUND_MEMBER.id, Folder.id),
+        is_following_folder(BOUND_MEMBER),
     )
     .where(
         Folder.id == bindparam("folder_id"),
