@@ -118,7 +118,7 @@ test('Back after a revocation shows no content', async ({ owner, openApp }) => {
   await recipient.goto(new URL('/health', share.url).href);
   const page = await openApp(owner, `/shares/${share.id}`);
   await findButton(page, 'Revoke').click();
-  await findButton(page, 'Revoke link').click();
+  await findButton(page, 'Revoke share').click();
   await expect(findText(page, 'Revoked', { exact: true })).toBeVisible();
   await recipient.goBack();
   await expect(recipient.getByText(UNAVAILABLE_MESSAGE)).toBeVisible();

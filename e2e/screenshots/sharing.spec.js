@@ -29,9 +29,14 @@ async function captureRoute(page, href, text, name) {
 test('share setup and the life of a link', async ({ owner, openApp }) => {
   const document = await owner.createDocument(LONG_TITLE, CONTRACT_HTML);
   const page = await openApp(owner);
-  await captureRoute(page, '/shares', 'No outside links yet', 'shares-empty');
-  await captureRoute(page, `/documents/${document.id}/shares`, 'No links', 'shares-document-empty');
-  await findButton(page, 'New link').click();
+  await captureRoute(page, '/shares', 'No external shares yet', 'shares-empty');
+  await captureRoute(
+    page,
+    `/documents/${document.id}/shares`,
+    'No shares',
+    'shares-document-empty',
+  );
+  await findButton(page, 'New share').click();
   await captureAfter(page, 'Create link', 'share-setup-error');
   await page.getByLabel('Recipient', { exact: true }).fill('Harbor Logistics');
   await captureScreen(page, 'share-setup');
@@ -53,7 +58,7 @@ test('share setup and the life of a link', async ({ owner, openApp }) => {
   await captureAfter(page, 'Extend', 'share-extend');
   await findButton(page, 'Close').click();
   await captureAfter(page, 'Revoke', 'share-revoke');
-  await captureAfter(page, 'Revoke link', 'share-tracking-revoked');
+  await captureAfter(page, 'Revoke share', 'share-tracking-revoked');
 });
 
 test('tracking and lists of the demo company', async ({ openApp }) => {

@@ -17,10 +17,13 @@ async def publish_direct_event(runtime, member, event_type, **columns):
     ("event_type", "expected"),
     [
         ("share_confirmed", "Harbor Logistics confirmed Travel policy v1"),
-        ("share_refused", "A device was refused at the link to Travel policy for Harbor Logistics"),
+        (
+            "share_refused",
+            "A device was refused at the share of Travel policy for Harbor Logistics",
+        ),
         (
             "share_expiring",
-            "The link to Travel policy expires soon, and Harbor Logistics hasn’t confirmed",
+            "The share of Travel policy expires soon, and Harbor Logistics hasn’t confirmed",
         ),
     ],
 )

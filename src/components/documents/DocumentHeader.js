@@ -32,7 +32,7 @@ function showShareMenu(document, version) {
         onPress: () => router.push(routes.newShare(document.id)),
       },
       canShareExternally && {
-        label: 'Outside links and tracking',
+        label: 'Shares and tracking',
         icon: 'eye-check-outline',
         onPress: () => router.push(routes.documentShares(document.id)),
       },

@@ -23,7 +23,7 @@ function SaveImpact({ impact: { outsideLinkCount, cancelsApproval } }) {
     <>
       {outsideLinkCount > 0 ? (
         <Notice icon="web" tone="warning">
-          {formatCount(outsideLinkCount, 'outside link')} will show the new version.
+          {formatCount(outsideLinkCount, 'external share')} will show the new version.
         </Notice>
       ) : null}
       {cancelsApproval ? (
@@ -33,7 +33,7 @@ function SaveImpact({ impact: { outsideLinkCount, cancelsApproval } }) {
       ) : null}
       {outsideLinkCount === 0 && !cancelsApproval ? (
         <Notice icon="check-circle-outline" tone="neutral">
-          No outside link or pending approval is affected.
+          No external share or pending approval is affected.
         </Notice>
       ) : null}
     </>

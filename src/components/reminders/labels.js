@@ -32,7 +32,7 @@ export const RECURRENCES = {
 
 /** `condition` completes "unless …". */
 export const CANCEL_TRIGGERS = {
-  share_opened: { label: 'The link is opened', condition: 'opened', icon: 'link-variant' },
+  share_opened: { label: 'The share is opened', condition: 'opened', icon: 'link-variant' },
   share_confirmed: { label: 'The recipient confirms', condition: 'confirmed', icon: 'check-all' },
   approval_result: {
     label: 'The approval is decided',

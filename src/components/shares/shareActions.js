@@ -44,7 +44,7 @@ function ExtendSheet({ share, onClose }) {
       onClose={onClose}
       share={share}
       subtitle={describeEnd(share)}
-      title="Extend the link"
+      title="Extend the share"
     >
       <ExpiryField
         label={isShareLive(share) ? 'Extend by' : 'Reopen for'}
@@ -79,7 +79,8 @@ function RaiseLimitSheet({ share, onClose }) {
 }
 
 export async function extendShare(share) {
-  if (requireOnline() && (await showOverlay(ExtendSheet, { share }))) showSnackbar('Link extended');
+  if (requireOnline() && (await showOverlay(ExtendSheet, { share })))
+    showSnackbar('Share extended');
 }
 
 export async function raiseOpenerLimit(share) {
@@ -91,12 +92,12 @@ export async function raiseOpenerLimit(share) {
 export async function confirmAndRevokeShare(share) {
   if (!requireOnline()) return;
   const isConfirmed = await confirmAction({
-    title: 'Revoke this link?',
+    title: 'Revoke this share?',
     message: `${share.recipientLabel} will no longer be able to open the document, even on a device that already has. This can’t be undone.`,
-    confirmLabel: 'Revoke link',
+    confirmLabel: 'Revoke share',
     isDestructive: true,
   });
   if (!isConfirmed) return;
   await revokeShare(share.id);
-  showSnackbar('Link revoked');
+  showSnackbar('Share revoked');
 }

@@ -42,7 +42,7 @@ function describeDelegations({ grantCount, shareCount, inviteCount }) {
   return formatList(
     [
       grantCount > 0 && formatCount(grantCount, 'role'),
-      shareCount > 0 && formatCount(shareCount, 'outside link'),
+      shareCount > 0 && formatCount(shareCount, 'external share'),
       inviteCount > 0 && formatCount(inviteCount, 'invite'),
     ].filter(Boolean),
   );
@@ -51,7 +51,7 @@ function describeDelegations({ grantCount, shareCount, inviteCount }) {
 function describeEnding({ affectedMembers, shareCount, inviteCount }) {
   const sentences = [
     affectedMembers.length > 0 && `${formatNames(affectedMembers)} will lose that access.`,
-    shareCount > 0 && 'Their outside links stop working for good.',
+    shareCount > 0 && 'Their external shares stop working for good.',
     inviteCount > 0 && 'Their invites are cancelled.',
   ];
   return sentences.filter(Boolean).join(' ') || 'Nobody else loses access.';

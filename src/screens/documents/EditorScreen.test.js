@@ -27,7 +27,7 @@ async function reopenEditor() {
 
 async function submitSaveSheet() {
   await pressButton('Save');
-  await screen.findByText(/outside link/);
+  await screen.findByText(/external share/);
   await pressButton('Save version');
 }
 
@@ -47,7 +47,7 @@ it('says what a save affects before saving', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText('2 outside links will show the new version.')).toBeOnTheScreen();
+  expect(await screen.findByText('2 external shares will show the new version.')).toBeOnTheScreen();
   expect(screen.getByText('Saving cancels the pending approval.')).toBeOnTheScreen();
 });
 

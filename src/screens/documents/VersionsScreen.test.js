@@ -47,7 +47,7 @@ it('says so when a restore meets a newer version', async () => {
   openVersions();
   await pressButton('Actions for v3');
   await pressButton('Restore');
-  await screen.findByText(/No outside link/);
+  await screen.findByText(/No external share/);
 
   await pressButton('Restore');
 

@@ -81,7 +81,7 @@ export function showFolderMenu(folder, { isStaff, onSelect }) {
     },
     folder.isRoot &&
       isStaff && {
-        label: 'Outside links',
+        label: 'External shares',
         icon: 'export-variant',
         onPress: () => router.push(routes.shares()),
       },

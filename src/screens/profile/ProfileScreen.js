@@ -94,7 +94,7 @@ function CompanyLinks({ membership }) {
         title="My work record"
       />
       <LinkRow href={routes.team()} icon="account-group-outline" title="My team" />
-      <LinkRow href={routes.shares()} icon="link-variant" title="Outside links" />
+      <LinkRow href={routes.shares()} icon="link-variant" title="External shares" />
       {trashLink}
     </RowCard>
   );

@@ -54,7 +54,7 @@ it('names the company to a partner', async () => {
 
 it('offers a partner no staff screen', async () => {
   await openProfile({ memberships: [PARTNER_MEMBERSHIP] });
-  expect(screen.queryAllByText(/^(Company|My work record|My team|Outside links)$/)).toEqual([]);
+  expect(screen.queryAllByText(/^(Company|My work record|My team|External shares)$/)).toEqual([]);
 });
 
 it("updates another company's unread count when its activity arrives", async () => {

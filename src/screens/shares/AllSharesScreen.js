@@ -21,12 +21,12 @@ const SCOPES = [
 
 const EMPTY_STATES = {
   mine: {
-    title: 'No outside links yet',
+    title: 'No external shares yet',
     message: 'Choose Share externally on a document, and see here who opened and confirmed it.',
     action: { label: 'Browse documents', onPress: () => router.dismissTo(routes.documents()) },
   },
   company: {
-    title: 'No active links',
+    title: 'No active shares',
     message: 'No document can be opened from outside the company right now.',
   },
 };
@@ -38,10 +38,10 @@ export function AllSharesScreen() {
   const resource = useResource(getSharesResource(scope));
 
   return (
-    <Screen header={<DetailHeader title="Outside links" />}>
+    <Screen header={<DetailHeader title="External shares" />}>
       {isAdmin ? (
         <View style={styles.scopes}>
-          <SegmentedControl label="Links" onChange={setScope} options={SCOPES} value={scope} />
+          <SegmentedControl label="Shares" onChange={setScope} options={SCOPES} value={scope} />
         </View>
       ) : null}
       <ResourceView resource={resource}>

@@ -37,6 +37,6 @@ it('offers other staff only their own shares', async () => {
   useSession.setState({ membership: { ...MEMBERSHIP, isAdmin: false } });
   mockRequest('GET /shares', { items: [] });
   renderScreen(<AllSharesScreen />);
-  await screen.findByText('No outside links yet');
+  await screen.findByText('No external shares yet');
   expect(screen.queryByRole('radio', { name: 'Whole company' })).toBeNull();
 });

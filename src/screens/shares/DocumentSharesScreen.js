@@ -17,8 +17,8 @@ export function DocumentSharesScreen() {
   const openSetup = () => router.push(routes.newShare(id));
 
   const header = (
-    <DetailHeader subtitle={resource.data?.document.title} title="Outside links">
-      {canShare ? <IconButton icon="plus" isFilled label="New link" onPress={openSetup} /> : null}
+    <DetailHeader subtitle={resource.data?.document.title} title="External shares">
+      {canShare ? <IconButton icon="plus" isFilled label="New share" onPress={openSetup} /> : null}
     </DetailHeader>
   );
   const empty = (
@@ -30,7 +30,7 @@ export function DocumentSharesScreen() {
           ? 'Send a watermarked link, and see who opens and confirms it.'
           : 'Staff who can edit this document can share it outside the company.'
       }
-      title="No links to show"
+      title="No shares to show"
     />
   );
   return (

@@ -39,7 +39,7 @@ const INITIAL_SETTINGS = {
 /** The first error of a field below the recipient's, which can be scrolled out of view. */
 function getSettingsError({ openerLimitText, expiry, requireConfirm, reminderDate }) {
   if (getOpenerLimitError(openerLimitText)) return 'Check the number of opener devices.';
-  if (getExpiryError(getExpiryDate(expiry))) return 'Check when the link expires.';
+  if (getExpiryError(getExpiryDate(expiry))) return 'Check when the share expires.';
   return requireConfirm && reminderDate && isPast(reminderDate)
     ? 'Check the reminder’s time.'
     : null;
@@ -109,7 +109,7 @@ export function ShareSetupScreen() {
             {canShare ? (
               <ShareSettingsForm
                 documentType={document.type}
-                labelError={wasSubmitted && isLabelMissing ? 'Say who this link is for.' : null}
+                labelError={wasSubmitted && isLabelMissing ? 'Say who this share is for.' : null}
                 onChange={(changes) => setSettings((current) => ({ ...current, ...changes }))}
                 settings={settings}
               />

@@ -53,7 +53,7 @@ it('previews the label as the watermark until another is typed', async () => {
 it('asks for the recipient', async () => {
   renderSetup();
   await pressButton('Create link');
-  expect(await screen.findByText('Say who this link is for.')).toBeOnTheScreen();
+  expect(await screen.findByText('Say who this share is for.')).toBeOnTheScreen();
 });
 
 it.each(['0', '501', '1.5', ''])('refuses the opener limit "%s"', async (text) => {

@@ -43,7 +43,7 @@ function showShareMenu(share) {
         onPress: () => sendShareLink(share),
       },
       isLive && {
-        label: 'Extend the link',
+        label: 'Extend the share',
         icon: 'calendar-plus',
         onPress: () => extendShare(share),
       },
@@ -72,7 +72,7 @@ function TrackingFooter({ share }) {
     const openSetup = () => router.replace(routes.newShare(share.document.id));
     return (
       <Footer>
-        <Button icon="link-plus" label="Create a new link" onPress={openSetup} variant="soft" />
+        <Button icon="link-plus" label="Create a new share" onPress={openSetup} variant="soft" />
       </Footer>
     );
   }
@@ -121,7 +121,7 @@ function TrackingList({ resource }) {
       empty={
         <EmptyState
           icon="email-outline"
-          message={isLive ? 'Opens and confirmations will show here.' : 'Nobody used this link.'}
+          message={isLive ? 'Opens and confirmations will show here.' : 'Nobody opened this share.'}
           title={isLive ? 'Not opened yet' : 'Never opened'}
         />
       }
@@ -149,10 +149,13 @@ export function ShareTrackingScreen() {
   const { id } = useLocalSearchParams();
   const resource = useResource(getShareResource(id));
   const share = resource.data;
-  useMarkActivityRead(id, share && `${share.events[0]?.id}:${share.refusalCount}`);
+  useMarkActivityRead('share', id, share && `${share.events[0]?.id}:${share.refusalCount}`);
 
   const header = (
-    <DetailHeader subtitle={share?.document.title} title={share?.recipientLabel ?? 'Outside link'}>
+    <DetailHeader
+      subtitle={share?.document.title}
+      title={share?.recipientLabel ?? 'External share'}
+    >
       {share ? (
         <IconButton
           icon="dots-vertical"

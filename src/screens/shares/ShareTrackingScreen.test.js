@@ -57,35 +57,35 @@ it('raises the limit from the notice of refusals', async () => {
 it('extends a live share from its current expiry', async () => {
   const share = renderTracking();
   await pressButton('More actions');
-  await pressButton('Extend the link');
+  await pressButton('Extend the share');
   await pressButton('1 day');
   await pressButton('Save');
-  await screen.findByText('Link extended');
+  await screen.findByText('Share extended');
   const expiresAt = addHours(share.expiresAt, 24).toISOString();
   expect(findRequests('PATCH /shares/share')[0].body).toEqual({ expiresAt });
 });
 
 it('keeps the sheet open with the reason when a change is refused', async () => {
   renderTracking({ status: 'expired', expiresAt: NOW });
-  mockRefusal('PATCH /shares/share', 409, 'share_revoked', 'This link was revoked.');
+  mockRefusal('PATCH /shares/share', 409, 'share_revoked', 'This share was revoked.');
   await pressButton('Extend');
   await pressButton('Save');
-  expect(await screen.findByText('This link was revoked.')).toBeOnTheScreen();
+  expect(await screen.findByText('This share was revoked.')).toBeOnTheScreen();
 });
 
 it('revokes only after a confirmation', async () => {
   mockRequest('POST /shares/share/revoke', {});
   renderTracking();
   await pressButton('Revoke');
-  await screen.findByText('Revoke this link?');
+  await screen.findByText('Revoke this share?');
   expect(findRequests('POST /shares/share/revoke')).toHaveLength(0);
-  await pressButton('Revoke link');
-  expect(await screen.findByText('Link revoked')).toBeOnTheScreen();
+  await pressButton('Revoke share');
+  expect(await screen.findByText('Share revoked')).toBeOnTheScreen();
 });
 
-it('offers a new link in place of a revoked one', async () => {
+it('offers a new share in place of a revoked one', async () => {
   renderTracking({ status: 'revoked', revokedAt: NOW });
-  await screen.findByRole('button', { name: 'Create a new link' });
+  await screen.findByRole('button', { name: 'Create a new share' });
   expect(screen.queryByRole('button', { name: 'Copy link' })).toBeNull();
 });
 
@@ -104,5 +104,7 @@ it('marks the Home items about the share as read', async () => {
   mockRequest('POST /activity/read', { readCount: 0 });
   renderTracking();
   await screen.findByRole('button', { name: 'Revoke' });
-  expect(findRequests('POST /activity/read').map(({ body }) => body)).toEqual([{ refId: 'share' }]);
+  expect(findRequests('POST /activity/read').map(({ body }) => body)).toEqual([
+    { targetType: 'share', targetId: 'share' },
+  ]);
 });

@@ -30,8 +30,8 @@ TEMPLATES: dict[str, tuple[str, ...]] = {
         "{recipient} opened {title} on {count} devices",
     ),
     "share_confirmed": ("{recipient} confirmed {title} v{version_number}",),
-    "share_refused": ("A device was refused at the link to {title} for {recipient}",),
-    "share_expiring": ("The link to {title} expires soon, and {recipient} hasn’t confirmed",),
+    "share_refused": ("A device was refused at the share of {title} for {recipient}",),
+    "share_expiring": ("The share of {title} expires soon, and {recipient} hasn’t confirmed",),
     "step_done": (
         "{actors} finished step {order} of {title}",
         "{actors} finished {count} steps of {title}",

@@ -43,7 +43,7 @@ async def publish_share_event(
 
 
 async def count_live_shares(session: AsyncSession, document_id: UUID) -> int:
-    """The number of outside links that show the document, whoever created them."""
+    """The number of external shares that show the document, whoever created them."""
     statement = select(func.count()).where(
         ExternalShare.document_id == document_id, is_share_live()
     )

@@ -71,7 +71,7 @@ async def update_share(
 ) -> ShareDetail:
     share = await get_tracked_share(session, member, share_id, for_update=True)
     if share.status == "revoked":
-        raise ConflictError("share_revoked", "This link was revoked. Create a new one instead.")
+        raise ConflictError("share_revoked", "This share was revoked. Create a new one instead.")
     if body.max_openers is not None:
         _set_opener_limit(share, body.max_openers)
     if body.expires_at is not None:
