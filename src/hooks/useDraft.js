@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { registerOpenDraft } from '../offline/drafts/openDrafts';
 import { readLocalValue, writeLocalValue } from '../offline/localValues';
 import { useMembership } from '../stores/session';
 import { showSnackbar } from '../stores/snackbar';
@@ -10,11 +11,13 @@ const SAVE_DELAY_MS = 350;
 /**
  * Unsent input that survives a restart. `draft` is undefined while it loads and null when there is
  * none. It is stored shortly after each change, on backgrounding and on leaving the screen.
+ * `replacementCount` is incremented when the draft is stranded or restored.
  */
 export function useDraft(name) {
   const scope = useMembership().memberId;
   const key = `draft:${name}`;
   const [loaded, setLoaded] = useState(null);
+  const [replacementCount, setReplacementCount] = useState(0);
   const pendingRef = useRef(null);
 
   const flushDraft = useCallback(async () => {
@@ -33,8 +36,16 @@ export function useDraft(name) {
       if (isCurrent) setLoaded((state) => (state?.key === key ? state : { key, value }));
     });
     const subscription = AppState.addEventListener('change', flushDraft);
+    function replaceDraft(value) {
+      clearTimeout(pendingRef.current?.timer);
+      pendingRef.current = null;
+      setLoaded({ key, value });
+      setReplacementCount((count) => count + 1);
+    }
+    const unregisterDraft = registerOpenDraft({ scope, key, flushDraft, replaceDraft });
     return () => {
       isCurrent = false;
+      unregisterDraft();
       subscription.remove();
       flushDraft();
     };
@@ -51,5 +62,6 @@ export function useDraft(name) {
     return flushDraft();
   }
 
-  return { draft: loaded?.key === key ? loaded.value : undefined, setDraft, discardDraft };
+  const draft = loaded?.key === key ? loaded.value : undefined;
+  return { draft, replacementCount, setDraft, discardDraft };
 }

@@ -6,6 +6,8 @@
  * @property {import('../api/schema').components['schemas']['CommentCreate']} comment
  * @property {{ id: string, displayName: string }[]} mentions
  * @property {string} [failureMessage] Why the server refused it. It then waits for a retry.
+ * @property {import('./drafts/quoteLocator').QuoteLocator} [locator] Replaces the comment's quote
+ *   and suggestion while the member cannot open the document.
  */
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
@@ -14,9 +16,11 @@ import { createComment, getCommentsResource } from '../api/comments';
 import { getErrorMessage, isConnectionError } from '../api/errors';
 import { invalidateResources, updateResourceData } from '../stores/resources';
 import { useMembership, useSession } from '../stores/session';
+import { createLocator, renderTypedSuggestion, resolveLocator } from './drafts/quoteLocator';
 import { readLocalValue, writeLocalValue } from './localValues';
 
 const STORAGE_KEY = 'outbox:comments';
+const HIDDEN_DOCUMENT_MESSAGE = 'The document was deleted, or you lost access to it.';
 
 export const useCommentQueue = create(() => ({
   // The member whose comments these are.
@@ -40,10 +44,12 @@ let isSending = false;
 
 const getCurrentScope = () => useSession.getState().membership?.memberId;
 
+const readEntries = async (scope) => (await readLocalValue(scope, STORAGE_KEY)) ?? [];
+
 /** Reads, updates and writes the stored queue. Calls run one at a time, so none loses an entry. */
 function updateEntries(scope, update) {
   const task = lastStorageTask.then(async () => {
-    const entries = update((await readLocalValue(scope, STORAGE_KEY)) ?? []);
+    const entries = update(await readEntries(scope));
     await writeLocalValue(scope, STORAGE_KEY, entries.length > 0 ? entries : null);
     if (scope === getCurrentScope()) useCommentQueue.setState({ scope, entries });
   });
@@ -51,11 +57,14 @@ function updateEntries(scope, update) {
   return task;
 }
 
-function setFailureMessage(scope, commentId, failureMessage) {
+function updateEntry(scope, commentId, changes) {
   return updateEntries(scope, (entries) =>
-    entries.map((entry) => (entry.comment.id === commentId ? { ...entry, failureMessage } : entry)),
+    entries.map((entry) => (entry.comment.id === commentId ? { ...entry, ...changes } : entry)),
   );
 }
+
+const setFailureMessage = (scope, commentId, failureMessage) =>
+  updateEntry(scope, commentId, { failureMessage });
 
 function removeEntry(scope, commentId) {
   return updateEntries(scope, (entries) =>
@@ -81,6 +90,42 @@ export async function enqueueComment(documentId, fields, mentions = []) {
 export const retryComment = (commentId) => setFailureMessage(getCurrentScope(), commentId);
 
 export const discardComment = (commentId) => removeEntry(getCurrentScope(), commentId);
+
+export const listQueuedDocumentIds = async (scope) =>
+  (await readEntries(scope)).map((entry) => entry.documentId);
+
+function redactQuote(entry) {
+  const { anchorPrefix, anchorText, anchorSuffix, suggestedText, ...comment } = entry.comment;
+  return {
+    ...entry,
+    comment,
+    locator: createLocator(entry.comment),
+    failureMessage: HIDDEN_DOCUMENT_MESSAGE,
+  };
+}
+
+/** Removes the quotes from the comments on the documents in `revokedIds` (a Set). */
+export function redactQueuedQuotes(scope, revokedIds) {
+  const quotesRevokedText = ({ documentId, comment }) =>
+    revokedIds.has(documentId) && comment.anchorText;
+  return updateEntries(scope, (entries) =>
+    entries.map((entry) => (quotesRevokedText(entry) ? redactQuote(entry) : entry)),
+  );
+}
+
+/** Restores the quotes of the comments on the documents in `openIds` (a Set). */
+export async function restoreQueuedQuotes(scope, openIds) {
+  for (const { documentId, comment, locator } of await readEntries(scope)) {
+    if (!locator || !openIds.has(documentId)) continue;
+    const fields = (await resolveLocator(locator, documentId, comment.versionNumber)) ?? {
+      body: `${comment.body}\n${renderTypedSuggestion(locator)}`.trim(),
+    };
+    await updateEntry(scope, comment.id, {
+      comment: { ...comment, ...fields },
+      locator: undefined,
+    });
+  }
+}
 
 function cacheSentComment(comment) {
   updateResourceData(getCommentsResource(comment.documentId), (page) => ({
@@ -108,7 +153,8 @@ async function sendEntry(scope, { documentId, comment }) {
 
 function findWaitingEntry() {
   const { scope, entries } = useCommentQueue.getState();
-  return scope === getCurrentScope() ? entries.find((entry) => !entry.failureMessage) : undefined;
+  if (scope !== getCurrentScope()) return undefined;
+  return entries.find((entry) => !entry.failureMessage && !entry.locator);
 }
 
 /** Sends the waiting comments in order, and stops at the first that gets no answer. */

@@ -11,17 +11,20 @@ export async function readLocalValue(scope, key) {
   return row ? JSON.parse(row.json) : null;
 }
 
-/** Writing null deletes the value. */
-export function writeLocalValue(scope, key, value) {
-  return adapters.database.runStatements([
-    value === null
-      ? ['DELETE FROM local_value WHERE scope = ? AND key = ?', [scope, key]]
-      : [
-          'INSERT OR REPLACE INTO local_value VALUES (?, ?, ?)',
-          [scope, key, JSON.stringify(value)],
-        ],
-  ]);
+function buildWrite(scope, key, value) {
+  return value === null
+    ? ['DELETE FROM local_value WHERE scope = ? AND key = ?', [scope, key]]
+    : ['INSERT OR REPLACE INTO local_value VALUES (?, ?, ?)', [scope, key, JSON.stringify(value)]];
 }
+
+/** Writes `valuesByKey` in one transaction. Writing null deletes the value. */
+export function writeLocalValues(scope, valuesByKey) {
+  return adapters.database.runStatements(
+    Object.entries(valuesByKey).map(([key, value]) => buildWrite(scope, key, value)),
+  );
+}
+
+export const writeLocalValue = (scope, key, value) => writeLocalValues(scope, { [key]: value });
 
 /** Work that has not reached the server has a key that starts with "draft:" or "outbox:". */
 export async function hasUnsentWork() {

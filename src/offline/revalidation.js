@@ -2,12 +2,13 @@
 import { adapters } from '../adapters/registry';
 import { checkCache, MAX_CHECKED_IDS } from '../api/offline';
 import { transformIdleEntries, useResources } from '../stores/resources';
+import { listQueuedDocumentIds, redactQueuedQuotes, restoreQueuedQuotes } from './commentQueue';
+import { listDraftedItemIds, restoreDrafts, strandDrafts } from './drafts/strandedDrafts';
 import { deleteCachedFiles } from './fileCache';
 import { isPinned, loadPins, unpinDocuments } from './pins';
 import { getFileRef, listNamedItemIds, redactResponse } from './resourceItems';
 import { deleteStoredResources, readStoredResource } from './resourceStorage';
 import { buildItemDeletion, buildItemUpdate } from './search/itemIndex';
-import { listDraftedItemIds, strandDrafts } from './strandedDrafts';
 import { getTemporaryDirectory } from './temporaryDownload';
 
 async function selectValues(sql, parameters) {
@@ -31,7 +32,10 @@ async function listCachedIds(scope) {
   const entries = isCurrentScope(scope) ? [...useResources.getState().entries] : [];
   const loadedIds = entries.flatMap(([key, { data }]) => (data ? listNamedItemIds(key, data) : []));
   const pinnedIds = (await loadPins(scope)).map((pin) => pin.id);
-  const draftedIds = await listDraftedItemIds(scope);
+  const draftedIds = [
+    ...(await listDraftedItemIds(scope)),
+    ...(await listQueuedDocumentIds(scope)),
+  ];
   return {
     itemIds: removeDuplicates([...storedIds, ...loadedIds, ...pinnedIds, ...draftedIds]),
     fileRefs: removeDuplicates(fileKeys.map(getFileRef)),
@@ -79,12 +83,15 @@ async function evictRevoked(scope, itemIds, fileRefs) {
   await adapters.database.runStatements(buildItemDeletion(scope, itemIds));
   for (const ref of fileRefs) await deleteCachedFiles(scope, ref);
   await strandDrafts(scope, revokedIds);
+  await redactQueuedQuotes(scope, revokedIds);
   if (itemIds.some((id) => isPinned(scope, id))) await unpinDocuments(scope, itemIds);
   // The last file that was handed to another app can be one of the revoked ones.
   await adapters.fileSystem.deleteDirectory(getTemporaryDirectory(scope));
 }
 
+/** Returns the ids of the items that the member can open. */
 async function checkIds({ memberId, companyId }, { itemIds, fileRefs }) {
+  const openItemIds = [];
   for (let start = 0; start < Math.max(itemIds.length, fileRefs.length); start += MAX_CHECKED_IDS) {
     const batch = {
       itemIds: itemIds.slice(start, start + MAX_CHECKED_IDS),
@@ -95,11 +102,18 @@ async function checkIds({ memberId, companyId }, { itemIds, fileRefs }) {
     const isRevoked = (id) => !openIds.has(id);
     await evictRevoked(memberId, batch.itemIds.filter(isRevoked), batch.fileRefs.filter(isRevoked));
     await adapters.database.runStatements([buildItemUpdate(memberId, result.items)]);
+    openItemIds.push(...result.items.map((item) => item.id));
   }
+  return openItemIds;
 }
 
 export async function revalidateCache(membership) {
-  await checkIds(membership, await listCachedIds(membership.memberId));
+  const { memberId } = membership;
+  const openIds = new Set(await checkIds(membership, await listCachedIds(memberId)));
+  // Another company's drafts are restored on switching to it.
+  if (!isCurrentScope(memberId)) return;
+  await restoreDrafts(memberId, openIds);
+  await restoreQueuedQuotes(memberId, openIds);
 }
 
 /** Checks only the items that have not been checked yet, which offline filters know too little of. */

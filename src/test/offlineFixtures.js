@@ -1,7 +1,9 @@
 import { writeStoredResource } from '../offline/resourceStorage';
+import { revalidateCache } from '../offline/revalidation';
 import { buildItemUpdate, indexText } from '../offline/search/itemIndex';
 import { searchCache } from '../offline/search/searchCache';
 import { adapters } from '../adapters/registry';
+import { mockRequest } from './mockServer';
 import { MEMBERSHIP } from './resetApp';
 
 export const SCOPE = MEMBERSHIP.memberId;
@@ -41,3 +43,15 @@ export const searchPhone = (query, filters = {}, sort = 'relevance') =>
 
 export const findTitles = async (...searchArguments) =>
   (await searchPhone(...searchArguments)).items.map((hit) => hit.title);
+
+/** Revalidates the cache against a server on which everything but `revokedIds` can be opened. */
+export function revokeAccess(...revokedIds) {
+  const isOpen = (id) => !revokedIds.includes(id);
+  mockRequest('POST /cache-checks', ({ body }) => ({
+    items: body.itemIds.filter(isOpen).map((id) => ({ id, title: id, isFollowed: false })),
+    fileRefs: body.fileRefs.filter(isOpen),
+  }));
+  return revalidateCache(MEMBERSHIP);
+}
+
+export const restoreAccess = () => revokeAccess();

@@ -1,4 +1,5 @@
 import { useCommentQueue, useQueueEntries } from '../../offline/commentQueue';
+import { renderTypedSuggestion } from '../../offline/drafts/quoteLocator';
 import { useIsOnline } from '../../stores/connection';
 import { useMembership } from '../../stores/session';
 
@@ -18,8 +19,9 @@ export function useQueuedComments(documentId) {
   const isWaitingForConnection = !useIsOnline() || isStalled;
   return entries
     .filter((entry) => entry.documentId === documentId)
-    .map(({ comment, mentions, failureMessage }) => ({
+    .map(({ comment, mentions, failureMessage, locator }) => ({
       ...comment,
+      ...(locator && { body: `${comment.body}\n${renderTypedSuggestion(locator)}`.trim() }),
       documentId,
       author: { id: memberId, displayName },
       mentions,

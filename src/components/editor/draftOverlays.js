@@ -1,14 +1,15 @@
 import * as Clipboard from 'expo-clipboard';
 
 import { RichTextView } from '../../editor/RichTextView';
-import { confirmDiscard } from '../../hooks/useUnsavedGuard';
 import { showOverlay } from '../../stores/overlays';
 import { showSnackbar } from '../../stores/snackbar';
 import { CONFLICT_MESSAGE } from '../documents/SaveSheet';
 import { ButtonRow } from '../layout/Footer';
+import { confirmAction } from '../overlays/ConfirmDialog';
 import { Dialog } from '../overlays/Dialog';
 import { Sheet } from '../overlays/Sheet';
 import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
 
 /** Copies as rich text, so that pasting into the editor keeps the formatting. */
 export async function copyRichText(html) {
@@ -46,23 +47,36 @@ function ConflictDialog({ onClose }) {
 
 export const confirmReopening = () => showOverlay(ConflictDialog);
 
+export const confirmDraftDiscard = () =>
+  confirmAction({
+    title: 'Discard your draft?',
+    message: 'It is only on this phone, and can’t be brought back.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep draft',
+    isDestructive: true,
+  });
+
 function DraftSheet({ html, subtitle, onClose }) {
   async function copyAndClose() {
     await copyRichText(html);
     onClose();
   }
   async function discardAndClose() {
-    if (await confirmDiscard()) onClose('discard');
+    if (await confirmDraftDiscard()) onClose('discard');
   }
   const footer = (
     <ButtonRow>
       <Button label="Discard draft" onPress={discardAndClose} variant="danger" />
-      <Button icon="content-copy" label="Copy all" onPress={copyAndClose} />
+      {html ? <Button icon="content-copy" label="Copy all" onPress={copyAndClose} /> : null}
     </ButtonRow>
   );
   return (
-    <Sheet footer={footer} isFullHeight subtitle={subtitle} title="Your draft">
-      <RichTextView html={html} />
+    <Sheet footer={footer} isFullHeight={Boolean(html)} subtitle={subtitle} title="Your draft">
+      {html ? (
+        <RichTextView html={html} />
+      ) : (
+        <Text>You only deleted, moved or formatted text, so there is nothing to copy.</Text>
+      )}
     </Sheet>
   );
 }

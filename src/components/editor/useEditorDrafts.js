@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import { useDraft } from '../../hooks/useDraft';
+import { useStrandedDraftRevision } from '../../offline/drafts/strandedDrafts';
 import { readLocalValue } from '../../offline/localValues';
 import { useMembership } from '../../stores/session';
 
@@ -14,7 +15,7 @@ const getDraftName = (documentId) => `document/${documentId}`;
  * They are one stored value, so that moving a text from one to the other cannot lose it.
  */
 export function useEditorDrafts(documentId) {
-  const { draft, setDraft, discardDraft } = useDraft(getDraftName(documentId));
+  const { draft, replacementCount, setDraft, discardDraft } = useDraft(getDraftName(documentId));
   const { working = null, conflicting = [] } = draft ?? {};
 
   function storeDrafts(changes) {
@@ -24,6 +25,7 @@ export function useEditorDrafts(documentId) {
 
   return {
     isLoading: draft === undefined,
+    replacementCount,
     working,
     conflicting,
     // `id` becomes the version's id: resending the same text is one save, and other text is not.
@@ -37,16 +39,17 @@ export function useEditorDrafts(documentId) {
   };
 }
 
-/** Whether the document has a stored draft, checked whenever the screen gains focus. */
+/** Whether the document has a stored draft, checked on focus and when a draft is restored. */
 export function useHasDraft(documentId) {
   const { memberId } = useMembership();
+  const isFocused = useIsFocused();
+  const revision = useStrandedDraftRevision((state) => state.revision);
   const [hasDraft, setHasDraft] = useState(false);
-  useFocusEffect(
-    useCallback(() => {
-      readLocalValue(memberId, `draft:${getDraftName(documentId)}`).then((draft) =>
-        setHasDraft(draft !== null),
-      );
-    }, [memberId, documentId]),
-  );
+  useEffect(() => {
+    if (!isFocused) return;
+    readLocalValue(memberId, `draft:${getDraftName(documentId)}`).then((draft) =>
+      setHasDraft(draft !== null),
+    );
+  }, [memberId, documentId, isFocused, revision]);
   return hasDraft;
 }

@@ -6,11 +6,13 @@ import { saveVersion } from '../../api/versions';
 import { promptToSave } from '../../components/documents/SaveSheet';
 import {
   askHowToLeave,
+  confirmDraftDiscard,
   confirmReopening,
   copyRichText,
   showDraft,
 } from '../../components/editor/draftOverlays';
 import { EditorLayout } from '../../components/editor/EditorLayout';
+import { StrandedDraftNotices } from '../../components/editor/StrandedDraftNotices';
 import { useEditorDrafts } from '../../components/editor/useEditorDrafts';
 import { DetailHeader } from '../../components/layout/Headers';
 import { ResourceView } from '../../components/layout/ResourceView';
@@ -18,12 +20,15 @@ import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
 import { TextSkeleton } from '../../components/ui/Skeleton';
-import { useAction } from '../../hooks/useAction';
-import { confirmDiscard, useUnsavedGuard } from '../../hooks/useUnsavedGuard';
+import { showError, useAction } from '../../hooks/useAction';
+import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { goBack } from '../../navigation/routes';
+import { strandDrafts } from '../../offline/drafts/strandedDrafts';
 import { invalidateResources } from '../../stores/resources';
+import { useMembership } from '../../stores/session';
 import { showSnackbar } from '../../stores/snackbar';
 import { useResource } from '../../stores/useResource';
+import { createStyles, spacing } from '../../theme';
 
 function DocumentEditor({ document, drafts }) {
   const { working } = drafts;
@@ -77,7 +82,7 @@ function DocumentEditor({ document, drafts }) {
   });
 
   async function discardRestoredDraft() {
-    if (!(await confirmDiscard())) return;
+    if (!(await confirmDraftDiscard())) return;
     draftsRef.current.discardWorking();
     setContent(latestContent);
   }
@@ -125,13 +130,23 @@ function DocumentEditor({ document, drafts }) {
 }
 
 export function EditorScreen() {
+  const styles = useStyles();
   const { id } = useLocalSearchParams();
   const resource = useResource(getDocumentResource(id));
   const drafts = useEditorDrafts(id);
   const document = resource.data;
   const isEditable = document?.kind === 'richtext' && document.allowedActions.includes('edit');
-  if (isEditable && !drafts.isLoading)
-    return <DocumentEditor document={document} drafts={drafts} />;
+
+  // Keystrokes can store the document's text again after a revalidation has stranded the draft.
+  const { memberId } = useMembership();
+  const isHidden = resource.error?.status === 403;
+  useEffect(() => {
+    if (isHidden) strandDrafts(memberId, new Set([id])).catch(showError);
+  }, [isHidden, memberId, id]);
+
+  if (isEditable && !drafts.isLoading) {
+    return <DocumentEditor document={document} drafts={drafts} key={drafts.replacementCount} />;
+  }
 
   const refusal = (
     <EmptyState
@@ -151,9 +166,12 @@ export function EditorScreen() {
   );
   return (
     <Screen header={<DetailHeader subtitle={document?.title} title="Edit" />}>
+      {isHidden ? <StrandedDraftNotices itemId={id} style={styles.notice} /> : null}
       <ResourceView resource={resource} skeleton={<TextSkeleton />}>
         {() => (isEditable ? <TextSkeleton /> : refusal)}
       </ResourceView>
     </Screen>
   );
 }
+
+const useStyles = createStyles(() => ({ notice: { marginHorizontal: spacing.gutter } }));

@@ -5,6 +5,7 @@ import { useConnection } from '../../stores/connection';
 import { invalidateResources } from '../../stores/resources';
 import { createDocumentDetail, installPageMock } from '../../test/documentFixtures';
 import { findRequests, mockRefusal, mockRequest } from '../../test/mockServer';
+import { restoreAccess, revokeAccess } from '../../test/offlineFixtures';
 import { pressButton, renderScreen } from '../../test/renderScreen';
 import { EditorScreen } from './EditorScreen';
 
@@ -128,4 +129,48 @@ it('opens no save sheet while offline', async () => {
 
   expect(await screen.findByText("You're offline; changes can't be saved")).toBeOnTheScreen();
   expect(screen.queryByLabelText('Change note')).toBeNull();
+});
+
+describe('when the document is trashed during an edit', () => {
+  async function restoreDocument() {
+    mockRequest('GET /documents/terms', createDocumentDetail());
+    mockRequest('GET /documents/terms/versions/5', createDocumentDetail());
+    act(invalidateResources);
+    await page.startPage();
+  }
+
+  beforeEach(async () => {
+    await page.editHtml(EDITED_HTML);
+    mockRefusal('GET /documents/terms', 403, 'no_access');
+    act(invalidateResources);
+    await screen.findByRole('button', { name: 'View draft' });
+  });
+
+  it('offers the typed text', async () => {
+    await pressButton('View draft');
+    await page.startPage();
+
+    expect(page.getLastLoad().html).toBe('<p>… 45</p>');
+  });
+
+  it('loads the draft once the document is restored', async () => {
+    await act(() => revokeAccess('terms'));
+    await restoreDocument();
+
+    await act(restoreAccess);
+    await page.startPage();
+
+    expect(page.getLastLoad().html).toBe(EDITED_HTML);
+  });
+
+  it('keeps both the draft and text typed before it was restored', async () => {
+    await restoreDocument();
+    await page.editHtml('<p>Net 90</p>');
+
+    await act(restoreAccess);
+    await page.startPage();
+
+    expect(page.getLastLoad().html).toBe('<p>Net 90</p>');
+    expect(screen.getByText('Your changes to v5 are kept as a draft.')).toBeOnTheScreen();
+  });
 });

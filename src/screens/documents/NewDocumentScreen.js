@@ -88,7 +88,9 @@ export function NewDocumentScreen() {
   const { folderId } = useLocalSearchParams();
   const draftState = useDraft(`new-document/${folderId}`);
   if (draftState.draft !== undefined) {
-    return <NewDocumentEditor folderId={folderId} {...draftState} />;
+    return (
+      <NewDocumentEditor folderId={folderId} key={draftState.replacementCount} {...draftState} />
+    );
   }
   return (
     <Screen header={<DetailHeader title="New" />}>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { getFeedResource, getWaitingResource } from '../../api/activity';
 import { groupByDay } from '../../components/activity/groupByDay';
+import { StrandedDraftNotices } from '../../components/editor/StrandedDraftNotices';
 import { TabHeader } from '../../components/layout/Headers';
 import { ResourceList } from '../../components/layout/ResourceList';
 import { Screen } from '../../components/layout/Screen';
@@ -19,7 +20,6 @@ import { useResource } from '../../stores/useResource';
 import { readAllItems } from './feedActions';
 import { FeedRow } from './FeedRow';
 import { InviteNotices } from './InviteNotices';
-import { StrandedDraftNotices } from './StrandedDraftNotices';
 import { WaitingCard } from './WaitingCard';
 
 const FILTERS = [

@@ -1,0 +1,132 @@
+/** Finds which words of an edited text come from its base text. */
+import diffSequences from 'diff-sequences';
+
+// An entity, a character of a script without spaces, a word or number, or any other character.
+const UNSPACED = '\\u0e00-\\u0eff\\u3040-\\u30ff\\u3400-\\u9fff';
+const WORD_PATTERN = new RegExp(`&\\w+;|(?:(?![${UNSPACED}])[\\p{L}\\p{M}\\p{N}])+|\\S`, 'gu');
+const COMMON_WORD_PATTERN = /^(?:\p{Ll}{1,3}|[,.])$/u;
+// A run of this many words that the base has anywhere was moved or copied, not typed.
+const PASSAGE_WORD_COUNT = 5;
+// Alignment takes quadratic time in the number of differences.
+const MAX_ALIGNED_WORD_COUNT = 4000;
+
+/** @typedef {{ text: string, offset: number, sourceOffset?: number }} Word */
+
+const joinWords = (words) => words.map((word) => word.text).join(' ');
+const isTyped = (word) => word.sourceOffset === undefined;
+
+/** Returns the non-empty lines, each as `{ text, words }`. */
+function splitLines(text) {
+  return [...text.matchAll(/[^\n]+/g)]
+    .map((line) =>
+      [...line[0].matchAll(WORD_PATTERN)].map((word) => ({
+        text: word[0],
+        offset: line.index + word.index,
+      })),
+    )
+    .filter((words) => words.length > 0)
+    .map((words) => ({ text: joinWords(words), words }));
+}
+
+const listWords = (lines) => lines.flatMap((line) => line.words);
+
+function assignSources(baseWords, words) {
+  words.forEach((word, index) => (word.sourceOffset ??= baseWords[index].offset));
+}
+
+function listSharedIndexes(items, otherItems) {
+  const otherTexts = new Set(otherItems.map((item) => item.text));
+  return [...items.keys()].filter((index) => otherTexts.has(items[index].text));
+}
+
+/** Returns the `[baseIndex, index]` pairs of a longest common subsequence, by `text`. */
+function alignItems(baseItems, items) {
+  const baseIndexes = listSharedIndexes(baseItems, items);
+  const indexes = listSharedIndexes(items, baseItems);
+  const pairs = [];
+  diffSequences(
+    baseIndexes.length,
+    indexes.length,
+    (first, second) => baseItems[baseIndexes[first]].text === items[indexes[second]].text,
+    (count, first, second) => {
+      for (let step = 0; step < count; step++) {
+        pairs.push([baseIndexes[first + step], indexes[second + step]]);
+      }
+    },
+  );
+  return pairs;
+}
+
+/** Matches the words of lines that replaced other lines. Very long ones match in any order. */
+function matchReplacedWords(baseWords, words) {
+  if (baseWords.length + words.length > MAX_ALIGNED_WORD_COUNT) {
+    const offsets = new Map(baseWords.map((word) => [word.text, word.offset]));
+    for (const word of words) word.sourceOffset ??= offsets.get(word.text);
+    return;
+  }
+  for (const [baseIndex, index] of alignItems(baseWords, words)) {
+    words[index].sourceOffset ??= baseWords[baseIndex].offset;
+  }
+}
+
+function matchEqualLines(baseLines, lines) {
+  const baseWordsByText = new Map(baseLines.map((line) => [line.text, line.words]));
+  for (const { text, words } of lines) {
+    if (baseWordsByText.has(text)) assignSources(baseWordsByText.get(text), words);
+  }
+}
+
+function matchEditedLines(baseLines, lines) {
+  const endPair = [baseLines.length, lines.length];
+  let [baseStart, start] = [0, 0];
+  for (const [baseEnd, end] of [...alignItems(baseLines, lines), endPair]) {
+    const words = listWords(lines.slice(start, end)).filter(isTyped);
+    matchReplacedWords(listWords(baseLines.slice(baseStart, baseEnd)), words);
+    [baseStart, start] = [baseEnd + 1, end + 1];
+  }
+}
+
+/** A rewritten sentence shares words such as "the" with the old one by coincidence. */
+function unmatchCommonWords({ words }) {
+  let start = -1;
+  words.forEach((word, index) => {
+    if (isTyped(word)) {
+      if (start >= 0) words.slice(start, index).forEach((common) => delete common.sourceOffset);
+      start = index + 1;
+    } else if (!COMMON_WORD_PATTERN.test(word.text) || index - start >= 2) {
+      start = -1;
+    }
+  });
+}
+
+function matchMovedPassages(baseWords, words) {
+  const getPassage = (list, start) => list.slice(start, start + PASSAGE_WORD_COUNT);
+  const passagesByText = new Map();
+  for (let start = 0; start + PASSAGE_WORD_COUNT <= words.length; start++) {
+    const passage = getPassage(words, start);
+    if (!passage.some(isTyped)) continue;
+    const text = joinWords(passage);
+    if (!passagesByText.has(text)) passagesByText.set(text, []);
+    passagesByText.get(text).push(passage);
+  }
+  for (let start = 0; start < baseWords.length && passagesByText.size > 0; start++) {
+    const basePassage = getPassage(baseWords, start);
+    const text = joinWords(basePassage);
+    passagesByText.get(text)?.forEach((passage) => assignSources(basePassage, passage));
+    passagesByText.delete(text);
+  }
+}
+
+/**
+ * Returns the words of `text`. One that comes from `baseText` has its offset there as `sourceOffset`.
+ * @returns {Word[]}
+ */
+export function findWordSources(baseText, text) {
+  const baseLines = splitLines(baseText);
+  const lines = splitLines(text);
+  matchEqualLines(baseLines, lines);
+  matchEditedLines(baseLines, lines);
+  lines.forEach(unmatchCommonWords);
+  matchMovedPassages(listWords(baseLines), listWords(lines));
+  return listWords(lines);
+}
