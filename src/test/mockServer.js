@@ -13,9 +13,12 @@ export function mockRequest(methodAndUrl, response) {
   handlers.set(methodAndUrl, typeof response === 'function' ? response : () => response);
 }
 
-export function mockRefusal(methodAndUrl, status, code, message = code) {
+export const createRefusal = (status, code, message = code) =>
+  Object.assign(new AxiosError(message), { response: { status, data: { code, message } } });
+
+export function mockRefusal(methodAndUrl, status, code, message) {
   mockRequest(methodAndUrl, () => {
-    throw Object.assign(new AxiosError(message), { response: { status, data: { code, message } } });
+    throw createRefusal(status, code, message);
   });
 }
 

@@ -21,7 +21,7 @@ const MENU_CHIPS = [
 ];
 
 export function FilterBar({ filters, onChange }) {
-  const { timeZone } = useMembership();
+  const { timeZone, rootFolderId } = useMembership();
 
   function renderMenuChip({ name, label, showMenu, isRemovable }) {
     const value = describeFilter(filters, name, timeZone);
@@ -29,7 +29,7 @@ export function FilterBar({ filters, onChange }) {
     function handlePress() {
       if (removesFilter) return onChange(dropFilter(filters, name));
       Keyboard.dismiss();
-      return showMenu({ filters, timeZone, onChange });
+      return showMenu({ filters, timeZone, rootFolderId, onChange });
     }
     return (
       <Chip

@@ -1,4 +1,4 @@
-/** The sheet of each filter. Each takes `{ filters, timeZone, onChange }`. */
+/** The sheet of each filter. Each takes `{ filters, timeZone, rootFolderId, onChange }`. */
 import { subMonths } from 'date-fns';
 
 import { getCalendarDay } from '../../formatting/timeZones';
@@ -61,11 +61,14 @@ export function chooseDate({ filters, timeZone, onChange }) {
   });
 }
 
-export async function chooseFolder({ filters, onChange }) {
-  const folder = await pickFolder({ title: 'Search in a folder', confirmLabel: 'Search here' });
-  if (folder && !folder.isRoot) {
-    onChange({ ...filters, folderId: folder.id, folderName: folder.name });
-  }
+export async function chooseFolder({ filters, rootFolderId, onChange }) {
+  const folder = await pickFolder({
+    title: 'Search in a folder',
+    confirmLabel: 'Search here',
+    // A search without the filter already covers the root.
+    currentFolderId: rootFolderId,
+  });
+  if (folder) onChange({ ...filters, folderId: folder.id, folderName: folder.name });
 }
 
 export async function chooseAuthor({ filters, onChange }) {

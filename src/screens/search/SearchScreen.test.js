@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { useConnection } from '../../stores/connection';
-import { findRequests, mockRequest } from '../../test/mockServer';
+import { createRefusal, findRequests, mockRequest } from '../../test/mockServer';
 import { cacheDocument, createDocumentDetail } from '../../test/offlineFixtures';
 import { pressButton, renderScreen } from '../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
@@ -141,4 +141,88 @@ it('offers the date order while offline', async () => {
   await pressButton('Sort and save');
   await pressButton('Newest first');
   expect(await screen.findByText('1 result, newest first')).toBeOnTheScreen();
+});
+
+describe('filter pickers', () => {
+  const LEGAL = { id: 'legal', type: 'folder', title: 'Legal' };
+
+  function renderFilters() {
+    const listing = { path: [], allowedActions: [], items: [] };
+    const root = { ...listing, id: 'root', name: 'Documents', isRoot: true, items: [LEGAL] };
+    mockRequest('GET /folders/root', root);
+    mockRequest('GET /folders/legal', { ...listing, id: 'legal', name: 'Legal' });
+    mockRequest('GET /members', { items: [{ id: 'liam', displayName: 'Liam Okafor' }] });
+    renderScreen(<SearchScreen />);
+    typeQuery('lease');
+  }
+
+  it('searches in the chosen folder', async () => {
+    renderFilters();
+    await pressButton('Folder');
+    await pressButton('Legal');
+    await screen.findByText('No subfolders');
+    await pressButton('Search here');
+    await waitFor(() => expect(getLastParams()).toMatchObject({ q: 'lease', folderId: 'legal' }));
+  });
+
+  it('removes the folder filter with a tap on its chip', async () => {
+    renderScreen(<SearchScreen />, { folderId: 'legal', folderName: 'Legal' });
+    typeQuery('lease');
+    await pressButton('Remove filter: In Legal');
+    await waitFor(() => expect(getLastParams()).toMatchObject({ q: 'lease', folderId: undefined }));
+  });
+
+  it('asks for a folder while the picker is at the top level', async () => {
+    renderFilters();
+    await pressButton('Folder');
+    await screen.findByRole('button', { name: 'Legal' });
+    expect(screen.getByRole('button', { name: 'Search here' })).toBeDisabled();
+  });
+
+  it('searches by the chosen author', async () => {
+    renderFilters();
+    await pressButton('Author');
+    await pressButton('Liam Okafor');
+    await screen.findByRole('button', { name: 'Remove filter: By Liam Okafor' });
+    await waitFor(() => expect(getLastParams().authorId).toBe('liam'));
+  });
+
+  it('combines the chosen approval statuses', async () => {
+    renderFilters();
+    await pressButton('Approval');
+    await pressButton('Changes requested');
+    await pressButton('Approved');
+    await waitFor(() => expect(getLastParams().approvalStatus).toBe('approved,changes_requested'));
+  });
+
+  it('resets the approval statuses', async () => {
+    renderFilters();
+    await pressButton('Approval');
+    await pressButton('Approved');
+    await waitFor(() => expect(getLastParams().approvalStatus).toBe('approved'));
+    await pressButton('Reset');
+    await waitFor(() => expect(getLastParams().approvalStatus).toBeUndefined());
+  });
+});
+
+describe('an expired cursor', () => {
+  /** Two pages. The cursor of the first response has expired, and the later ones are valid. */
+  function mockExpiredCursor() {
+    let responseCount = 0;
+    mockRequest('GET /search', ({ params: { cursor } }) => {
+      if (cursor === 'expired') throw createRefusal(410, 'cursor_expired', 'Out of date.');
+      if (cursor) return createResults([createHit('Sublease')]);
+      const nextCursor = responseCount++ === 0 ? 'expired' : 'valid';
+      return createResults([createHit('Lease')], { nextCursor });
+    });
+  }
+
+  it('loads the next page with a new cursor', async () => {
+    mockExpiredCursor();
+    renderScreen(<SearchScreen />);
+    typeQuery('lease');
+    await screen.findByText('Sublease');
+    expect(screen.getAllByText('Lease')).toHaveLength(1);
+    expect(screen.queryByText('Out of date.')).toBeNull();
+  });
 });
