@@ -14,7 +14,13 @@ function MemberStack() {
   useOfflineSync();
   useCommentQueueSender();
   useEffect(() => usePendingLink.setState({ href: null }), []);
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      {/* One screen per folder id, so that `dismissTo` pops to an ancestor that is in the stack. */}
+      <Stack.Screen dangerouslySingular name="browse/[id]" />
+    </Stack>
+  );
 }
 
 /** Stores the link. It can arrive during sign-in, where `Redirect` would add a second form. */

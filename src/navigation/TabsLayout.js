@@ -13,8 +13,7 @@ export function TabsLayout() {
         tabBar={(props) => <TabBar {...props} />}
       >
         {TABS.map((tab) => (
-          // Mounted lazily, the stack would start at a folder opened from another tab, with no root.
-          <Tabs.Screen key={tab.name} name={tab.name} options={{ lazy: tab.name !== 'folders' }} />
+          <Tabs.Screen key={tab.name} name={tab.name} />
         ))}
       </Tabs>
     </TabBarClearanceContext>

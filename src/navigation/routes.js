@@ -11,7 +11,10 @@ function buildHref(path, params = {}) {
 export const routes = {
   home: () => '/',
   documents: () => '/folders',
-  folder: (id) => `/folders/${id}`,
+  /** A folder in the Documents tab's own stack. */
+  tabFolder: (id) => `/folders/${id}`,
+  /** A folder as a detail screen, over whichever screen opens it. */
+  folder: (id) => `/browse/${id}`,
   trash: () => '/trash',
   /** `type` is "folder" or "document". */
   permissions: (type, id) => `/permissions/${type}/${id}`,

@@ -14,31 +14,27 @@ import { useMembership } from '../../stores/session';
 import { useUploads } from '../../stores/uploads';
 import { useResource } from '../../stores/useResource';
 import { FolderEmptyState } from './FolderEmptyState';
-import {
-  createSearchAction,
-  isSelectable,
-  openParent,
-  showCreateMenu,
-  showFolderMenu,
-} from './folderMenus';
+import { createSearchAction, isSelectable, showCreateMenu, showFolderMenu } from './folderMenus';
+import { DETAIL_NAVIGATION, TAB_NAVIGATION } from './folderNavigation';
 import { FolderToolbar } from './FolderToolbar';
 import { ItemRow } from './ItemRow';
 import { SelectionHeader } from './SelectionHeader';
 import { SharingNotice } from './SharingNotice';
 import { UploadRow } from './UploadRow';
 
-function FolderHeader({ folder, isRoot, onSelect }) {
+function FolderHeader({ folder, isRoot, navigation, onSelect }) {
   const isStaff = useMembership().kind === 'staff';
+  const leaveFolder = () => navigation.leaveFolder(folder);
   return (
     <TabHeader
-      onBack={isRoot ? undefined : () => openParent(folder)}
+      onBack={isRoot && !navigation.hasBackAtRoot ? undefined : leaveFolder}
       title={folder?.name ?? (isRoot ? 'Documents' : '')}
     >
       {folder ? (
         <IconButton
           icon="dots-vertical"
           label="Folder options"
-          onPress={() => showFolderMenu(folder, { isStaff, onSelect })}
+          onPress={() => showFolderMenu(folder, { isStaff, onSelect, onDeleted: leaveFolder })}
         />
       ) : null}
       {folder?.allowedActions.includes('upload') ? (
@@ -48,7 +44,7 @@ function FolderHeader({ folder, isRoot, onSelect }) {
   );
 }
 
-export function FolderScreen() {
+function FolderView({ navigation }) {
   const { rootFolderId } = useMembership();
   const { id: folderId = rootFolderId } = useLocalSearchParams();
   const folderOrder = usePreferences((preferences) => preferences.folderOrder);
@@ -59,7 +55,8 @@ export function FolderScreen() {
   const folder = resource.data;
 
   function handlePress({ id, type }) {
-    if (!selectedIds) router.push(type === 'folder' ? routes.folder(id) : routes.document(id));
+    const getHref = type === 'folder' ? navigation.getFolderHref : routes.document;
+    if (!selectedIds) router.push(getHref(id));
     else if (selectedIds.includes(id)) setSelectedIds(selectedIds.filter((other) => other !== id));
     else setSelectedIds([...selectedIds, id]);
   }
@@ -95,12 +92,13 @@ export function FolderScreen() {
       <FolderHeader
         folder={folder}
         isRoot={folderId === rootFolderId}
+        navigation={navigation}
         onSelect={() => setSelectedIds([])}
       />
     );
   return (
     <Screen header={header}>
-      {folder ? <FolderToolbar folder={folder} /> : null}
+      {folder ? <FolderToolbar folder={folder} navigation={navigation} /> : null}
       <ResourceView resource={resource}>
         {({ items }) => (
           <CardList
@@ -119,3 +117,9 @@ export function FolderScreen() {
     </Screen>
   );
 }
+
+/** A folder in the Documents tab. Back opens its parent. */
+export const FolderScreen = () => <FolderView navigation={TAB_NAVIGATION} />;
+
+/** A folder opened from any other screen. Back returns to that screen. */
+export const DetailFolderScreen = () => <FolderView navigation={DETAIL_NAVIGATION} />;

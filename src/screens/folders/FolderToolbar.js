@@ -6,7 +6,6 @@ import { showActionSheet } from '../../components/overlays/ActionSheet';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { routes } from '../../navigation/routes';
 import { updatePreferences, usePreferences } from '../../stores/preferences';
 import { useMembership } from '../../stores/session';
 import { createStyles, sizes, spacing } from '../../theme';
@@ -28,13 +27,13 @@ const ORDERS = [
   { label: 'Name, Z to A', icon: 'sort-alphabetical-descending', sort: 'name', direction: 'desc' },
 ];
 
-function Breadcrumbs({ folder }) {
+function Breadcrumbs({ folder, navigation }) {
   const styles = useStyles();
   const scrollRef = useRef(null);
-  const { companyName, kind } = useMembership();
+  const { companyName, kind, rootFolderId } = useMembership();
   const ancestors = [
-    { name: 'Documents', href: routes.documents() },
-    ...folder.path.map(({ id, name }) => ({ name, href: routes.folder(id) })),
+    { name: 'Documents', href: navigation.getRootHref(rootFolderId) },
+    ...folder.path.map(({ id, name }) => ({ name, href: navigation.getFolderHref(id) })),
   ];
   const rootCaption = kind === 'partner' ? `Shared with you by ${companyName}` : companyName;
   return (
@@ -91,11 +90,11 @@ function SortButton() {
   );
 }
 
-export function FolderToolbar({ folder }) {
+export function FolderToolbar({ folder, navigation }) {
   const styles = useStyles();
   return (
     <View style={styles.toolbar}>
-      <Breadcrumbs folder={folder} />
+      <Breadcrumbs folder={folder} navigation={navigation} />
       {folder.items.length > 0 ? <SortButton /> : null}
     </View>
   );

@@ -6,14 +6,8 @@ import { showItemMenu } from '../../components/items/itemMenu';
 import { showActionSheet } from '../../components/overlays/ActionSheet';
 import { promptForText } from '../../components/overlays/TextPromptSheet';
 import { requireOnline } from '../../hooks/useAction';
-import { routes } from '../../navigation/routes';
+import { openHref, routes } from '../../navigation/routes';
 import { enqueueUploads } from '../../stores/uploads';
-
-/** `folder` is undefined until it has loaded. */
-export function openParent(folder) {
-  const parent = folder?.path.at(-1);
-  router.dismissTo(parent ? routes.folder(parent.id) : routes.documents());
-}
 
 /** A selection can only be moved or deleted. */
 export const isSelectable = ({ allowedActions }) =>
@@ -67,11 +61,11 @@ export function showCreateMenu(folder) {
 export const createSearchAction = (folderId, folderName) => ({
   label: 'Search in this folder',
   icon: 'magnify',
-  onPress: () => router.navigate(routes.search({ folderId, folderName })),
+  onPress: () => openHref(routes.search({ folderId, folderName })),
 });
 
 /** The menu of the open folder itself. */
-export function showFolderMenu(folder, { isStaff, onSelect }) {
+export function showFolderMenu(folder, { isStaff, onSelect, onDeleted }) {
   const extraActions = [
     !folder.isRoot && createSearchAction(folder.id, folder.name),
     folder.items.some(isSelectable) && {
@@ -93,6 +87,6 @@ export function showFolderMenu(folder, { isStaff, onSelect }) {
   ];
   showItemMenu(
     { ...folder, type: 'folder', title: folder.name },
-    { extraActions, folderId: folder.path.at(-1)?.id, onDeleted: () => openParent(folder) },
+    { extraActions, folderId: folder.path.at(-1)?.id, onDeleted },
   );
 }

@@ -12,6 +12,7 @@ import { findSavedSearch } from '../../components/search/savedSearches';
 import { Notice } from '../../components/ui/Notice';
 import { formatCount } from '../../formatting/text';
 import { routes } from '../../navigation/routes';
+import { useMembership } from '../../stores/session';
 import { NoResults } from './NoResults';
 import { ResultsSummary } from './ResultsSummary';
 import { useSearchResults } from './useSearchResults';
@@ -30,6 +31,7 @@ function CacheNotice({ source, resource }) {
 /** `onChange` receives the fields of the search to change, and `onOpenHit` the query that found it. */
 export function SearchResults({ search: typedSearch, savedSearches, onChange, onOpenHit }) {
   const { key, source, search, resource } = useSearchResults(typedSearch);
+  const { rootFolderId } = useMembership();
   const listRef = useRef(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [key]);
 
@@ -55,7 +57,7 @@ export function SearchResults({ search: typedSearch, savedSearches, onChange, on
     const showFolderAction = {
       label: 'Show in folder',
       icon: 'folder-open-outline',
-      onPress: () => router.push(folder ? routes.folder(folder.id) : routes.documents()),
+      onPress: () => router.push(routes.folder(folder?.id ?? rootFolderId)),
     };
     const searchFolderAction = hit.type === 'folder' && {
       label: 'Search in this folder',

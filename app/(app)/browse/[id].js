@@ -1,0 +1,1 @@
+export { DetailFolderScreen as default } from '../../../src/screens/folders/FolderScreen';
