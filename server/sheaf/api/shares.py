@@ -14,7 +14,7 @@ from sheaf.schemas.shares import (
     ShareSummary,
     ShareUpdate,
 )
-from sheaf.services.shares import sending, tracking
+from sheaf.services.shares import listing, sending, tracking
 
 router = APIRouter(tags=["shares"])
 
@@ -30,14 +30,14 @@ async def create_share(
 async def list_shares(
     session: Session, member: CurrentMember, paging: Paging, scope: ShareScope = "mine"
 ) -> Page[ShareSummary]:
-    return await tracking.list_shares(session, member, scope, paging.cursor, paging.limit)
+    return await listing.list_shares(session, member, scope, paging.cursor, paging.limit)
 
 
 @router.get("/documents/{document_id}/shares")
 async def list_document_shares(
     document_id: UUID, session: Session, member: CurrentMember, paging: Paging
 ) -> DocumentShareList:
-    return await tracking.list_document_shares(
+    return await listing.list_document_shares(
         session, member, document_id, paging.cursor, paging.limit
     )
 

@@ -2,7 +2,15 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sheaf.clock import get_current_time
@@ -11,17 +19,24 @@ from sheaf.models.base import Base, CompanyId, CreatedAt, DocumentId, MemberId, 
 ShareStatus = Literal["active", "exhausted", "expired", "revoked"]
 ShareEventType = Literal["open", "read", "confirm", "download", "refused"]
 
+# The order of the lists of shares.
+END_TIME_SQL = "LEAST(expires_at, revoked_at)"
+
 
 class ExternalShare(Base):
     __tablename__ = "external_share"
     __table_args__ = (
         CheckConstraint("opener_count <= max_openers", name="opener_limit"),
         Index(None, "expires_at"),
+        *(
+            Index(f"external_share_{column}_end_time_index", column, text(END_TIME_SQL), "id")
+            for column in ("company_id", "created_by_id", "document_id")
+        ),
     )
 
     id: Mapped[PrimaryKey]
-    company_id: Mapped[CompanyId] = mapped_column(index=True)
-    document_id: Mapped[DocumentId] = mapped_column(index=True)
+    company_id: Mapped[CompanyId]
+    document_id: Mapped[DocumentId]
     token: Mapped[str] = mapped_column(unique=True)
     recipient_label: Mapped[str]
     max_openers: Mapped[int]
@@ -29,7 +44,7 @@ class ExternalShare(Base):
     watermark: Mapped[str]
     require_confirm: Mapped[bool]
     allow_download: Mapped[bool] = mapped_column(default=False)
-    created_by_id: Mapped[MemberId] = mapped_column(index=True)
+    created_by_id: Mapped[MemberId]
     created_at: Mapped[CreatedAt]
     revoked_at: Mapped[datetime | None]
 

@@ -94,13 +94,38 @@ async def test_list_puts_waiting_shares_first_by_nearest_expiry(owner, mixed_sha
     assert get_labels(await owner.get_json("/shares")) == mixed_shares
 
 
-async def test_list_pages_keep_the_order(owner, mixed_shares):
-    page = await owner.get_json("/shares", limit=1)
+async def list_labels_by_page(member, limit):
+    page = await member.get_json("/shares", limit=limit)
     labels = get_labels(page)
     while page["nextCursor"]:
-        page = await owner.get_json("/shares", limit=1, cursor=page["nextCursor"])
+        page = await member.get_json("/shares", limit=limit, cursor=page["nextCursor"])
         labels += get_labels(page)
-    assert labels == mixed_shares
+    return labels
+
+
+@pytest.mark.parametrize("limit", [1, 3])
+async def test_list_pages_keep_the_order(owner, mixed_shares, limit):
+    assert await list_labels_by_page(owner, limit) == mixed_shares
+
+
+@pytest.mark.parametrize("limit", [1, 50])
+async def test_ended_shares_are_listed_from_the_latest_end(owner, document, limit):
+    for label, days in {"expired last": 2, "expired first": 1, "revoked": 9}.items():
+        expires_at = format_time_from_now(days=days)
+        share = await create_share(owner, document, recipientLabel=label, expiresAt=expires_at)
+    await owner.post_json(f"/shares/{share['id']}/revoke")
+    with time_machine.travel(datetime.now(UTC) + timedelta(days=3)):
+        labels = await list_labels_by_page(owner, limit)
+    assert labels == ["expired last", "expired first", "revoked"]
+
+
+@pytest.mark.parametrize("is_expired", [False, True])
+async def test_shares_with_one_expiry_are_each_listed_once(owner, document, is_expired):
+    expires_at = format_time_from_now(days=1)
+    for label in "ABC":
+        await create_share(owner, document, recipientLabel=label, expiresAt=expires_at)
+    with time_machine.travel(datetime.now(UTC) + timedelta(days=2 if is_expired else 0)):
+        assert sorted(await list_labels_by_page(owner, 2)) == ["A", "B", "C"]
 
 
 async def test_admin_lists_every_live_share_of_the_company(owner, liam, outsider, document, share):

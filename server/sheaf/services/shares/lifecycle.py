@@ -14,11 +14,12 @@ from sheaf.models.folders import Folder
 from sheaf.models.shares import ExternalShare
 from sheaf.services.access import select_document_role
 from sheaf.services.events import publish_event
+from sheaf.services.member_parameters import BOUND_NOW
 
 
 def is_share_live() -> ColumnElement[bool]:
     """Neither revoked nor expired. An exhausted share is live for the devices it admitted."""
-    return and_(ExternalShare.revoked_at.is_(None), ExternalShare.expires_at > get_current_time())
+    return and_(ExternalShare.revoked_at.is_(None), ExternalShare.expires_at > BOUND_NOW)
 
 
 def is_outside_trash() -> ColumnElement[bool]:

@@ -1,0 +1,17 @@
+"""Index shares by the time they end, which is the order of their lists."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "20270111_02"
+down_revision = "20270110_05"
+
+
+def upgrade() -> None:
+    for column in ("company_id", "created_by_id", "document_id"):
+        op.create_index(
+            f"external_share_{column}_end_time_index",
+            "external_share",
+            [column, sa.text("LEAST(expires_at, revoked_at)"), "id"],
+        )
+        op.drop_index(f"external_share_{column}_index", "external_share")
