@@ -1,8 +1,10 @@
+from unittest.mock import patch
+
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from sheaf.content.diff import FormatChange, count_changed_words, diff_lines
+from sheaf.content.diff import FormatChange, count_changed_words, diff_lines, matching
 from sheaf.content.diff.words import split_tokens
 from sheaf.content.html_lines import parse_lines, split_lines
 
@@ -138,12 +140,40 @@ def test_splitting_a_paragraph_changes_no_word():
 
 
 def test_texts_beyond_the_work_limit_are_replaced_whole(monkeypatch):
-    monkeypatch.setattr("sheaf.content.diff.words.MAX_INDEL_PAIR_COUNT", 1)
-    monkeypatch.setattr("sheaf.content.diff.words.MAX_LEVENSHTEIN_CELL_COUNT", 4)
+    monkeypatch.setattr("sheaf.content.diff.matching.MAX_INDEL_PAIR_COUNT", 1)
+    monkeypatch.setattr("sheaf.content.diff.matching.MAX_LEVENSHTEIN_CELL_COUNT", 4)
 
     diff = diff_texts("a b c d", "a x y z")
 
     assert list_changes(diff) == [("delete", "a b c d"), ("insert", "a x y z")]
+
+
+def test_long_paragraph_is_compared_by_word_beyond_the_work_limit(monkeypatch):
+    monkeypatch.setattr("sheaf.content.diff.matching.MAX_LEVENSHTEIN_CELL_COUNT", 1)
+    old_words = [f"word{index}" for index in range(20_000)]
+    new_words = ["other" if index % 10 == 7 else word for index, word in enumerate(old_words)]
+
+    assert count_changed_words(" ".join(old_words), " ".join(new_words)) == (2000, 2000)
+
+
+@pytest.mark.parametrize("vocabulary_size", [700, 20_000])
+def test_passage_moved_within_a_long_paragraph_is_the_only_change(vocabulary_size):
+    passage = " ".join(f"moved{index}" for index in range(200))
+    rest = " ".join(f"word{index % vocabulary_size}" for index in range(20_000))
+
+    assert count_changed_words(f"{passage} {rest}", f"{rest} {passage}") == (200, 200)
+
+
+@given(old_text=texts, inserted_text=texts, index=st.integers(0, 40))
+@settings(derandomize=True, max_examples=300, deadline=None)
+def test_segments_between_anchors_rebuild_both_texts(old_text, inserted_text, index):
+    new_text = old_text[index:] + inserted_text + old_text[:index]
+
+    with patch.multiple(matching, MAX_INDEL_PAIR_COUNT=9, MIN_SAMPLE_INTERVAL=1):
+        diff = diff_texts(old_text, new_text)
+
+    assert rebuild_text(diff, "insert") == normalize_lines(old_text)
+    assert rebuild_text(diff, "delete") == normalize_lines(new_text)
 
 
 def test_word_counts_ignore_punctuation():

@@ -4,7 +4,8 @@ from collections import Counter
 from collections.abc import Iterator
 from typing import NamedTuple
 
-from sheaf.content.diff.words import find_matches, get_token_keys, split_tokens
+from sheaf.content.diff.matching import find_matches
+from sheaf.content.diff.words import get_token_keys, split_tokens
 
 # Two lines are related when they share this fraction of the shorter line's words.
 MIN_SHARED_WORD_FRACTION = 0.5

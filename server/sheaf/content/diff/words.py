@@ -2,17 +2,12 @@
 
 import os.path
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 
 import regex
-from rapidfuzz.distance import Indel, Levenshtein
 
+from sheaf.content.diff.matching import find_matches
 from sheaf.content.diff.results import Operation, Segment
-
-# Indel gives the longest common subsequence, but allocates one bit per pair of tokens.
-MAX_INDEL_PAIR_COUNT = 50_000_000
-# Bounds Levenshtein's time, which is proportional to token count times edit distance.
-MAX_LEVENSHTEIN_CELL_COUNT = 7_000_000_000
 
 UNSPACED_SCRIPTS = r"\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}\p{Tibetan}"
 WORD_CHARACTER = rf"[\w--[{UNSPACED_SCRIPTS}]]"
@@ -39,21 +34,6 @@ def get_token_keys(tokens: list[str]) -> list[str]:
 def count_words(text: str) -> int:
     """Counts the tokens that start with a letter or digit."""
     return sum(token[0].isalnum() for token in split_tokens(text))
-
-
-def find_matches(old_keys: Sequence[str], new_keys: Sequence[str]) -> list[tuple[int, int, int]]:
-    """Returns (old index, new index, length) for each common run, then an empty run at the end."""
-    if len(old_keys) * len(new_keys) <= MAX_INDEL_PAIR_COUNT:
-        edits = Indel.editops(old_keys, new_keys)
-    else:
-        max_distance = MAX_LEVENSHTEIN_CELL_COUNT // max(len(old_keys), len(new_keys))
-        distance = Levenshtein.distance(
-            old_keys, new_keys, score_cutoff=max_distance, score_hint=64
-        )
-        if distance > max_distance:
-            return [(len(old_keys), len(new_keys), 0)]
-        edits = Levenshtein.editops(old_keys, new_keys, score_hint=distance)
-    return [(match.a, match.b, match.size) for match in edits.as_matching_blocks()]
 
 
 def diff_words(old_text: str, new_text: str) -> list[Segment]:
