@@ -34,7 +34,10 @@ class ActivityItem(Base):
         Index(
             "activity_item_unread_index", "member_id", "at", "id", postgresql_where=text(UNREAD_SQL)
         ),
-        Index("activity_item_email_index", "member_id", postgresql_where=text(EMAIL_PENDING_SQL)),
+        # With `at` first, the entries of one fan-out are adjacent.
+        Index(
+            "activity_item_email_index", "at", "member_id", postgresql_where=text(EMAIL_PENDING_SQL)
+        ),
         Index(None, "snoozed_until", postgresql_where=text("snoozed_until IS NOT NULL")),
     )
 

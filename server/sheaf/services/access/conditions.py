@@ -81,6 +81,15 @@ def select_granted_folder_ids(member: Member) -> Select[UUID]:
     )
 
 
+def select_folder_members(folder_ids: Select[Any]) -> Select[UUID, UUID]:
+    """(folder id, member id) for each role on one of `folder_ids`, for checking many members."""
+    return (
+        select(_ancestor.folder_id, _grant.member_id)
+        .join(_grant, _grant.folder_id == _ancestor.ancestor_id)
+        .where(_ancestor.folder_id.in_(folder_ids))
+    )
+
+
 def select_granted_document_ids(member: Member) -> Select[UUID | None]:
     """The documents with a grant of their own to the member, trashed ones included."""
     return select(_grant.document_id).where(

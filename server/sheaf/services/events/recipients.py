@@ -15,13 +15,13 @@ from sqlalchemy import (
     bindparam,
     case,
     cast,
-    exists,
     func,
     literal,
     literal_column,
     null,
     or_,
     select,
+    tuple_,
     union_all,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, distinct_on
@@ -39,7 +39,7 @@ from sheaf.services.access import (
     can_track_share,
     is_document_available,
     select_document_role,
-    select_folder_role,
+    select_folder_members,
     select_superior_ids,
 )
 
@@ -60,6 +60,14 @@ DIRECT_MEMBER_IDS = bindparam("direct_member_ids", type_=ARRAY(Uuid))
 # A rule's distance is that of its folder above the document's own folder.
 TARGET_ITSELF_DISTANCE = -1
 DIRECT_DISTANCE = -2
+
+# The document and the folders above it.
+RULE_TARGETS = union_all(
+    select(DOCUMENT_ID.label("id"), literal(TARGET_ITSELF_DISTANCE).label("distance")),
+    select(FolderAncestor.ancestor_id, FolderAncestor.distance)
+    .join(Document, Document.folder_id == FolderAncestor.folder_id)
+    .where(Document.id == DOCUMENT_ID),
+).cte("rule_target")
 
 
 def can_member_read_record(subject_id: Any) -> ColumnElement[bool]:
@@ -94,20 +102,17 @@ def _select_rules(target_id: Any, distance: Any) -> AnySelect:
 
 def _select_document_rules() -> AnySelect:
     """The rules on the document and the folders above it, unless a nearer target is muted."""
-    targets = union_all(
-        select(DOCUMENT_ID.label("id"), literal(TARGET_ITSELF_DISTANCE).label("distance")),
-        select(FolderAncestor.ancestor_id, FolderAncestor.distance)
-        .join(Document, Document.folder_id == FolderAncestor.folder_id)
-        .where(Document.id == DOCUMENT_ID),
-    ).cte("rule_target")
-    mute, muted_target = aliased(FollowRule, name="mute"), targets.alias("muted_target")
-    is_silenced = exists().where(
-        mute.muted,
-        mute.member_id == FollowRule.member_id,
-        mute.target_id == muted_target.c.id,
-        muted_target.c.distance < targets.c.distance,
+    mute = aliased(FollowRule, name="mute")
+    muted_target, farther_target = RULE_TARGETS.alias("muted"), RULE_TARGETS.alias("farther")
+    silenced_rules = (
+        select(mute.member_id, farther_target.c.id)
+        .join_from(mute, muted_target, muted_target.c.id == mute.target_id)
+        .join(farther_target, farther_target.c.distance > muted_target.c.distance)
+        .where(mute.muted)
     )
-    return _select_rules(targets.c.id, targets.c.distance).where(~is_silenced)
+    return _select_rules(RULE_TARGETS.c.id, RULE_TARGETS.c.distance).where(
+        tuple_(FollowRule.member_id, FollowRule.target_id).not_in(silenced_rules)
+    )
 
 
 def _select_candidates(event_type: EventType) -> Subquery:
@@ -143,11 +148,16 @@ def _can_open_target(candidate: Subquery, scope: Scope) -> ColumnElement[bool]:
     if scope == "folder":
         return can_open_folder(Member)
     # A rule on a folder needs a role on that folder, which implies one on the document.
-    role = case(
-        (candidate.c.distance >= 0, select_folder_role(Member, candidate.c.rule_target_id)),
-        else_=select_document_role(Member),
+    # PostgreSQL runs this subquery once and hashes it, where a role is a lookup per follower.
+    folder_members = select_folder_members(select(RULE_TARGETS.c.id).correlate(None))
+    has_role = case(
+        (
+            candidate.c.distance >= 0,
+            tuple_(candidate.c.rule_target_id, Member.id).in_(folder_members),
+        ),
+        else_=select_document_role(Member).is_not(None),
     )
-    can_open = and_(is_document_available(Member), role.is_not(None))
+    can_open = and_(is_document_available(Member), has_role)
     return and_(can_open, can_track_share(Member)) if scope == "share" else can_open
 
 

@@ -1,4 +1,4 @@
-"""Index shares by the time they end, which is the order of their lists."""
+"""Index shares by the time they end, and the items that await an email by their time."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -15,3 +15,11 @@ def upgrade() -> None:
             [column, sa.text("LEAST(expires_at, revoked_at)"), "id"],
         )
         op.drop_index(f"external_share_{column}_index", "external_share")
+
+    op.drop_index("activity_item_email_index", "activity_item")
+    op.create_index(
+        "activity_item_email_index",
+        "activity_item",
+        ["at", "member_id"],
+        postgresql_where="read_sequence < last_sequence AND emailed_sequence < last_sequence AND delivery_mode <> 'home_only'",
+    )
