@@ -40,14 +40,15 @@ test('a pinch zooms the page', async ({ owner, openApp }) => {
   const page = await openPdf(owner, openApp, 1);
   const initialWidth = await getPageWidth(page);
   const session = await page.context().newCDPSession(page);
-  const touch = (type, distance) => {
+  const dispatchTouch = (type, distance) => {
     const touchPoints = [-1, 1].map((sign, id) => ({ id, x: 196 + sign * distance, y: 400 }));
     return session.send('Input.dispatchTouchEvent', { type, touchPoints });
   };
 
-  await touch('touchStart', 30);
-  for (let distance = 35; distance <= 130; distance += 5) await touch('touchMove', distance);
-  await touch('touchEnd', 130);
+  await dispatchTouch('touchStart', 30);
+  for (let distance = 35; distance <= 130; distance += 5)
+    await dispatchTouch('touchMove', distance);
+  await dispatchTouch('touchEnd', 130);
 
   await expect(findButton(page, 'Zoom out')).toBeVisible();
   expect(await getPageWidth(page)).toBeGreaterThan(2 * initialWidth);

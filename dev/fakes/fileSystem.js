@@ -28,6 +28,9 @@ export const fileSystem = {
     return storeBlob(path, await response.blob());
   },
 
+  writeBase64File: (path, base64) =>
+    storeBlob(path, new Blob([Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))])),
+
   copyFile: async (sourceUri, path) => storeBlob(path, await readBlob(sourceUri)),
 
   moveFile: (sourceUri, path) => fileSystem.copyFile(sourceUri, path),

@@ -42,6 +42,15 @@ export const fileSystem = {
     return fileSystem.findFile(path);
   },
 
+  async writeBase64File(path, base64) {
+    // The viewer must never find half a file.
+    const file = prepareFile(`${path}.partial`);
+    file.create();
+    file.write(base64, { encoding: 'base64' });
+    await file.move(prepareFile(path));
+    return fileSystem.findFile(path);
+  },
+
   async copyFile(sourceUri, path) {
     await new File(sourceUri).copy(prepareFile(path));
     return fileSystem.findFile(path);

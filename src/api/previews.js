@@ -1,3 +1,6 @@
+/** @import { components } from './schema' */
+import { api } from './client';
+
 export const getPreviewResource = (ref) => ({ path: `/files/${ref}/preview` });
 
 export const getFileTextResource = (ref) => ({ path: `/files/${ref}/text` });
@@ -12,3 +15,10 @@ export const getPageImagePath = (ref, pageNumber, width) =>
   `/files/${ref}/pages/${pageNumber}?width=${width}`;
 
 export const getOriginalFilePath = (ref) => `/files/${ref}`;
+
+/**
+ * @param {{ version?: number, page?: number }} params
+ * @returns {Promise<components['schemas']['FirstView']>}
+ */
+export const fetchFirstView = (documentId, params, signal) =>
+  api.get(`/documents/${documentId}/first-view`, { params, signal });

@@ -11,7 +11,7 @@ export const getVersionResource = (documentId, number) => ({
 export const fetchVersion = (documentId, number) =>
   api.get(getVersionResource(documentId, number).path);
 
-/** @param {{ from: number, to: number, includeFileText?: boolean }} params */
+/** @param {{ from?: number, to?: number, includeFileText?: boolean }} params */
 export const getDiffResource = (documentId, params) => ({
   path: `/documents/${documentId}/diff`,
   params,

@@ -11,9 +11,11 @@ export const ZOOMED_PAGE_WIDTH = 2400;
 
 // By local path, so that the viewer and a background save share one download.
 const pendingDownloads = new Map();
+let downloadGate = Promise.resolve();
 
 const getScope = () => useResources.getState().scope;
 const getDirectory = (scope, ref) => `${scope}/cache/files/${ref}`;
+const getPath = (scope, { ref, name }) => `${getDirectory(scope, ref)}/${name}`;
 
 /** @typedef {{ ref: string, name: string, apiPath: string }} CacheEntry */
 
@@ -43,9 +45,7 @@ function recordUse(scope, { ref, name }, { size }) {
 
 /** @returns {Promise<{ uri: string, size: number } | null>} */
 export async function findCachedFile(entry, scope = getScope()) {
-  const file = await adapters.fileSystem.findFile(
-    `${getDirectory(scope, entry.ref)}/${entry.name}`,
-  );
+  const file = await adapters.fileSystem.findFile(getPath(scope, entry));
   if (file) await recordUse(scope, entry, file);
   return file;
 }
@@ -59,14 +59,8 @@ export async function deleteCachedFiles(scope, ref) {
   ]);
 }
 
-async function downloadEntry(scope, entry, path) {
-  if (!useConnection.getState().isOnline) throw new ApiError('offline', 'You’re offline.');
-  if (scope !== getScope()) throw new ApiError('cancelled', 'Cancelled');
-  const { uri, headers } = getAuthorizedSource(entry.apiPath);
-  const file = await adapters.fileSystem.downloadFile(uri, path, { headers }).catch(() => {
-    throw new ApiError('download_failed', 'Couldn’t download the file. Check your connection.');
-  });
-  // After a sign-out, the download would otherwise outlive the erased cache.
+async function recordNewFile(scope, entry, file) {
+  // After a sign-out, the file would otherwise outlive the erased cache.
   if (getScope() === null) {
     await deleteCachedFiles(scope, entry.ref);
     throw new ApiError('cancelled', 'Cancelled');
@@ -75,12 +69,35 @@ async function downloadEntry(scope, entry, path) {
   return file;
 }
 
+/** Stores content that arrived inside another response. */
+export async function storeCachedFile(entry, base64, scope) {
+  const file = await adapters.fileSystem.writeBase64File(getPath(scope, entry), base64);
+  await recordNewFile(scope, entry, file);
+}
+
+/** Starts no download until `promise` settles, because it can store the same files. */
+export function deferDownloads(promise) {
+  downloadGate = promise.catch(() => {});
+}
+
+async function downloadEntry(scope, entry) {
+  if (!useConnection.getState().isOnline) throw new ApiError('offline', 'You’re offline.');
+  if (scope !== getScope()) throw new ApiError('cancelled', 'Cancelled');
+  const { uri, headers } = getAuthorizedSource(entry.apiPath);
+  const path = getPath(scope, entry);
+  const file = await adapters.fileSystem.downloadFile(uri, path, { headers }).catch(() => {
+    throw new ApiError('download_failed', 'Couldn’t download the file. Check your connection.');
+  });
+  return recordNewFile(scope, entry, file);
+}
+
 /** Returns the phone's copy, and downloads it first if there is none. */
 export function loadCachedFile(entry, scope = getScope()) {
-  const path = `${getDirectory(scope, entry.ref)}/${entry.name}`;
+  const path = getPath(scope, entry);
   if (!pendingDownloads.has(path)) {
-    const download = findCachedFile(entry, scope)
-      .then((file) => file ?? downloadEntry(scope, entry, path))
+    const download = downloadGate
+      .then(() => findCachedFile(entry, scope))
+      .then((file) => file ?? downloadEntry(scope, entry))
       .finally(() => pendingDownloads.delete(path));
     pendingDownloads.set(path, download);
   }

@@ -24,6 +24,7 @@ function createFileSystem() {
     createUploadPart: async ({ uri }) => uri,
     findFile: async (path) => files.get(path) ?? null,
     downloadFile: jest.fn((url, path) => storeFile(path)),
+    writeBase64File: (path) => storeFile(path),
     moveFile: jest.fn((sourceUri, path) => storeFile(path)),
     deleteTemporaryFiles: jest.fn(),
     copyFile: jest.fn((sourceUri, path) => storeFile(path)),

@@ -3,8 +3,10 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from sheaf.api.dependencies import CurrentMember, RuntimeDependency, Session
+from sheaf.schemas.common import PositiveInteger
 from sheaf.schemas.documents import DocumentCreate, DocumentDetail, DocumentUpdate, ReadMarkUpdate
-from sheaf.services import document_details, documents, read_marks
+from sheaf.schemas.previews import FirstView
+from sheaf.services import document_details, documents, first_view, read_marks
 
 router = APIRouter(prefix="/documents", tags=["documents"])
 
@@ -22,6 +24,26 @@ async def get_document(
     document_id: UUID, runtime: RuntimeDependency, session: Session, member: CurrentMember
 ) -> DocumentDetail:
     return await document_details.get_document(session, runtime.settings, member, document_id)
+
+
+@router.get("/{document_id}/first-view")
+async def get_first_view(
+    document_id: UUID,
+    runtime: RuntimeDependency,
+    session: Session,
+    member: CurrentMember,
+    version: PositiveInteger | None = None,
+    page: PositiveInteger = 1,
+) -> FirstView:
+    """Needs no file ref, so a client can request it in parallel with the document."""
+    return await first_view.get_first_view(
+        session,
+        runtime.storage,
+        member,
+        document_id,
+        version_number=version,
+        first_page_number=page,
+    )
 
 
 @router.patch("/{document_id}")

@@ -57,13 +57,16 @@ async def get_save_impact(document_id: UUID, session: Session, member: CurrentMe
 @router.get("/diff", response_model=VersionDiff)
 async def compare_versions(
     document_id: UUID,
-    from_number: Annotated[PositiveInteger, Query(alias="from")],
-    to_number: Annotated[PositiveInteger, Query(alias="to")],
     session: Session,
     member: CurrentMember,
+    from_number: Annotated[PositiveInteger | None, Query(alias="from")] = None,
+    to_number: Annotated[PositiveInteger | None, Query(alias="to")] = None,
     includes_file_text: Annotated[bool, Query(alias="includeFileText")] = False,
 ) -> Response:
-    """A diff of files has no blocks, unless `includeFileText` asks for their extracted text."""
+    """`to` defaults to the current version, and `from` to the version before `to`.
+
+    A diff of files has no blocks, unless `includeFileText` asks for their extracted text.
+    """
     diff_json = await diffs.compare_versions(
         session,
         member,

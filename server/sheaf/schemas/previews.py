@@ -1,4 +1,5 @@
 from typing import Literal
+from uuid import UUID
 
 from pydantic import Field
 
@@ -28,6 +29,21 @@ class FileText(Schema):
     text: str
     page_offsets: list[int] = Field(description="Where each page starts, in UTF-16 code units")
     is_truncated: bool
+
+
+class PageImage(Schema):
+    number: int
+    width: int
+    jpeg_base64: str
+
+
+class FirstView(Schema):
+    """Enough of a version's file to fill a screen. It is empty for rich text."""
+
+    file_ref: UUID | None
+    pages: list[PageImage]
+    text_start: str | None = Field(description="The beginning of the file's text")
+    is_text_complete: bool = Field(description="Whether `textStart` is all of it")
 
 
 class Rectangle(Schema):

@@ -6,6 +6,7 @@ from sheaf.models.approvals import ApprovalStatus
 from sheaf.schemas.common import Person, PositiveInteger, RequestSchema, Schema
 from sheaf.schemas.documents import ChangeNote
 from sheaf.schemas.files import FileSummary
+from sheaf.schemas.previews import Preview
 
 
 class VersionSummary(Schema):
@@ -25,6 +26,7 @@ class VersionSummary(Schema):
 
 class VersionDetail(VersionSummary):
     content_html: str | None
+    preview: Preview | None
 
 
 class VersionRestore(RequestSchema):

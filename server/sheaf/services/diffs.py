@@ -31,12 +31,15 @@ async def compare_versions(
     session: AsyncSession,
     member: Member,
     document_id: UUID,
-    numbers: tuple[int, int],
+    requested_numbers: tuple[int | None, int | None],
     *,
     includes_file_text: bool,
 ) -> str:
     """Return a `VersionDiff` as JSON, which is serialized off the event loop too."""
     access = await get_document_access(session, member, document_id)
+    from_number, to_number = requested_numbers
+    to_number = to_number or access.document.current_version
+    numbers = (from_number or max(to_number - 1, 1), to_number)
     has_text = func.octet_length(StoredFile.text).between(1, MAX_RICH_TEXT_BYTES)
     old, new = await load_version_rows(
         session, document_id, numbers, Version.content_html, has_text.label("has_text")

@@ -20,6 +20,7 @@ from sheaf.schemas.version_history import SaveImpact, VersionDetail, VersionSumm
 from sheaf.services.access import DocumentAccess, get_document_access
 from sheaf.services.pagination import decode_cursor, encode_cursor
 from sheaf.services.participants import describe_participant, mask_version_note
+from sheaf.services.previews import describe_preview
 from sheaf.services.shares import count_live_shares
 
 VersionRow = Row[*tuple[Any, ...]]
@@ -104,7 +105,8 @@ async def get_version(
     access = await get_document_access(session, member, document_id)
     (row,) = await load_version_rows(session, document_id, [number], Version.content_html)
     summary = build_version_summary(member, access, row)
-    return VersionDetail(**dict(summary), content_html=row.content_html)
+    preview = describe_preview(row.StoredFile) if row.StoredFile else None
+    return VersionDetail(**dict(summary), content_html=row.content_html, preview=preview)
 
 
 async def get_save_impact(session: AsyncSession, member: Member, document_id: UUID) -> SaveImpact:

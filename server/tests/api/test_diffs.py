@@ -1,3 +1,4 @@
+import pytest
 from sqlalchemy import update
 
 from sheaf.models.files import StoredFile
@@ -28,6 +29,21 @@ def list_segments(diff):
         for block in diff["blocks"]
         for segment in block["segments"]
     ]
+
+
+@pytest.mark.parametrize(
+    ("parameters", "expected_numbers"),
+    [({}, (2, 3)), ({"to": 2}, (1, 2)), ({"to": 1}, (1, 1)), ({"from": 1}, (1, 3))],
+)
+async def test_omitted_version_number_has_a_default(owner, parameters, expected_numbers):
+    document = await owner.create_document()
+    path = f"/documents/{document['id']}"
+    for base_version in (1, 2):
+        await owner.post_json(f"{path}/versions", baseVersion=base_version, contentHtml="<p>A</p>")
+
+    diff = await owner.get_json(f"{path}/diff", **parameters)
+
+    assert (diff["fromVersion"]["number"], diff["toVersion"]["number"]) == expected_numbers
 
 
 async def test_diff_marks_the_changed_word(owner):

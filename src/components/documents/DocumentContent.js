@@ -13,14 +13,19 @@ import { ResourceView } from '../layout/ResourceView';
 import { TextSkeleton } from '../ui/Skeleton';
 import { exportVersion } from './exportVersion';
 
-function FileText({ version: { file, documentType }, readerProps }) {
+function FileText({ version: { file, documentType }, firstView, readerProps }) {
   const resource = useResource(getFileTextResource(file.ref));
-  const text = resource.data?.text;
+  // A match or a quote can lie beyond the start, and after an error it would pass for the whole.
+  const needsWholeText =
+    readerProps.find.terms.some(Boolean) || readerProps.focusedCommentId || resource.error;
+  const canShowStart =
+    firstView?.fileRef === file.ref && (firstView.isTextComplete || !needsWholeText);
+  const text = resource.data?.text ?? (canShowStart ? firstView.textStart : null);
   const plainText = useMemo(
     () => (text && documentType === 'pdf' ? joinWrappedLines(text) : text),
     [text, documentType],
   );
-  if (!resource.data) return <ResourceView resource={resource} skeleton={<TextSkeleton />} />;
+  if (text === null) return <ResourceView resource={resource} skeleton={<TextSkeleton />} />;
   return <RichTextView plainText={plainText} {...readerProps} />;
 }
 
@@ -28,6 +33,7 @@ function FileText({ version: { file, documentType }, readerProps }) {
 export function DocumentContent({
   document,
   version,
+  firstView,
   isTextView,
   find,
   initialPage,
@@ -48,7 +54,7 @@ export function DocumentContent({
   };
   if (!version.file) return <RichTextView html={version.contentHtml} {...readerProps} />;
 
-  const textView = <FileText readerProps={readerProps} version={version} />;
+  const textView = <FileText firstView={firstView} readerProps={readerProps} version={version} />;
   if (isTextView) return textView;
   // In the search syntax, an unclosed quote is a phrase whose last word can be incomplete.
   const fileQuery = isFromSearch || !find.query ? find.query : `"${find.query}`;

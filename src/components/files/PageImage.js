@@ -20,7 +20,7 @@ function Placeholder({ pageNumber, image }) {
       <Text color="textSecondary">
         {isOffline ? `Page ${pageNumber} isn’t saved offline` : `Couldn’t load page ${pageNumber}`}
       </Text>
-      {isOffline ? null : <Button label="Retry" onPress={image.retry} variant="soft" />}
+      {isOffline ? null : <Button label="Retry" onPress={image.retryDownload} variant="soft" />}
     </>
   );
 }

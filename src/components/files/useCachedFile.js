@@ -6,7 +6,7 @@ import { useIsOnline } from '../../stores/connection';
 // A page that scrolls past faster than this is not downloaded.
 const DOWNLOAD_DELAY_MS = 100;
 
-/** The local `uri` of a cache entry. A failed download is repeated on reconnecting and by `retry`. */
+/** The local `uri` of a cache entry. Reconnecting or `retryDownload` repeats a failed download. */
 export function useCachedFile(entry) {
   const isOnline = useIsOnline();
   const [result, setResult] = useState({});
@@ -29,9 +29,9 @@ export function useCachedFile(entry) {
   const isNeeded = Boolean(entry) && !result.uri;
   useEffect(() => (isNeeded ? startLoading() : undefined), [isNeeded, isOnline, retryCount]);
 
-  function retry() {
+  function retryDownload() {
     setResult({});
     setRetryCount(retryCount + 1);
   }
-  return { ...result, retry };
+  return { ...result, retryDownload };
 }

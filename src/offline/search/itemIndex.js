@@ -39,6 +39,14 @@ export function buildItemDeletion(scope, ids) {
   return [deletion, PURGE_STATEMENT];
 }
 
+export async function readIndexedItem(scope, id) {
+  const [row] = await adapters.database.selectRows(
+    'SELECT json FROM cached_item WHERE scope = ? AND id = ?',
+    [scope, id],
+  );
+  return row ? JSON.parse(row.json) : null;
+}
+
 export async function readTextSource(scope, documentId) {
   const [row] = await adapters.database.selectRows(
     'SELECT text_source FROM cached_item WHERE scope = ? AND id = ?',

@@ -75,15 +75,19 @@ function Comparison({ diff, rangePicker, includesFileText, onCompareText }) {
 
 export function CompareScreen() {
   const params = useLocalSearchParams();
-  const documentResource = useResource(getDocumentResource(params.id));
-  const document = documentResource.data;
-  const to = Number(params.to) || document?.currentVersion;
-  const from = Number(params.from) || Math.max(to - 1, 1);
+  const document = useResource(getDocumentResource(params.id)).data;
   const openDocument = useOpenDocument(params.id);
   const [includesFileText, setIncludesFileText] = useState(false);
+  // The server chooses a version that the route does not name.
   const diffResource = useResource(
-    to ? getDiffResource(params.id, { from, to, includeFileText: includesFileText }) : null,
+    getDiffResource(params.id, {
+      from: Number(params.from) || undefined,
+      to: Number(params.to) || undefined,
+      includeFileText: includesFileText,
+    }),
   );
+  const from = diffResource.data?.fromVersion.number;
+  const to = diffResource.data?.toVersion.number;
 
   function changeRange(changes) {
     setIncludesFileText(false);
@@ -99,7 +103,7 @@ export function CompareScreen() {
   );
   return (
     <Screen header={header}>
-      <ResourceView resource={to ? diffResource : documentResource} skeleton={<TextSkeleton />}>
+      <ResourceView resource={diffResource} skeleton={<TextSkeleton />}>
         {(diff) => (
           <Comparison
             diff={diff}

@@ -17,8 +17,8 @@ const BLOCK = {
 function openCompare(getDiffFields, versionFields) {
   mockRequest('GET /documents/terms', createDocumentDetail());
   mockRequest('GET /documents/terms/diff', ({ params }) => ({
-    fromVersion: createVersionSummary(params.from, versionFields),
-    toVersion: createVersionSummary(params.to, versionFields),
+    fromVersion: createVersionSummary(params.from ?? 4, versionFields),
+    toVersion: createVersionSummary(params.to ?? 5, versionFields),
     blocks: [],
     addedWordCount: 0,
     removedWordCount: 0,
@@ -27,8 +27,9 @@ function openCompare(getDiffFields, versionFields) {
   renderScreen(<CompareScreen />, { id: 'terms' });
 }
 
-it('compares the last two versions by default', async () => {
+it('shows the default comparison without waiting for the document', async () => {
   openCompare(() => ({ blocks: [BLOCK] }));
+  mockRequest('GET /documents/terms', () => new Promise(() => {}));
 
   expect(await screen.findByRole('button', { name: 'From v4' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'To v5' })).toBeOnTheScreen();

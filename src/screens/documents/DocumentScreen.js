@@ -16,6 +16,7 @@ import { FindBar } from '../../components/documents/FindBar';
 import { SelectionBar } from '../../components/documents/SelectionBar';
 import { useFind } from '../../components/documents/useFind';
 import { useReadMark } from '../../components/documents/useReadMark';
+import { useFirstView } from '../../components/files/useFirstView';
 import { DetailHeader } from '../../components/layout/Headers';
 import { ResourceView } from '../../components/layout/ResourceView';
 import { Screen } from '../../components/layout/Screen';
@@ -41,7 +42,7 @@ function getCurrentVersion(document) {
   };
 }
 
-function DocumentView({ resource, version, params }) {
+function DocumentView({ resource, version, firstView, params }) {
   const styles = useStyles();
   const document = resource.data;
   const isCurrent = version.number === document.currentVersion;
@@ -115,6 +116,7 @@ function DocumentView({ resource, version, params }) {
             <DocumentContent
               document={document}
               find={find}
+              firstView={firstView}
               focusedCommentId={params.commentId}
               initialPage={Number(params.page) || undefined}
               isTextView={isTextView}
@@ -136,10 +138,19 @@ export function DocumentScreen() {
   const versionResource = useResource(
     params.version ? getVersionResource(params.id, params.version) : null,
   );
+  const firstView = useFirstView(params);
   const document = resource.data;
   const version = params.version ? versionResource.data : document && getCurrentVersion(document);
   if (document && version) {
-    return <DocumentView key={params.id} params={params} resource={resource} version={version} />;
+    return (
+      <DocumentView
+        firstView={firstView}
+        key={params.id}
+        params={params}
+        resource={resource}
+        version={version}
+      />
+    );
   }
   return (
     <Screen header={<DetailHeader />}>
