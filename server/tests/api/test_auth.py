@@ -3,9 +3,12 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from sqlalchemy import select
 
 from sheaf.adapters.mailer import MailDeliveryError
 from sheaf.clock import get_current_time
+from sheaf.models.accounts import SignInCode
+from sheaf.models.jobs import Job
 
 EMAIL = "user@example.com"
 
@@ -142,3 +145,16 @@ async def test_several_memberships_need_company_header(owner):
     await owner.create_company("Second Company", "Maya Chen")
     owner.company_id = ""
     assert (await owner.get("/members")).json()["code"] == "company_required"
+
+
+async def test_code_is_not_stored_as_text(runtime, request_code):
+    code = await request_code()
+    async with runtime.sessions() as session:
+        row = (await session.execute(select(SignInCode.__table__))).one()
+    assert not {code, code.encode(), int(code)} & set(row)
+
+
+async def test_code_is_not_mailed_through_a_job(runtime, request_code):
+    await request_code()
+    async with runtime.sessions() as session:
+        assert await session.scalar(select(Job.id)) is None

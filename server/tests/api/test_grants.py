@@ -127,3 +127,23 @@ async def test_invited_member_can_be_granted_role(owner, contracts):
         role="view",
     )
     assert response.status_code == 201
+
+
+async def test_grant_to_member_with_equal_role_is_refused(owner, liam, priya, contracts):
+    signed = await owner.create_folder("Signed", contracts)
+    await owner.grant_role(liam, "edit", contracts)
+    await owner.grant_role(priya, "edit", contracts)
+    assert (await post_grant(liam, priya, "view", signed)).json()["code"] == "grantee_not_below"
+
+
+async def test_member_can_grant_to_their_superior(owner, liam, contracts):
+    mia = await owner.add_member("Mia Torres", superiorId=liam.id)
+    await owner.grant_role(mia, "edit", contracts)
+    await mia.grant_role(liam, "view", contracts)
+    assert await get_role(liam, contracts) == "view"
+
+
+async def test_second_grant_on_an_item_replaces_the_first(owner, liam, contracts):
+    first = await owner.grant_role(liam, "edit", contracts)
+    second = await owner.grant_role(liam, "view", contracts)
+    assert (second["id"], await get_role(liam, contracts)) == (first["id"], "view")

@@ -1,3 +1,6 @@
+from sheaf.limits import MAX_FOLDER_DEPTH
+
+
 async def list_trash_titles(member):
     return [item["title"] for item in (await member.get_json("/trash"))["items"]]
 
@@ -129,3 +132,24 @@ async def test_purging_folder_takes_its_trashed_items_out_of_the_trash(owner):
     await owner.delete(f"/folders/{legal['id']}")
     await owner.post_json(f"/folders/{legal['id']}/purge")
     assert await list_trash_titles(owner) == []
+
+
+async def test_restore_to_destination_drops_grant_whose_granter_loses_access(owner, liam, priya):
+    legal = await owner.create_folder("Legal")
+    document = await owner.create_document(folder=legal)
+    await owner.grant_role(liam, "edit", legal)
+    await liam.grant_role(priya, "view", document)
+    await owner.delete(f"/documents/{document['id']}")
+    await owner.delete(f"/folders/{legal['id']}")
+    await owner.post_json(f"/documents/{document['id']}/restore", destinationId=owner.root_id)
+    assert (await priya.get(f"/documents/{document['id']}")).status_code == 403
+
+
+async def test_move_past_the_depth_limit_names_the_limit(owner):
+    destination = None
+    for _ in range(MAX_FOLDER_DEPTH - 1):
+        destination = await owner.create_folder(parent=destination)
+    legal = await owner.create_folder("Legal")
+    await owner.create_folder("Signed", legal)
+    response = await owner.post(f"/folders/{legal['id']}/move", destinationId=destination["id"])
+    assert response.json()["message"] == "Folders can be nested 32 levels deep at most."

@@ -147,3 +147,15 @@ async def test_step_is_logged_with_order_and_note(owner, liam):
 async def test_member_is_removed_without_parameters(owner, liam):
     parse_response(await owner.delete(f"/members/{liam.id}"))
     assert (await liam.get("/activity")).json()["code"] == "membership_removed"
+
+
+async def test_stale_save_answers_409_with_the_conflict_message(owner):
+    document = await owner.create_document()
+    await owner.save_version(document, "<p>Second</p>")
+    response = await owner.post(
+        f"/documents/{document['id']}/versions", baseVersion=1, contentHtml=""
+    )
+    assert (response.status_code, response.json()["message"]) == (
+        409,
+        "Someone saved a newer version",
+    )

@@ -66,6 +66,13 @@ async def test_comment_of_removed_member_stays(owner, liam, contracts, delegatio
     assert comment["author"]["displayName"] == "Liam Okafor"
 
 
+async def test_version_of_removed_member_stays(owner, liam, contracts, delegation):
+    document = await liam.create_document(folder=contracts)
+    await remove_member(owner, liam)
+    version = await owner.get_json(f"/documents/{document['id']}/versions/1")
+    assert version["author"]["displayName"] == "Liam Okafor"
+
+
 async def test_grants_pass_to_owner(owner, liam, priya, contracts, delegation):
     await remove_member(owner, liam)
     grants = await owner.get_json("/grants", targetType="folder", targetId=contracts["id"])

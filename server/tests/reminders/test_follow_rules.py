@@ -79,6 +79,14 @@ async def test_peer_cannot_be_followed(liam, priya):
     assert response.status_code == 403
 
 
+async def test_admin_outside_the_reporting_line_cannot_follow_a_member(owner, liam, priya):
+    await owner.grant_role(liam, "manage", {"id": owner.root_id})
+    response = await liam.put(
+        "/follow-rules", targetType="member", targetId=priya.id, triggers=["step_done"]
+    )
+    assert response.status_code == 403
+
+
 async def test_another_members_search_cannot_be_followed(owner, liam):
     search = await liam.post_json("/saved-searches", query="salary")
     response = await owner.post("/follow-rules", targetType="search", targetId=search["id"])

@@ -124,3 +124,9 @@ async def test_viewing_the_tracking_leaves_other_members_items_unread(
         "readCount": 0
     }
     assert await list_read_states(owner) == [False]
+
+
+async def test_confirmation_raises_a_notification(owner, recipient):
+    await recipient.post_event("confirm", versionNumber=1)
+    (notification,) = (await owner.get_json("/notifications"))["items"]
+    assert notification["destination"]["screen"] == "share"

@@ -2,7 +2,7 @@ import io
 import re
 
 import pytest
-from PIL import Image, ImageChops
+from PIL import ExifTags, Image, ImageChops
 
 from dev.share_recipient import Recipient, create_share, open_share
 from tests.support.office_files import build_deletion, build_docx, build_run
@@ -111,6 +111,21 @@ async def test_page_of_a_replaced_version_is_not_served(owner, open_file):
 async def test_text_file_reflows_as_escaped_text(open_file):
     _, recipient = await open_file("notes.txt", b"if a <b> then")
     assert "if a &lt;b&gt; then" in (await recipient.get()).text
+
+
+@pytest.mark.parametrize(("name", "content"), [("notes.txt", b"Notes"), ("tour.mp4", b"video")])
+async def test_text_and_video_are_shown_with_the_watermark(open_file, name, content):
+    _, recipient = await open_file(name, content, watermark="Harbor only")
+    assert "Harbor only" in (await recipient.get()).text
+
+
+async def test_page_of_a_photo_holds_none_of_its_metadata(open_file):
+    exif, photo = Image.Exif(), io.BytesIO()
+    exif[ExifTags.Base.Artist] = "Maya Chen"
+    Image.new("RGB", (400, 300), "white").save(photo, "JPEG", exif=exif, comment="Maya Chen")
+    _, recipient = await open_file("site.jpg", photo.getvalue())
+    response = await recipient.get(FIRST_PAGE)
+    assert (response.status_code, b"Maya Chen" in response.content) == (200, False)
 
 
 async def test_unprocessed_file_is_announced_and_not_downloadable(owner, client):
