@@ -146,3 +146,37 @@ test('a user without a company deletes their account', async ({ openApp }) => {
   await confirmDialog(page, 'Delete account');
   await expect(findText(page, 'Your account is deleted')).toBeVisible();
 });
+
+test('switching company closes the previous company’s folders', async ({ openApp, owner }) => {
+  await joinSecondCompany(owner, 'Maya Chen');
+  await owner.createFolder('Legal');
+  const page = await openApp(owner, '/folders');
+  await findButton(page, /^Legal/).click();
+  await findButton(page, 'Profile').click();
+  await page.getByRole('radio', { name: /Harbor Logistics/ }).click();
+  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+  await openTab(page, 'Documents');
+  await expect(findButton(page, /^Tenders/)).toBeVisible();
+});
+
+test('a removal closes the open screen and names the company', async ({ openApp, owner }) => {
+  const liam = await owner.addMember('Liam Okafor');
+  await joinSecondCompany(liam, 'Liam Okafor');
+  const document = await owner.createDocument('Lease');
+  await owner.grantRole(liam, 'view', document);
+  const page = await openApp(liam, `/d/${document.slug}`);
+  await expect(page.getByRole('heading', { name: 'Lease' })).toBeVisible();
+  await owner.delete(`/members/${liam.id}`);
+  await expect(findText(page, 'You’re no longer a member of Acme Trial.')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+});
+
+test('a fixed address opens after joining its company there', async ({ openApp, owner }) => {
+  const { inviter, invite } = await inviteToSecondCompany(owner);
+  const document = await inviter.createDocument('Rates');
+  await inviter.grantRole({ id: invite.memberId }, 'view', document);
+  const page = await openApp(owner, `/d/${document.slug}`);
+  await findButton(page, 'Join Harbor Logistics').click();
+  await findButton(page, 'Join').click();
+  await expect(page.getByRole('heading', { name: 'Rates' })).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { Redirect, router, Stack, useFocusEffect, usePathname } from 'expo-router';
+import { Redirect, router, Stack, useFocusEffect, useNavigation, usePathname } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useNotifications } from '../notifications/useNotifications';
@@ -13,7 +13,11 @@ function MemberStack() {
   useNotifications();
   useOfflineSync();
   useCommentQueueSender();
-  useEffect(() => usePendingLink.setState({ href: null }), []);
+  useEffect(() => {
+    const { hrefAfterSwitch } = usePendingLink.getState();
+    usePendingLink.setState(usePendingLink.getInitialState());
+    if (hrefAfterSwitch) router.push(hrefAfterSwitch);
+  }, []);
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
@@ -35,12 +39,19 @@ function LinkRedirect({ href }) {
   return null;
 }
 
+/** Replaces the layout's route, whose state holds the previous company's folders and screens. */
+function RouteReset() {
+  const navigation = useNavigation();
+  useEffect(() => navigation.reset({ index: 0, routes: [{ name: '(app)' }] }), [navigation]);
+  return null;
+}
+
 /** The screens that need a membership. They are mounted anew for each membership. */
 export function MemberLayout() {
   const membership = useSession((state) => state.membership);
-  // The screen that was open at sign-out is not a link to follow after the next sign-in.
-  const [wasOpenedSignedOut] = useState(!membership);
+  const [initialMemberId] = useState(membership?.memberId);
   const entryHref = useSession((state) => (state.token ? '/welcome' : '/sign-in'));
-  if (membership) return <MemberStack key={membership.memberId} />;
-  return wasOpenedSignedOut ? <LinkRedirect href={entryHref} /> : <Redirect href={entryHref} />;
+  if (membership) return membership.memberId === initialMemberId ? <MemberStack /> : <RouteReset />;
+  // The screen that was open at sign-out is not a link to follow after the next sign-in.
+  return initialMemberId ? <Redirect href={entryHref} /> : <LinkRedirect href={entryHref} />;
 }

@@ -1,4 +1,8 @@
 import { create } from 'zustand';
 
-/** The link that a signed-out user opened, to be followed once they have a membership. */
-export const usePendingLink = create(() => ({ href: null }));
+export const usePendingLink = create(() => ({
+  // The link that a signed-out user opened, to be followed once they have a membership.
+  href: null,
+  // The screen to open once the screens of another company have mounted.
+  hrefAfterSwitch: null,
+}));

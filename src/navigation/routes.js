@@ -23,6 +23,7 @@ export const routes = {
   search: (params) => buildHref('/search', params),
   /** params: query (opens at its first match), page, version, commentId */
   document: (id, params) => buildHref(`/documents/${id}`, params),
+  address: (slug) => `/d/${slug}`,
   editDocument: (id) => `/documents/${id}/edit`,
   versions: (documentId) => `/documents/${documentId}/versions`,
   links: (documentId) => `/documents/${documentId}/links`,

@@ -1,11 +1,11 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { adapters } from '../adapters/registry';
 import { updateFeedItem } from '../api/activity';
-import { openHref, routes } from '../navigation/routes';
-import { switchCompany, useSession } from '../stores/session';
+import { openCompany } from '../navigation/openCompany';
+import { openHref } from '../navigation/routes';
+import { useSession } from '../stores/session';
 import { listMemberships } from './notificationCenter';
 
 // A store, because switching company mounts the screens anew before the tap can be followed.
@@ -14,8 +14,7 @@ const usePendingTap = create(() => ({ tap: null }));
 function followTap(tap, currentMemberId) {
   const membership = listMemberships().find(({ memberId }) => memberId === tap.memberId);
   if (membership && membership.memberId !== currentMemberId) {
-    router.dismissTo(routes.home());
-    switchCompany(membership.companyId);
+    openCompany(membership);
     return;
   }
   usePendingTap.setState({ tap: null });

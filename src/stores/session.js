@@ -11,6 +11,7 @@ import {
 import { eraseCachedData } from '../offline/resourceStorage';
 import { closeAllOverlays } from './overlays';
 import { resetResources } from './resources';
+import { showSnackbar } from './snackbar';
 
 const TOKEN_KEY = 'sessionToken';
 // The token of a session that was signed out while the server was unreachable.
@@ -61,7 +62,11 @@ async function applyAccount(token, account, preferredCompanyId) {
     account.memberships.find((candidate) => candidate.companyId === companyId) ??
     account.memberships[0] ??
     null;
+  const previous = useSession.getState().membership;
   setSession({ token, account, membership });
+  if (previous && !getMemberIds(account).includes(previous.memberId)) {
+    showSnackbar(`You’re no longer a member of ${previous.companyName}.`);
+  }
   for (const memberId of getMemberIds(saved?.account)) {
     if (!getMemberIds(account).includes(memberId)) await eraseMembershipData(memberId);
   }

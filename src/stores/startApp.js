@@ -26,7 +26,6 @@ function handleRefusal(error, requestHeaders) {
     showSnackbar(error.message);
     expireSession();
   } else if (error.code === 'membership_removed' || error.code === 'not_a_member') {
-    showSnackbar(error.message);
     refreshAccountQuietly();
   }
 }

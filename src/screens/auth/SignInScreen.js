@@ -25,6 +25,7 @@ export function SignInScreen() {
   const colors = useColors();
   const isOnline = useIsOnline();
   const { token, membership } = useSession();
+  const isDocumentPending = usePendingLink(({ href }) => href?.startsWith(routes.address('')));
   const [email, setEmail] = useState('');
   const [sentCodeCount, setSentCodeCount] = useState(0);
   const [error, setError] = useState(null);
@@ -97,9 +98,12 @@ export function SignInScreen() {
     );
   }
 
+  const introduction = isDocumentPending
+    ? 'The document opens once you’re in.'
+    : 'Your company’s documents, in one place.';
   return (
     <AuthPage
-      message="Your company’s documents, in one place. Sign in with a code that we email you."
+      message={`${introduction} Sign in with a code that we email you.`}
       title="Welcome to Sheaf"
     >
       <Card>

@@ -36,13 +36,16 @@ export function WelcomeScreen() {
   }, []);
 
   const [enterCompany, isBusy] = useAction(async (createMembership) => {
-    if (displayName.trim() === '') return setInvalidField('displayName');
+    if (displayName.trim() === '') {
+      setInvalidField('displayName');
+      return;
+    }
     const { companyId } = await createMembership();
     const href = usePendingLink.getState().href ?? routes.home();
     await refreshAccount(companyId);
     playSuccessHaptic();
-    if (!isFirstMembership) router.dismissAll();
-    return router.replace(href, { withAnchor: true });
+    // After a change of company, `MemberLayout` opens Home itself.
+    if (isFirstMembership) router.replace(href, { withAnchor: true });
   });
 
   const [checkInvites, isChecking] = useAction(async () => {

@@ -9,14 +9,14 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { TextSkeleton } from '../../components/ui/Skeleton';
 import { showError, useAction } from '../../hooks/useAction';
+import { openCompany } from '../../navigation/openCompany';
 import { goBack, routes } from '../../navigation/routes';
-import { switchCompany, useMembership, useSession } from '../../stores/session';
+import { refreshAccount, useSession } from '../../stores/session';
 import { useResource } from '../../stores/useResource';
+import { ReceivedInvites } from '../../components/account/ReceivedInvites';
 
-function NoAccess({ slug }) {
-  const isStaff = useSession(({ account }) =>
-    Boolean(account?.memberships.some(({ kind }) => kind === 'staff')),
-  );
+function NoAccess({ slug, account }) {
+  const isStaff = account.memberships.some(({ kind }) => kind === 'staff');
   const [isRequested, setIsRequested] = useState(false);
   const [askForAccess, isBusy] = useAction(async () => {
     await requestAccess(slug);
@@ -38,30 +38,48 @@ function NoAccess({ slug }) {
     <EmptyState
       action={isStaff ? { label: 'Ask for access', onPress: askForAccess, isBusy } : backAction}
       icon="lock-outline"
-      message="This document doesn’t exist, or it hasn’t been shared with you."
+      message={`This document doesn’t exist, or it hasn’t been shared with ${account.email}.`}
       title="You can’t open this"
     />
   );
 }
 
+async function openInCompany(companyId, href) {
+  const findMembership = () =>
+    useSession.getState().account.memberships.find((other) => other.companyId === companyId);
+  // The user can have joined that company on another device.
+  if (!findMembership()) await refreshAccount();
+  await openCompany(findMembership(), href);
+}
+
 /** A fixed address. It opens its document, in whichever of the user's companies holds it. */
 export function AddressScreen() {
   const { slug } = useLocalSearchParams();
-  const currentCompanyId = useMembership()?.companyId;
+  const { account, membership } = useSession();
+  const currentCompanyId = membership?.companyId;
   const resource = useResource(getAddressResource(slug));
   const { documentId, companyId } = resource.data ?? {};
 
   useEffect(() => {
     if (!documentId) return;
-    if (companyId === currentCompanyId) router.replace(routes.document(documentId));
-    else switchCompany(companyId).catch(showError);
+    const href = routes.document(documentId);
+    if (companyId === currentCompanyId) router.replace(href);
+    else openInCompany(companyId, href).catch(showError);
   }, [documentId, companyId, currentCompanyId]);
 
+  // The session ends while this screen is still mounted.
+  if (!membership) return null;
   return (
     <Screen header={<DetailHeader />}>
       {[403, 422].includes(resource.error?.status) ? (
         <ScreenScrollView resource={resource}>
-          <NoAccess slug={slug} />
+          {/* The document can be in a company that the user has yet to join. */}
+          <ReceivedInvites
+            displayName={membership.displayName}
+            invites={account.invites}
+            nextHref={routes.address(slug)}
+          />
+          <NoAccess account={account} slug={slug} />
         </ScreenScrollView>
       ) : (
         <ResourceView resource={resource} skeleton={<TextSkeleton />}>

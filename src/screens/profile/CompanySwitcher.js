@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import { describePosition } from '../../components/members/MemberCard';
 import { Avatar } from '../../components/ui/Avatar';
 import { RowCard } from '../../components/ui/Card';
@@ -9,15 +7,8 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Pill } from '../../components/ui/Pill';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useAction } from '../../hooks/useAction';
+import { openCompany } from '../../navigation/openCompany';
 import { routes } from '../../navigation/routes';
-import { switchCompany } from '../../stores/session';
-import { showSnackbar } from '../../stores/snackbar';
-
-export async function openCompany({ companyId, companyName }) {
-  router.dismissTo(routes.home());
-  await switchCompany(companyId);
-  showSnackbar(`You’re now in ${companyName}`);
-}
 
 function CompanyRow({ membership, isCurrent }) {
   const { companyId, companyName, unreadCount } = membership;

@@ -7,6 +7,7 @@ import {
   confirmSignOut,
   confirmSignOutEverywhere,
 } from '../../components/account/accountActions';
+import { ReceivedInvites } from '../../components/account/ReceivedInvites';
 import { DetailHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
@@ -31,7 +32,6 @@ import { refreshAccountQuietly } from '../../stores/startApp';
 import { createStyles, spacing } from '../../theme';
 import { CompanySwitcher } from './CompanySwitcher';
 import { PhoneSettings, PushHint } from './PhoneSettings';
-import { ReceivedInvites } from './ReceivedInvites';
 
 const ACCOUNT_REFRESH_INTERVAL_MS = 1000;
 

@@ -1,16 +1,16 @@
 import { acceptInvite } from '../../api/companies';
-import { confirmInviteDecline } from '../../components/account/accountActions';
-import { ButtonRow } from '../../components/layout/Footer';
-import { promptForText } from '../../components/overlays/TextPromptSheet';
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
-import { Text } from '../../components/ui/Text';
+import { confirmInviteDecline } from './accountActions';
+import { ButtonRow } from '../layout/Footer';
+import { promptForText } from '../overlays/TextPromptSheet';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
 import { formatDate } from '../../formatting/dates';
 import { requireOnline, useAction } from '../../hooks/useAction';
+import { openCompany } from '../../navigation/openCompany';
 import { refreshAccount } from '../../stores/session';
-import { openCompany } from './CompanySwitcher';
 
-function InviteCard({ invite, displayName }) {
+function InviteCard({ invite, displayName, nextHref }) {
   const { companyName, inviterName } = invite;
 
   const [joinCompany] = useAction(async () => {
@@ -27,7 +27,7 @@ function InviteCard({ invite, displayName }) {
     });
     if (!membership) return;
     await refreshAccount();
-    await openCompany(membership);
+    await openCompany(membership, nextHref);
   });
   const [declineInvite] = useAction(() => confirmInviteDecline(invite));
 
@@ -52,8 +52,9 @@ function InviteCard({ invite, displayName }) {
   );
 }
 
-export function ReceivedInvites({ invites, displayName }) {
+/** Joining opens that company, and then `nextHref` if it is given. */
+export function ReceivedInvites({ invites, displayName, nextHref }) {
   return invites.map((invite) => (
-    <InviteCard displayName={displayName} invite={invite} key={invite.id} />
+    <InviteCard displayName={displayName} invite={invite} key={invite.id} nextHref={nextHref} />
   ));
 }
