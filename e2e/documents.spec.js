@@ -207,6 +207,22 @@ test('a file is replaced, and the new one downloads', async ({ owner, openApp })
   expect(file).toEqual({ name: 'terms-2.txt', text: 'Net 45' });
 });
 
+test('cancelling a replacement aborts its upload and saves nothing', async ({ owner, openApp }) => {
+  const document = await owner.uploadDocument('terms.txt', 'Net 30');
+  const page = await openApp(owner, `/documents/${document.id}`);
+  await page.route('**/files', () => {});
+  const replacement = { name: 'terms.txt', mimeType: 'text/plain', buffer: Buffer.from('Net 45') };
+  await chooseFiles(page, () => findButton(page, 'Replace').click(), [replacement]);
+  await findButton(page, 'Upload and save').click();
+
+  const abortEvent = page.waitForEvent('requestfailed', (request) => request.method() === 'POST');
+  await findButton(page, 'Cancel upload').click();
+
+  expect((await abortEvent).url()).toMatch(/\/files$/);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect((await owner.get(`/documents/${document.id}`)).currentVersion).toBe(1);
+});
+
 test('a link added by search shows on the other document', async ({ owner, openApp }) => {
   const contract = await owner.createDocument('Contract');
   await owner.createDocument('Annex');

@@ -1,4 +1,7 @@
+import { readFileSync } from 'node:fs';
+
 import { readPhoneStorage } from './support/company';
+import { chooseMenuAction } from './support/documents';
 import { expect, findButton, findText, openTab, test } from './support/fixtures';
 import { buildPdf, disconnectPage, findHit, findPageImage, getSearchField } from './support/search';
 import { getApiUrl } from './support/server';
@@ -120,4 +123,36 @@ test('access lost while offline leaves no trace after reconnecting', async ({ ow
       return traces.filter((trace) => storage.includes(trace));
     })
     .toEqual([]);
+});
+
+test('a pinned file opens offline at a version saved since', async ({ owner, openApp }) => {
+  const document = await uploadPdf(owner, 'lease.pdf', ['One']);
+  const page = await openApp(owner, '/folders');
+  await findHit(page, 'lease.pdf').click();
+  await chooseMenuAction(page, 'More actions', 'Keep offline');
+  await expect(findText(page, 'lease.pdf is kept offline')).toBeVisible();
+  await findButton(page, 'Back').click();
+
+  const fileRef = await owner.uploadFile('lease.pdf', buildPdf('One', 'Two', 'Wharfage'));
+  await owner.post(`/documents/${document.id}/versions`, { baseVersion: 1, fileRef });
+  await waitUntilSaved(page, 'Wharfage');
+  await page.context().setOffline(true);
+  await findHit(page, 'lease.pdf').click();
+
+  await expect(page.getByLabel('Page 1 of 3')).toBeVisible();
+  await expect(findPageImage(page, 1)).toBeVisible();
+});
+
+test('a saved file is handed to another app after an offline start', async ({ owner, openApp }) => {
+  const document = await owner.uploadDocument('Dock notes.txt', 'Dock four is closed');
+  const page = await openApp(owner, `/documents/${document.id}`);
+  await waitUntilSaved(page, 'original.txt');
+  await restartOffline(page, `/documents/${document.id}`);
+
+  const downloadEvent = page.waitForEvent('download');
+  await chooseMenuAction(page, 'Share', 'Download or open in another app');
+
+  const download = await downloadEvent;
+  expect(download.suggestedFilename()).toBe('Dock notes.txt');
+  expect(readFileSync(await download.path(), 'utf8')).toBe('Dock four is closed');
 });

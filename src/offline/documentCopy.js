@@ -1,11 +1,12 @@
 /** Saves what a document needs in order to open, and to be found by its text, offline. */
 import { getApprovalsResource } from '../api/approvals';
 import { getCommentsResource, getDocumentMembersResource } from '../api/comments';
+import { getDocumentResource } from '../api/documents';
 import { getLinksResource } from '../api/links';
 import { getFileTextResource, getPreviewResource } from '../api/previews';
 import { getVersionsResource } from '../api/versions';
 import { getOriginalEntry, getPageEntry, loadCachedFile } from './fileCache';
-import { prefetchResource } from './prefetch';
+import { prefetchResource, saveResponse } from './prefetch';
 import { indexText, readTextSource, removeText } from './search/itemIndex';
 import { convertHtmlToText } from './search/passages';
 
@@ -18,6 +19,16 @@ async function saveRichText(scope, { id, currentVersion, contentHtml }) {
   await indexText(scope, id, source, { text: convertHtmlToText(contentHtml) });
 }
 
+async function downloadFiles(scope, file, preview, limits, onProgress) {
+  const pages = preview.pages.slice(0, limits.pageCount);
+  const entries = pages.map((page, index) => getPageEntry(file.ref, index + 1));
+  if (file.sizeBytes <= limits.originalBytes) entries.push(getOriginalEntry(file));
+  for (const [index, entry] of entries.entries()) {
+    onProgress?.(index / entries.length);
+    await loadCachedFile(entry, scope);
+  }
+}
+
 async function saveFile(scope, { id, file }, limits, onProgress) {
   const isIndexed = (await readTextSource(scope, id)) === file.ref;
   if (!isIndexed) await removeText(scope, id);
@@ -28,13 +39,7 @@ async function saveFile(scope, { id, file }, limits, onProgress) {
     const content = await prefetchResource(scope, getFileTextResource(file.ref), maxAgeMs);
     if (!isIndexed) await indexText(scope, id, file.ref, content);
   }
-  const pages = preview.pages.slice(0, limits.pageCount);
-  const entries = pages.map((page, index) => getPageEntry(file.ref, index + 1));
-  if (file.sizeBytes <= limits.originalBytes) entries.push(getOriginalEntry(file));
-  for (const [index, entry] of entries.entries()) {
-    onProgress?.(index / entries.length);
-    await loadCachedFile(entry, scope);
-  }
+  await downloadFiles(scope, file, preview, limits, onProgress);
 }
 
 async function saveDocument(scope, document, limits, onProgress) {
@@ -54,6 +59,18 @@ async function saveDocument(scope, document, limits, onProgress) {
 
 export const saveViewedDocument = (scope, document) => saveDocument(scope, document, VIEWED_LIMITS);
 
-/** Saves every page and the original file. `onProgress` receives a fraction and can throw to stop. */
-export const saveWholeDocument = (scope, document, onProgress) =>
-  saveDocument(scope, document, PINNED_LIMITS, onProgress);
+/**
+ * Saves `document` with every page and the original file. `onProgress` receives a fraction and can
+ * throw to stop.
+ */
+export async function saveWholeDocument(scope, document, onProgress) {
+  const { id, file, preview } = document;
+  // The content comes first, so that a lost connection leaves the previous version readable.
+  if (file) await downloadFiles(scope, file, preview, PINNED_LIMITS, onProgress);
+  if (preview?.kind === 'text') {
+    await prefetchResource(scope, getFileTextResource(file.ref), Infinity);
+  }
+  onProgress(1);
+  await saveResponse(scope, getDocumentResource(id), document);
+  await saveDocument(scope, document, PINNED_LIMITS, () => onProgress(1));
+}

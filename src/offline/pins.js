@@ -5,7 +5,7 @@ import { getDocumentResource } from '../api/documents';
 import { ApiError } from '../api/errors';
 import { saveWholeDocument } from './documentCopy';
 import { readLocalValue, writeLocalValue } from './localValues';
-import { prefetchResource } from './prefetch';
+import { requestResource } from './prefetch';
 
 const PINS_KEY = 'pins';
 
@@ -48,13 +48,12 @@ function setProgress(id, fraction) {
 
 export const isPinned = (scope, id) => getPins(scope).some((pin) => pin.id === id);
 
-/** Brings the phone's copy up to the current version. Removing the pin stops the download. */
-export async function downloadPin(scope, id) {
+async function downloadCurrentVersion(scope, id) {
   function reportProgress(fraction) {
     if (!isPinned(scope, id)) throw new ApiError('cancelled', 'Cancelled');
     setProgress(id, fraction);
   }
-  const document = await prefetchResource(scope, getDocumentResource(id));
+  const document = await requestResource(scope, getDocumentResource(id));
   try {
     await markSaved(scope, id, false);
     reportProgress(0);
@@ -63,6 +62,17 @@ export async function downloadPin(scope, id) {
   } finally {
     setProgress(id, undefined);
   }
+}
+
+// By document id. Downloads run in order, so that an older version cannot be saved last.
+const lastDownloads = new Map();
+
+/** Brings the phone's copy up to the current version. Removing the pin stops the download. */
+export function downloadPin(scope, id) {
+  const startDownload = () => downloadCurrentVersion(scope, id);
+  const download = (lastDownloads.get(id) ?? Promise.resolve()).then(startDownload, startDownload);
+  lastDownloads.set(id, download);
+  return download;
 }
 
 export async function pinDocument(scope, id) {

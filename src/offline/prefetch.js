@@ -5,7 +5,7 @@ import { ApiError } from '../api/errors';
 import { getFolderResource } from '../api/items';
 import { getRecentlyViewedResource, getSavedSearchesResource } from '../api/search';
 import { usePreferences } from '../stores/preferences';
-import { getResourceKey, useResources } from '../stores/resources';
+import { getResourceKey, replaceIdleData, useResources } from '../stores/resources';
 import { readStoredResource, writeStoredResource } from './resourceStorage';
 
 const MAX_PREFETCHED_FOLDERS = 100;
@@ -15,15 +15,25 @@ function assertCurrentScope(scope) {
   if (scope !== useResources.getState().scope) throw new ApiError('cancelled', 'Cancelled');
 }
 
+export function requestResource(scope, { path, params }) {
+  assertCurrentScope(scope);
+  return api.get(path, { params });
+}
+
+export async function saveResponse(scope, resource, data) {
+  assertCurrentScope(scope);
+  const key = getResourceKey(resource);
+  const saved = { data, savedAt: Date.now() };
+  replaceIdleData(key, saved);
+  await writeStoredResource(scope, key, saved);
+}
+
 /** Returns the response, from storage if it was saved less than `maxAgeMs` ago. */
 export async function prefetchResource(scope, resource, maxAgeMs = 0) {
-  const key = getResourceKey(resource);
-  const stored = maxAgeMs > 0 ? await readStoredResource(scope, key) : null;
+  const stored = maxAgeMs > 0 ? await readStoredResource(scope, getResourceKey(resource)) : null;
   if (stored && Date.now() - stored.savedAt < maxAgeMs) return stored.data;
-  assertCurrentScope(scope);
-  const data = await api.get(resource.path, { params: resource.params });
-  assertCurrentScope(scope);
-  await writeStoredResource(scope, key, { data, savedAt: Date.now() });
+  const data = await requestResource(scope, resource);
+  await saveResponse(scope, resource, data);
   return data;
 }
 

@@ -171,6 +171,13 @@ export function watchResource(resource) {
   };
 }
 
+/** Updates a response that an earlier visit left in memory, which would hide the stored one. */
+export function replaceIdleData(key, saved) {
+  const entry = getEntry(key);
+  if (entry?.data === undefined || watches.has(key) || entry.pageCount > 1) return;
+  updateEntry(key, saved);
+}
+
 /**
  * Replaces the data of each entry with `transform(key, data)`, and drops the entry if that is null.
  * Watched entries are left to their own refetch, so that the screen does not flicker.

@@ -69,16 +69,27 @@ function SaveSheet({
     (error) => {
       setUploadFraction(null);
       if (error.code === 'stale_version') onClose({ isStale: true });
-      else setErrorMessage(getErrorMessage(error));
+      else if (error.code !== 'cancelled') setErrorMessage(getErrorMessage(error));
     },
   );
 
   // Closing the sheet cancels an upload, but cannot recall a save that has been sent.
-  const isUploading = isSaving && uploadFraction !== null && uploadFraction < 1;
-  const confirmDismiss = () => (isSaving ? isUploading : note === initialNote || confirmDiscard());
+  const isUploading = isSaving && uploadFraction !== null;
+
+  function cancelUpload() {
+    // The sheet unmounts only after its animation, by when the upload could have finished.
+    uploadController.abort();
+    onClose();
+  }
+
+  function confirmDismiss() {
+    if (!isSaving) return note === initialNote || confirmDiscard();
+    if (isUploading) cancelUpload();
+    return false;
+  }
 
   const footer = isUploading ? (
-    <Button label="Cancel upload" onPress={onClose} variant="danger" />
+    <Button label="Cancel upload" onPress={cancelUpload} variant="danger" />
   ) : (
     <Button disabled={isImpactLoading} isBusy={isSaving} label={submitLabel} onPress={submitNote} />
   );
@@ -106,7 +117,8 @@ function SaveSheet({
 
 /**
  * Asks for the change note, says what a new version of `documentId` affects, and calls
- * `onSave(note, uploadOptions)`. Resolves to `{ saved }`, to `{ isStale: true }` after a conflict,
- * or to undefined if the user dismisses it.
+ * `onSave(note, { signal, onProgress })`. An upload can be cancelled from `onProgress(0)` until
+ * `onProgress(null)`. Resolves to `{ saved }`, to `{ isStale: true }` after a conflict, or to
+ * undefined if the user dismisses it.
  */
 export const promptToSave = (options) => showOverlay(SaveSheet, options);

@@ -1,11 +1,13 @@
 import { format } from 'date-fns';
 
 import { adapters } from '../../adapters/registry';
-import { fetchVersion } from '../../api/versions';
+import { getVersionResource } from '../../api/versions';
 import { buildPrintHtml } from '../../editor/printHtml';
 import { joinDetails } from '../../formatting/text';
 import { findOriginalFile } from '../../offline/fileCache';
+import { prefetchResource } from '../../offline/prefetch';
 import { downloadTemporaryFile, prepareTemporaryPath } from '../../offline/temporaryDownload';
+import { useResources } from '../../stores/resources';
 
 async function copyForSharing(sourceUri, { name, mimeType }) {
   const { uri } = await adapters.fileSystem.copyFile(sourceUri, await prepareTemporaryPath(name));
@@ -19,9 +21,16 @@ async function downloadFile(file) {
   return downloadTemporaryFile(`/files/${file.ref}`, description);
 }
 
+/** A row of the version list has no content. A version never changes, so any saved copy serves. */
+async function loadContentHtml(document, version) {
+  if ('contentHtml' in version) return version.contentHtml;
+  if (version.number === document.currentVersion) return document.contentHtml;
+  const resource = getVersionResource(document.id, version.number);
+  return (await prefetchResource(useResources.getState().scope, resource, Infinity)).contentHtml;
+}
+
 async function printVersion(document, version) {
-  const { contentHtml } =
-    'contentHtml' in version ? version : await fetchVersion(document.id, version.number);
+  const contentHtml = await loadContentHtml(document, version);
   const subtitle = joinDetails(
     `Version ${version.number}`,
     version.author.displayName,

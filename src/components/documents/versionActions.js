@@ -47,8 +47,10 @@ export async function promptToReplaceFile(document) {
     title: `Save as v${baseVersion + 1}`,
     subtitle: joinDetails(file.name, file.size && formatBytes(file.size)),
     submitLabel: 'Upload and save',
-    async onSave(note, uploadOptions) {
-      fileRef ??= (await uploadFile(file, uploadOptions)).ref;
+    async onSave(note, { signal, onProgress }) {
+      onProgress(0);
+      fileRef ??= (await uploadFile(file, { signal, onProgress })).ref;
+      onProgress(null);
       return saveVersion(document.id, { id, baseVersion, note, fileRef });
     },
   });

@@ -59,7 +59,7 @@ const NEW_DOCUMENT_DRAFT = {
 };
 
 async function restoreComment({ locator, versionNumber, ...draft }, documentId) {
-  const fields = versionNumber && (await resolveLocator(locator, documentId, versionNumber));
+  const fields = locator && (await resolveLocator(locator, documentId, versionNumber));
   if (!fields) return { ...draft, body: joinLines(draft.body, renderTypedSuggestion(locator)) };
   const { suggestedText, ...anchor } = fields;
   return { ...draft, suggestedText, quote: { ...anchor, versionNumber } };

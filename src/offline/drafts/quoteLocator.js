@@ -64,6 +64,7 @@ async function fetchVersionText(documentId, versionNumber) {
 
 /** Resolves to the fields that `createLocator` received, or to null if the version lacks the quote. */
 export async function resolveLocator(locator, documentId, versionNumber) {
+  if (!versionNumber) return null;
   const { maskedTexts, checksum, suggestionPatch } = locator;
   const quotedText = findByChecksum(
     removeWhitespace(await fetchVersionText(documentId, versionNumber)),
