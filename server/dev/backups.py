@@ -16,8 +16,8 @@ import asyncpg
 
 from dev.databases import SERVER_DIRECTORY, migrate_database, open_throwaway_database
 from dev.deployment import open_deployment
+from dev.jobs import run_due_jobs
 from dev.seed import seed_demo
-from sheaf.jobs.runner import run_due_jobs
 
 RELEASES_DIRECTORY = SERVER_DIRECTORY / "tests" / "releases"
 

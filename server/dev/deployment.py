@@ -35,7 +35,7 @@ class ServerProcess:
         self.url = url
         self.log_lines: deque[str] = deque(maxlen=MAX_LOG_LINE_COUNT)
 
-    async def start(self) -> None:
+    async def start_process(self) -> None:
         self.process = await asyncio.create_subprocess_exec(
             sys.executable,
             *self.arguments,
@@ -62,7 +62,7 @@ class ServerProcess:
                 await asyncio.sleep(0.1)
         raise RuntimeError(f"{self.arguments} exited with status {self.process.returncode}")
 
-    async def kill(self) -> None:
+    async def kill_process(self) -> None:
         with contextlib.suppress(ProcessLookupError):
             self.process.kill()
         await self.process.wait()
@@ -86,11 +86,11 @@ class Deployment:
         self.api_processes.append(
             ServerProcess(arguments, self.environment, f"http://127.0.0.1:{port}")
         )
-        await self.api_processes[-1].start()
+        await self.api_processes[-1].start_process()
 
     async def start_worker(self) -> None:
         self.worker_processes.append(ServerProcess(["-m", "sheaf.worker"], self.environment))
-        await self.worker_processes[-1].start()
+        await self.worker_processes[-1].start_process()
 
     async def sign_in(self, email: str) -> ApiUser:
         """The user's requests go to the first API process."""
@@ -101,12 +101,12 @@ class Deployment:
         await owner.create_company("Acme Trial", "Maya Chen")
         return owner
 
-    async def stop(self) -> None:
+    async def stop_services(self) -> None:
         for process in self.api_processes + self.worker_processes:
-            await process.kill()
+            await process.kill_process()
         await self.client.aclose()
         await self.runtime.engine.dispose()
-        await self.smtp_server.stop()
+        await self.smtp_server.stop_listening()
 
 
 @contextlib.asynccontextmanager
@@ -120,7 +120,7 @@ async def open_deployment(
     """The database and the storage directory are throwaway unless they are given."""
     async with contextlib.AsyncExitStack() as stack:
         smtp_server = LoopbackSmtpServer()
-        await smtp_server.start()
+        await smtp_server.start_listening()
         ports = [find_free_port() for _ in range(api_count)]
         environment = {
             "DATABASE_URL": database_url
@@ -134,7 +134,7 @@ async def open_deployment(
             ),
         }
         deployment = Deployment(environment, smtp_server)
-        stack.push_async_callback(deployment.stop)
+        stack.push_async_callback(deployment.stop_services)
         for _ in range(worker_count):
             await deployment.start_worker()
         await asyncio.gather(*(deployment.start_api(port, application) for port in ports))

@@ -10,7 +10,7 @@ class FakePushService:
     def register(self, token: str, member_id: UUID, send_frame: SendFrame) -> None:
         pass
 
-    def unregister(self, token: str, member_id: UUID) -> None:
+    def unregister_token(self, token: str, member_id: UUID) -> None:
         pass
 
     def notify(self, member_id: UUID, item: dict[str, Any]) -> None:

@@ -14,12 +14,12 @@ class LoopbackSmtpServer:
     def url(self) -> str:
         return f"smtp://127.0.0.1:{self.port}"
 
-    async def start(self) -> None:
-        """After `stop`, this listens on the same port again."""
+    async def start_listening(self) -> None:
+        """After `stop_listening`, this listens on the same port again."""
         self._server = await asyncio.start_server(self._serve_client, "127.0.0.1", self.port)
         self.port = self._server.sockets[0].getsockname()[1]
 
-    async def stop(self) -> None:
+    async def stop_listening(self) -> None:
         self._server.close()
         await self._server.wait_closed()
 

@@ -23,7 +23,7 @@ def tune_garbage_collector() -> None:
 
 
 @asynccontextmanager
-async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     tune_garbage_collector()
     async with open_listener(app.state.runtime) as app.state.listener:
         yield
@@ -35,7 +35,7 @@ def create_routed_app() -> FastAPI:
     app = FastAPI(
         title="Sheaf",
         version="1.0.0",
-        lifespan=lifespan,
+        lifespan=manage_lifespan,
         # The built-in documentation pages load their scripts from a third-party host.
         docs_url=None,
         redoc_url=None,

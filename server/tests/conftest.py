@@ -8,14 +8,15 @@ from sqlalchemy import event, text
 
 from dev.api_user import ApiUser
 from dev.databases import open_throwaway_database
+from dev.jobs import run_due_jobs
 from dev.mailer import RecordingMailer
 from dev.push import FakePushService
 from sheaf.adapters.storage import DiskStorage
 from sheaf.application import create_app
-from sheaf.jobs.runner import run_due_jobs
 from sheaf.models import Base
 from sheaf.runtime import create_runtime
 from sheaf.settings import Settings
+from tests.support.work import create_template
 
 
 @pytest.fixture(scope="session")
@@ -77,6 +78,17 @@ async def liam(owner):
 async def priya(owner):
     """A second staff member without grants, who reports to the Owner."""
     return await owner.add_member("Priya Shah")
+
+
+@pytest.fixture
+async def mia(owner, liam):
+    """Reports to Liam."""
+    return await owner.add_member("Mia Torres", superiorId=liam.id)
+
+
+@pytest.fixture
+async def template(owner):
+    return await create_template(owner)
 
 
 @pytest.fixture

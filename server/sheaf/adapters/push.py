@@ -11,7 +11,7 @@ class PushService(Protocol):
 
     def register(self, token: str, member_id: UUID, send_frame: SendFrame) -> None: ...
 
-    def unregister(self, token: str, member_id: UUID) -> None: ...
+    def unregister_token(self, token: str, member_id: UUID) -> None: ...
 
     def notify(self, member_id: UUID, item: dict[str, Any]) -> None: ...
 
@@ -25,7 +25,7 @@ class WebSocketPushService:
     def register(self, token: str, member_id: UUID, send_frame: SendFrame) -> None:
         self._senders.setdefault(member_id, {})[token] = send_frame
 
-    def unregister(self, token: str, member_id: UUID) -> None:
+    def unregister_token(self, token: str, member_id: UUID) -> None:
         del self._senders[member_id][token]
         if not self._senders[member_id]:
             del self._senders[member_id]

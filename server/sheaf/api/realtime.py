@@ -76,7 +76,7 @@ async def _serve_connection(
         await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
         return
     connection.send_frame({"type": "ready"})
-    with listener.registry.register(connection):
+    with listener.registry.register_connection(connection):
         # A sign-out between the authentication and the registration had no connection to close.
         async with listener.runtime.sessions() as session:
             await close_unauthorized(session, [connection])

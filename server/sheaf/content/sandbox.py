@@ -64,17 +64,17 @@ class SandboxProcess:
         try:
             self.connection.send(request)
             if not self.connection.poll(self.timeout_seconds):
-                self.kill()
+                self.kill_process_group()
                 raise UnreadableFileError("too_complex", f"timeout after {self.timeout_seconds} s")
             result, error = self.connection.recv()
         except (EOFError, ConnectionError):
-            self.kill()
+            self.kill_process_group()
             raise build_exit_error("subprocess", self.process.returncode) from None
         if error is not None:
             raise error
         return result
 
-    def kill(self) -> None:
+    def kill_process_group(self) -> None:
         # The process group includes LibreOffice and Tesseract.
         with contextlib.suppress(ProcessLookupError):
             os.killpg(self.process.pid, signal.SIGKILL)

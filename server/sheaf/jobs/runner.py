@@ -87,12 +87,6 @@ async def run_next_job(runtime: Runtime, queue: QueueName) -> bool:
     return True
 
 
-async def run_due_jobs(runtime: Runtime) -> None:
-    """Run jobs until none is due in any queue."""
-    while any([await run_next_job(runtime, queue) for queue in CONSUMER_COUNTS]):
-        pass
-
-
 async def _consume_queue(runtime: Runtime, queue: QueueName, stop_event: asyncio.Event) -> None:
     while not stop_event.is_set():
         try:

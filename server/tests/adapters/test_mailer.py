@@ -7,9 +7,9 @@ from sheaf.adapters.mailer import Email, MailDeliveryError, SmtpMailer
 @pytest.fixture
 async def smtp_server():
     server = LoopbackSmtpServer()
-    await server.start()
+    await server.start_listening()
     yield server
-    await server.stop()
+    await server.stop_listening()
 
 
 async def send_email(smtp_server, subject="Subject", headers=None):
@@ -38,6 +38,6 @@ async def test_long_header_is_sent_unfolded(smtp_server):
 
 
 async def test_unreachable_server_raises_delivery_error(smtp_server):
-    await smtp_server.stop()
+    await smtp_server.stop_listening()
     with pytest.raises(MailDeliveryError):
         await send_email(smtp_server)

@@ -1,28 +1,14 @@
 """What reaches a superior, and what a change of superior or a removal does to a record."""
 
-import pytest
-
 from dev.api_user import parse_response
 from tests.support.activity import list_texts
 from tests.support.work import (
     complete_run,
-    create_template,
     get_read_status_codes,
     get_run,
     post_step,
     start_run,
 )
-
-
-@pytest.fixture
-async def template(owner):
-    return await create_template(owner)
-
-
-@pytest.fixture
-async def mia(owner, liam):
-    """Reports to Liam."""
-    return await owner.add_member("Mia Torres", superiorId=liam.id)
 
 
 async def test_step_notifies_only_direct_superior(owner, liam, mia, template):

@@ -11,16 +11,10 @@ from sheaf.services.work.runs import abandon_open_runs
 from tests.support.work import (
     complete_run,
     complete_steps,
-    create_template,
     get_run,
     post_step,
     start_run,
 )
-
-
-@pytest.fixture
-async def template(owner):
-    return await create_template(owner)
 
 
 @pytest.fixture

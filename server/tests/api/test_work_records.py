@@ -6,7 +6,6 @@ import time_machine
 from tests.support.work import (
     complete_run,
     complete_steps,
-    create_template,
     get_read_status_codes,
     post_step,
     start_run,
@@ -17,17 +16,6 @@ from tests.support.work import (
 def _freeze_time():
     with time_machine.travel(datetime.fromisoformat("2026-03-31T12:00Z")):
         yield
-
-
-@pytest.fixture
-async def template(owner):
-    return await create_template(owner)
-
-
-@pytest.fixture
-async def mia(owner, liam):
-    """Reports to Liam."""
-    return await owner.add_member("Mia Torres", superiorId=liam.id)
 
 
 async def complete_run_at(member, template, started_at, minutes=0):

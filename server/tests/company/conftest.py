@@ -9,12 +9,6 @@ async def admin(owner, liam):
 
 
 @pytest.fixture
-async def mia(owner, liam):
-    """Reports to Liam."""
-    return await owner.add_member("Mia Torres", superiorId=liam.id)
-
-
-@pytest.fixture
 async def contracts(owner):
     return await owner.create_folder("Contracts")
 

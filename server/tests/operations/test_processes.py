@@ -42,7 +42,7 @@ async def start_api(deployment):
             arguments, deployment.environment | environment, f"http://127.0.0.1:{port}"
         )
         deployment.api_processes.append(process)
-        await process.start()
+        await process.start_process()
         return process
 
     return start_process

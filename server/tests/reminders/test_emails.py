@@ -146,16 +146,16 @@ async def test_markup_in_a_title_stays_text(owner, policy, unread_item, collect_
 
 async def test_smtp_outage_delays_the_email(clock, runtime, unread_item):
     server = LoopbackSmtpServer()
-    await server.start()
-    await server.stop()
+    await server.start_listening()
+    await server.stop_listening()
     smtp_runtime = replace(runtime, mailer=SmtpMailer(server.url, runtime.settings.mail_from))
     clock.shift(timedelta(minutes=2))
     await send_due_emails(smtp_runtime)
 
-    await server.start()
+    await server.start_listening()
     clock.shift(timedelta(minutes=1))
     await send_due_emails(smtp_runtime)
-    await server.stop()
+    await server.stop_listening()
     (message,) = server.messages
     assert message["List-Unsubscribe-Post"] == "List-Unsubscribe=One-Click"
     assert [part.get_content_subtype() for part in message.iter_parts()] == ["plain", "html"]

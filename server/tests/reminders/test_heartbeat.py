@@ -20,7 +20,7 @@ async def connection(runtime, owner, monkeypatch):
     connection = Connection(UUID(owner.company_id), UUID(owner.id), session_id)
     async with open_listener(runtime) as listener:
         await listener.is_listening.wait()
-        with listener.registry.register(connection):
+        with listener.registry.register_connection(connection):
             yield connection
 
 

@@ -51,8 +51,8 @@ async def fire_reminders_under_kill(deployment, reminders, generator):
     while await count_reminders(runtime, "fired") == fired_count:  # noqa: ASYNC110
         await asyncio.sleep(RETRY_DELAY_SECONDS)
     worker = generator.choice(deployment.worker_processes)
-    await worker.kill()
-    await worker.start()
+    await worker.kill_process()
+    await worker.start_process()
 
 
 async def save_versions_under_kill(deployment, author, documents, first_version, generator):
@@ -68,8 +68,8 @@ async def save_versions_under_kill(deployment, author, documents, first_version,
         for _ in range(generator.randrange(1, SAVES_PER_ROUND * DOCUMENT_COUNT // 2)):
             await completed_saves.get()
         process = generator.choice(deployment.api_processes)
-        await process.kill()
-        await process.start()
+        await process.kill_process()
+        await process.start_process()
 
     await asyncio.gather(restart_api(), *map(save_versions, documents))
 

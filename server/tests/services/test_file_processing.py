@@ -4,7 +4,8 @@ from uuid import UUID
 import pytest
 from sqlalchemy.orm import undefer
 
-from sheaf.jobs.runner import run_due_jobs, run_next_job
+from dev.jobs import run_due_jobs
+from sheaf.jobs.runner import run_next_job
 from sheaf.models.files import StoredFile
 from sheaf.services import file_processing
 from tests.support.office_files import build_docx, build_paragraph

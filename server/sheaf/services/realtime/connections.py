@@ -40,7 +40,7 @@ class Connection:
             frame = {"type": "resync"}
         self.outbox.put_nowait(frame)
 
-    def close(self, closure: Closure) -> None:
+    def queue_closure(self, closure: Closure) -> None:
         self.is_closing = True
         self._discard_frames()
         self.outbox.put_nowait(closure)
@@ -57,7 +57,7 @@ class ConnectionRegistry:
         self._member_ids_by_company: dict[UUID, set[UUID]] = {}
 
     @contextmanager
-    def register(self, connection: Connection) -> Iterator[None]:
+    def register_connection(self, connection: Connection) -> Iterator[None]:
         member_id, company_id = connection.member_id, connection.company_id
         push_token = uuid4().hex
         self._by_member.setdefault(member_id, set()).add(connection)
@@ -66,7 +66,7 @@ class ConnectionRegistry:
         try:
             yield
         finally:
-            self.push_service.unregister(push_token, member_id)
+            self.push_service.unregister_token(push_token, member_id)
             self._by_member[member_id].remove(connection)
             if not self._by_member[member_id]:
                 del self._by_member[member_id]

@@ -148,7 +148,7 @@ async def dispatch_message(
         case SessionsEndedMessage():
             for connection in registry.get_all_connections():
                 if connection.session_id in message.session_ids:
-                    connection.close(SESSION_EXPIRED)
+                    connection.queue_closure(SESSION_EXPIRED)
         case MemberRemovedMessage():
             for connection in registry.get_member_connections(message.member_id):
-                connection.close(MEMBERSHIP_REMOVED)
+                connection.queue_closure(MEMBERSHIP_REMOVED)

@@ -46,9 +46,9 @@ async def close_unauthorized(session: AsyncSession, connections: Collection[Conn
     valid_ids = set(await session.scalars(valid_sessions.union_all(active_members)))
     for connection in connections:
         if connection.session_id not in valid_ids:
-            connection.close(SESSION_EXPIRED)
+            connection.queue_closure(SESSION_EXPIRED)
         elif connection.member_id not in valid_ids:
-            connection.close(MEMBERSHIP_REMOVED)
+            connection.queue_closure(MEMBERSHIP_REMOVED)
 
 
 class Listener:

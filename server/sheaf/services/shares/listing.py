@@ -80,7 +80,7 @@ def _select_group_keys(scope: ListScope, group: int, has_cursor: bool) -> Select
         keys = keys.where(END_TIME <= BOUND_NOW, _check_document(is_listed))
         keys = keys.order_by(END_TIME.desc(), ExternalShare.id.desc())
         return keys.where(key < BOUND_TIME_CURSOR) if has_cursor else keys
-    is_in_group = lacks_response() if group == WAITING_GROUP else ~lacks_response()
+    is_in_group = ~lacks_response() if group == LIVE_GROUP else lacks_response()
     keys = keys.where(END_TIME > BOUND_NOW, _check_document(is_in_group & is_listed))
     keys = keys.order_by(END_TIME, ExternalShare.id)
     return keys.where(key > BOUND_TIME_CURSOR) if has_cursor else keys
