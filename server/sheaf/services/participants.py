@@ -1,5 +1,6 @@
 """The names of the people who worked on a document, as one viewer may see them."""
 
+from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
 
@@ -26,6 +27,17 @@ def describe_participant(
     is_hidden = in_collect and is_other_partner
     display_name = HIDDEN_PARTNER_NAME if is_hidden else participant.display_name
     return Person(id=participant.id, display_name=display_name)
+
+
+def mask_mentions(
+    viewer: Member | Viewer, text: str, mentioned: Iterable[Member], *, in_collect: bool
+) -> str:
+    """The app writes a mention into a comment as "@" and the member's display name."""
+    # The longest name is first, since another can be the start of it.
+    for member in sorted(mentioned, key=lambda member: -len(member.display_name)):
+        person = describe_participant(viewer, member, in_collect=in_collect)
+        text = text.replace(f"@{member.display_name}", f"@{person.display_name}")
+    return text
 
 
 def mask_version_note(viewer: Member | Viewer, note: str, *, in_collect: bool) -> str:

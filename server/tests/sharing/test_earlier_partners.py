@@ -92,3 +92,20 @@ async def test_route_masks_the_name_in_a_stored_note(nora, stored_note_ids, path
 async def test_staff_still_see_the_name_in_a_stored_note(owner, stored_note_ids):
     version = await owner.get_json(f"/documents/{stored_note_ids['document']}/versions/2")
     assert version["note"] == STORED_NOTE
+
+
+@pytest.mark.parametrize(
+    "path", ["/documents/{document}/comments", "/follow-rules/{rule}/timeline", "/activity"]
+)
+async def test_route_masks_a_mention_of_the_earlier_partner(owner, folder, nora, path):
+    jonas = await owner.add_partner("Jonas Meier", folder)
+    document = await nora.create_document(folder=folder)
+    rule = await follow_item(nora, document, ["comment"])
+    await owner.post_json(
+        f"/documents/{document['id']}/comments",
+        body="@Jonas Meier please check",
+        mentionedMemberIds=[jonas.id],
+    )
+    await owner.patch(f"/folders/{folder['id']}", collectMode=True)
+    text = (await nora.get(path.format(document=document["id"], rule=rule["id"]))).text
+    assert ("Jonas" in text, "@Another partner please check" in text) == (False, True)

@@ -10,9 +10,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sheaf.models.companies import Member
 from sheaf.schemas.activity import Destination, Progress, Screen, Target, VersionChange
 from sheaf.services.activity.sentences import build_sentence
-from sheaf.services.activity.statements import MAX_QUOTE_LENGTH
-from sheaf.services.participants import Viewer, describe_participant, mask_version_note
+from sheaf.services.participants import (
+    Viewer,
+    describe_participant,
+    mask_mentions,
+    mask_version_note,
+)
 
+MAX_QUOTE_LENGTH = 200
 CANCELLATION_DETAILS = {
     "withdrawn": "The request was withdrawn",
     "trashed": "The document was moved to the trash",
@@ -21,12 +26,15 @@ CANCELLATION_DETAILS = {
 }
 
 
-async def load_actors(session: AsyncSession, rows: Sequence[Any]) -> dict[UUID, Member]:
-    actor_ids = {actor_id for row in rows for actor_id in row.actor_ids}
-    if not actor_ids:
+async def load_named_members(session: AsyncSession, rows: Sequence[Any]) -> dict[UUID, Member]:
+    """The actors of `rows`, and the members whom their comments mention."""
+    member_ids = {
+        member_id for row in rows for member_id in row.actor_ids + (row.mentioned_member_ids or [])
+    }
+    if not member_ids:
         return {}
-    actors = await session.scalars(select(Member).where(Member.id.in_(actor_ids)))
-    return {actor.id: actor for actor in actors}
+    members = await session.scalars(select(Member).where(Member.id.in_(member_ids)))
+    return {member.id: member for member in members}
 
 
 def build_target(row: Any) -> Target:
@@ -71,11 +79,16 @@ def _build_version_change(row: Any) -> VersionChange | None:
     )
 
 
-def _build_quote(viewer: Member | Viewer, row: Any) -> str | None:
+def _build_quote(
+    viewer: Member | Viewer, row: Any, members_by_id: dict[UUID, Member]
+) -> str | None:
     quote = " ".join((row.quote or row.reminder_note or "").split())
     if row.type == "new_version":
         quote = mask_version_note(viewer, quote, in_collect=row.in_collect)
-    if len(row.quote or "") > MAX_QUOTE_LENGTH:
+    elif row.mentioned_member_ids:
+        mentioned = [members_by_id[member_id] for member_id in row.mentioned_member_ids]
+        quote = mask_mentions(viewer, quote, mentioned, in_collect=row.in_collect)
+    if row.quote and len(quote) > MAX_QUOTE_LENGTH:
         return quote[:MAX_QUOTE_LENGTH] + "…"
     return quote or None
 
@@ -98,11 +111,11 @@ def _build_progress(row: Any) -> Progress | None:
 
 
 def build_entry_fields(
-    viewer: Member | Viewer, row: Any, actors_by_id: dict[UUID, Member]
+    viewer: Member | Viewer, row: Any, members_by_id: dict[UUID, Member]
 ) -> dict[str, Any]:
     """Every field but `at`."""
     actors = [
-        describe_participant(viewer, actors_by_id[actor_id], in_collect=bool(row.in_collect))
+        describe_participant(viewer, members_by_id[actor_id], in_collect=bool(row.in_collect))
         for actor_id in row.actor_ids
     ]
     text_parts = build_sentence(row, actors)
@@ -126,7 +139,7 @@ def build_entry_fields(
             to_version=version_change.to_version if version_change else None,
         ),
         "version_change": version_change,
-        "quote": _build_quote(viewer, row),
+        "quote": _build_quote(viewer, row, members_by_id),
         "detail": _build_detail(row),
         "progress": _build_progress(row),
     }

@@ -6,7 +6,7 @@ from typing import Any
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.schemas.activity import ActivityRule, FeedItem
-from sheaf.services.activity.entries import build_entry_fields, load_actors
+from sheaf.services.activity.entries import build_entry_fields, load_named_members
 from sheaf.services.events.recipients import AnySelect
 from sheaf.services.participants import Viewer
 
@@ -56,7 +56,7 @@ async def load_items(
     session: AsyncSession, statement: AnySelect, parameters: dict[str, Any] | None = None
 ) -> list[LoadedItem]:
     rows = (await session.execute(statement, parameters)).all()
-    actors_by_id = await load_actors(session, rows)
+    members_by_id = await load_named_members(session, rows)
     # The followers of one event mostly have the same entry, so each distinct one is built once.
     entries: dict[tuple[Any, ...], dict[str, Any]] = {}
     loaded_items = []
@@ -66,7 +66,7 @@ async def load_items(
         # In collect mode, a partner reads other names than staff do.
         key += (viewer.kind,)
         if key not in entries:
-            entries[key] = build_entry_fields(viewer, row, actors_by_id)
+            entries[key] = build_entry_fields(viewer, row, members_by_id)
         rule = _build_rule(row)
         item = FeedItem(
             **entries[key],

@@ -27,7 +27,6 @@ from sheaf.services.access import (
 from sheaf.services.events.recipients import AnySelect
 from sheaf.services.member_parameters import BOUND_MEMBER
 
-MAX_QUOTE_LENGTH = 200
 TO_VERSION = Event.payload["version_number"].as_integer()
 
 _rule_folder = aliased(Folder, name="rule_folder")
@@ -100,7 +99,7 @@ def add_entry_columns(
     )
     quote = case(
         (Event.type == "new_version", version_note),
-        (Comment.deleted_at.is_(None), func.left(Comment.body, MAX_QUOTE_LENGTH + 1)),
+        (Comment.deleted_at.is_(None), Comment.body),
     )
     return (
         _join_event_targets(statement)
@@ -114,6 +113,7 @@ def add_entry_columns(
             from_version.label("from_version"),
             *word_counts.c,
             quote.label("quote"),
+            Comment.mentioned_member_ids,
             Event.actor_id,
             Event.payload,
             Event.document_id,

@@ -16,7 +16,7 @@ from sheaf.models.folders import FolderAncestor
 from sheaf.models.follow_rules import FollowRule
 from sheaf.schemas.activity import TimelineEntry
 from sheaf.schemas.common import Page
-from sheaf.services.activity.entries import build_entry_fields, load_actors
+from sheaf.services.activity.entries import build_entry_fields, load_named_members
 from sheaf.services.activity.statements import TO_VERSION, add_entry_columns, can_see_event
 from sheaf.services.pagination import decode_cursor, encode_cursor
 from sheaf.services.sql_expressions import is_any_of
@@ -79,10 +79,10 @@ async def get_timeline(
     if cursor:
         statement = statement.where(Event.id < decode_cursor(cursor, TIMELINE_CURSOR)[0])
     rows = (await session.execute(statement)).all()
-    actors_by_id = await load_actors(session, rows)
+    members_by_id = await load_named_members(session, rows)
     return Page(
         items=[
-            TimelineEntry(id=row.id, at=row.at, **build_entry_fields(member, row, actors_by_id))
+            TimelineEntry(id=row.id, at=row.at, **build_entry_fields(member, row, members_by_id))
             for row in rows[:limit]
         ],
         next_cursor=encode_cursor(rows[limit - 1].id) if len(rows) > limit else None,

@@ -17,8 +17,8 @@ from sheaf.schemas.common import Page, Timestamp
 from sheaf.services.access import DocumentAccess, get_document_access
 from sheaf.services.comments.anchoring import get_outdated_comment_ids
 from sheaf.services.comments.permissions import get_comment_actions
-from sheaf.services.document_members import get_participants
 from sheaf.services.pagination import decode_cursor, encode_cursor
+from sheaf.services.participants import describe_participant, mask_mentions
 
 CREATION_CURSOR: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[Timestamp, UUID])
 
@@ -52,7 +52,13 @@ def _diff_suggestion(comment: Comment) -> list[SuggestionSegment]:
 async def describe_comments(
     session: AsyncSession, viewer: Member, access: DocumentAccess, comments: Sequence[Comment]
 ) -> list[CommentDetail]:
-    people = await get_participants(session, viewer, access, _get_member_ids(comments))
+    in_collect = access.folder.in_collect
+    statement = select(Member).where(Member.id.in_(_get_member_ids(comments)))
+    members = {member.id: member for member in await session.scalars(statement)}
+    people = {
+        member_id: describe_participant(viewer, member, in_collect=in_collect)
+        for member_id, member in members.items()
+    }
     outdated_ids = await get_outdated_comment_ids(session, access.document, comments)
     return [
         CommentDetail(
@@ -61,7 +67,12 @@ async def describe_comments(
             parent_id=comment.parent_id,
             version_number=comment.version_number,
             author=people[comment.author_id],
-            body=comment.body,
+            body=mask_mentions(
+                viewer,
+                comment.body,
+                [members[member_id] for member_id in comment.mentioned_member_ids],
+                in_collect=in_collect,
+            ),
             mentions=[people[member_id] for member_id in comment.mentioned_member_ids],
             decision=comment.decision,
             anchor_text=comment.anchor_text,
