@@ -24,10 +24,19 @@ import { muteWithUndo, unfollowWithUndo, unmuteWithUndo } from './ruleActions';
 import { SwitchGroup } from './SwitchGroup';
 import { TargetTile } from './TargetTile';
 
-function getSavedFields({ rule, defaultTriggers }) {
+/** The triggers in effect, whether the target's own or inherited, and otherwise the defaults. */
+function getInitialTriggers({ rule, inherited, defaultTriggers }) {
+  if (rule) return rule.triggers.length > 0 ? rule.triggers : defaultTriggers;
+  const inheritedTriggers = new Set(inherited.flatMap(({ triggers }) => triggers));
+  return inheritedTriggers.size > 0 ? [...inheritedTriggers] : defaultTriggers;
+}
+
+const isFollowed = ({ rule, inherited }) => (rule ? !rule.muted : inherited.length > 0);
+
+function getSavedFields(state) {
   return {
-    triggers: rule?.triggers.length > 0 ? rule.triggers : defaultTriggers,
-    deliveryMode: rule?.deliveryMode ?? 'immediate',
+    triggers: getInitialTriggers(state),
+    deliveryMode: state.rule?.deliveryMode ?? 'immediate',
   };
 }
 
@@ -127,7 +136,7 @@ export function FollowSheet({ target, onClose }) {
         ) : null}
         <Button
           isBusy={isBusy}
-          label={state.rule && !state.rule.muted ? 'Save' : 'Follow'}
+          label={isFollowed(state) ? 'Save' : 'Follow'}
           onPress={() => runChange(saveFields)}
         />
       </ButtonRow>

@@ -59,6 +59,12 @@ describe('the Follow sheet', () => {
     expect(screen.getByText(/You also get new versions through Policies/)).toBeOnTheScreen();
   });
 
+  it('starts from the inherited triggers when the target has no rule', async () => {
+    await openSheet({ rule: null, inherited: [{ folderName: 'Policies', triggers: ['comment'] }] });
+    await pressButton('Save');
+    await waitForRequest('PUT /follow-rules', { triggers: ['comment'] });
+  });
+
   it('saves the chosen triggers and delivery', async () => {
     await openSheet();
     await pressButton('Comments', 'switch');
