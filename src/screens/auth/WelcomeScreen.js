@@ -1,4 +1,4 @@
-import { Redirect, router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { acceptInvite, createCompany } from '../../api/companies';
@@ -41,22 +41,25 @@ export function WelcomeScreen() {
       return;
     }
     const { companyId } = await createMembership();
-    const href = usePendingLink.getState().href ?? routes.home();
     await refreshAccount(companyId);
     playSuccessHaptic();
-    // After a change of company, `MemberLayout` opens Home itself.
-    if (isFirstMembership) router.replace(href, { withAnchor: true });
   });
 
   const [checkInvites, isChecking] = useAction(async () => {
     await refreshAccount();
-    if (useSession.getState().account.invites.length === 0) showSnackbar('No invite yet.');
+    const { invites, memberships } = useSession.getState().account;
+    const hasJoined = isFirstMembership && memberships.length > 0;
+    if (invites.length === 0 && !hasJoined) showSnackbar('No invite yet.');
   });
 
   const [declineInvite] = useAction(confirmInviteDecline);
   const [deleteAccount] = useAction(confirmAccountDeletion);
 
   if (!account) return <Redirect href="/sign-in" />;
+  // A further membership is a change of company, after which `MemberLayout` opens Home.
+  if (isFirstMembership && membership) {
+    return <Redirect href={usePendingLink.getState().href ?? routes.home()} withAnchor />;
+  }
 
   function submitCompany() {
     if (companyName.trim() === '') setInvalidField('companyName');
