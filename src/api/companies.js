@@ -29,6 +29,13 @@ export const getMembersResource = (query) => ({
   isPersisted: !query,
 });
 
+/** Everyone who can be the author of a search result, which includes former members. */
+export const getAuthorsResource = (query) => ({
+  path: '/members',
+  params: { q: query || undefined, limit: 100, scope: 'authors' },
+  isPersisted: !query,
+});
+
 export const getDirectoryResource = () => ({ path: '/company/directory' });
 
 export const getMemberResource = (id) => ({ path: `/members/${id}` });

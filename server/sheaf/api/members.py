@@ -5,7 +5,13 @@ from fastapi import APIRouter, Query
 
 from sheaf.api.dependencies import CurrentMember, Paging, Session
 from sheaf.schemas.common import Page
-from sheaf.schemas.members import MemberDetails, MemberSummary, MemberUpdate, RemovalImpact
+from sheaf.schemas.members import (
+    MemberDetails,
+    MemberScope,
+    MemberSummary,
+    MemberUpdate,
+    RemovalImpact,
+)
 from sheaf.services import member_directory, member_removal, members, reporting_lines
 
 router = APIRouter(prefix="/members", tags=["members"])
@@ -17,8 +23,11 @@ async def list_members(
     member: CurrentMember,
     paging: Paging,
     q: Annotated[str, Query(max_length=100)] = "",
+    scope: MemberScope = "current",
 ) -> Page[MemberSummary]:
-    return await members.list_members(session, member, q.strip(), paging.cursor, paging.limit)
+    return await members.list_members(
+        session, member, scope, q.strip(), paging.cursor, paging.limit
+    )
 
 
 @router.get("/{member_id}")

@@ -5,6 +5,9 @@ from uuid import UUID
 from sheaf.models.companies import MemberKind, MemberStatus
 from sheaf.schemas.common import Name, PathSegment, Person, RequestSchema, Schema
 
+# "current" is invited and active members. "authors" is active members, and the removed ones who
+# created a document that the viewer can open.
+MemberScope = Literal["current", "authors"]
 MemberAction = Literal[
     "change_superior",
     "follow",

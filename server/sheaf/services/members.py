@@ -1,15 +1,17 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import func, or_, select, tuple_
+from sqlalchemy import ColumnElement, func, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from sheaf.errors import NoAccessError
 from sheaf.models.companies import Member
+from sheaf.models.documents import Document
+from sheaf.models.folders import Folder
 from sheaf.schemas.common import Page
-from sheaf.schemas.members import MemberSummary
-from sheaf.services.access import select_visible_members
+from sheaf.schemas.members import MemberScope, MemberSummary
+from sheaf.services.access import can_open_document, select_visible_members
 from sheaf.services.events import publish_change
 from sheaf.services.locks import lock_company
 from sheaf.services.pagination import decode_cursor, encode_cursor
@@ -53,14 +55,31 @@ async def get_current_member(session: AsyncSession, company_id: UUID, member_id:
     return member
 
 
+def _build_scope_condition(viewer: Member, scope: MemberScope) -> ColumnElement[bool]:
+    if scope == "current":
+        return Member.status != "removed"
+    created_documents = (
+        select(Document.id)
+        .join(Folder, Folder.id == Document.folder_id)
+        .where(Document.created_by_id == Member.id, can_open_document(viewer))
+        .correlate(Member)
+    )
+    return or_(Member.status == "active", created_documents.exists())
+
+
 async def list_members(
-    session: AsyncSession, viewer: Member, query: str, cursor: str | None, limit: int
+    session: AsyncSession,
+    viewer: Member,
+    scope: MemberScope,
+    query: str,
+    cursor: str | None,
+    limit: int,
 ) -> Page[MemberSummary]:
     sort_name = func.lower(Member.display_name)
     statement = (
         select_visible_members(viewer)
         .add_columns(sort_name)
-        .where(Member.status != "removed")
+        .where(_build_scope_condition(viewer, scope))
         .order_by(sort_name, Member.id)
         .limit(limit + 1)
     )

@@ -135,3 +135,16 @@ async def test_impact_counts_what_the_member_made(owner, liam, priya, share):
         "openRunCount": 1,
         "affectedMembers": [{"id": priya.id, "displayName": "Priya Shah"}],
     }
+
+
+async def test_removed_author_is_listed_only_for_readers_of_their_documents(
+    owner, liam, priya, mia, share
+):
+    async def list_author_ids(viewer):
+        return [
+            item["id"] for item in (await viewer.get_json("/members", scope="authors"))["items"]
+        ]
+
+    await remove_member(owner, liam)
+    assert liam.id in await list_author_ids(priya)
+    assert liam.id not in await list_author_ids(mia)

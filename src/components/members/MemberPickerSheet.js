@@ -43,6 +43,7 @@ export function MemberSelector({
         role={selectedMembers ? 'checkbox' : 'button'}
         subtitle={joinDetails(
           member.status === 'invited' && 'Invited',
+          member.status === 'removed' && 'Former member',
           member.kind === 'partner' && 'Partner',
           member.email,
         )}

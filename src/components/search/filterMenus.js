@@ -1,6 +1,7 @@
 /** The sheet of each filter. Each takes `{ filters, timeZone, rootFolderId, onChange }`. */
 import { subMonths } from 'date-fns';
 
+import { getAuthorsResource } from '../../api/companies';
 import { getCalendarDay } from '../../formatting/timeZones';
 import { showOverlay } from '../../stores/overlays';
 import { pickFolder } from '../items/FolderPickerSheet';
@@ -72,6 +73,6 @@ export async function chooseFolder({ filters, rootFolderId, onChange }) {
 }
 
 export async function chooseAuthor({ filters, onChange }) {
-  const member = await pickMember({ title: 'Created by' });
+  const member = await pickMember({ title: 'Created by', getResource: getAuthorsResource });
   if (member) onChange({ ...filters, authorId: member.id, authorName: member.displayName });
 }

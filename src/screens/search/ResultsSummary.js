@@ -26,13 +26,13 @@ export const formatResultCount = (count, isCapped) =>
 
 export function FollowSearchButton({ search, savedSearch, ...buttonProps }) {
   const { timeZone } = useMembership();
-  const [follow, isBusy] = useAction(() => followSearch(search, timeZone));
+  const [followCurrentSearch, isBusy] = useAction(() => followSearch(search, timeZone));
   return (
     <Button
       icon={savedSearch?.isFollowing ? 'bell-check' : 'bell-plus-outline'}
       isBusy={isBusy}
       label={savedSearch?.isFollowing ? 'Following' : 'Follow search'}
-      onPress={follow}
+      onPress={followCurrentSearch}
       variant="text"
       {...buttonProps}
     />

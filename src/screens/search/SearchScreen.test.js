@@ -187,6 +187,16 @@ describe('filter pickers', () => {
     await waitFor(() => expect(getLastParams().authorId).toBe('liam'));
   });
 
+  it('offers former members as authors', async () => {
+    renderFilters();
+    const noah = { id: 'noah', displayName: 'Noah Weber', status: 'removed' };
+    mockRequest('GET /members', ({ params }) => ({
+      items: params.scope === 'authors' ? [noah] : [],
+    }));
+    await pressButton('Author');
+    expect(await screen.findByText('Former member')).toBeOnTheScreen();
+  });
+
   it('combines the chosen approval statuses', async () => {
     renderFilters();
     await pressButton('Approval');
