@@ -57,3 +57,13 @@ async def test_invited_member_cannot_become_owner(owner):
 async def test_one_of_two_simultaneous_transfers_succeeds(owner, liam, priya):
     responses = await asyncio.gather(put_owner(owner, liam), put_owner(owner, priya))
     assert sorted(response.status_code for response in responses) == [200, 403]
+
+
+async def test_only_the_current_owner_is_emailed(owner, liam, priya, runtime, run_jobs):
+    await put_owner(owner, liam)
+    await put_owner(liam, priya)
+    await run_jobs()
+    emails = [email for email in runtime.mailer.emails if "Owner" in email.subject]
+    assert [(email.recipient, email.subject) for email in emails] == [
+        (priya.email, "Liam Okafor made you the Owner of Acme Trial")
+    ]

@@ -1,14 +1,14 @@
-import { router } from 'expo-router';
-
 import { deleteAccount, endAllSessions } from '../../api/account';
 import { declineInvite } from '../../api/companies';
 import { formatList } from '../../formatting/text';
 import { requireOnline } from '../../hooks/useAction';
+import { openCompany } from '../../navigation/openCompany';
 import { routes } from '../../navigation/routes';
 import { hasUnsentWork } from '../../offline/localValues';
 import { refreshAccount, signOut, useSession } from '../../stores/session';
 import { showSnackbar } from '../../stores/snackbar';
 import { confirmAction } from '../overlays/ConfirmDialog';
+import { chooseNewOwner } from './ownershipTransfer';
 
 const UNSENT_WORK_WARNING =
   'You have unsent comments or drafts on this phone. Signing out deletes them.';
@@ -53,24 +53,26 @@ export async function confirmSignOutEverywhere() {
   await signOut();
 }
 
-async function explainRequiredTransfer(ownedMemberships) {
+/** Resolves to whether the user now owns no company. Another company is opened at its Profile. */
+async function transferOwnedCompanies() {
+  const { account, membership } = useSession.getState();
+  const ownedMemberships = account.memberships.filter(({ isOwner }) => isOwner);
+  if (ownedMemberships.length === 0) return true;
   const names = formatList(ownedMemberships.map(({ companyName }) => companyName));
-  const title = 'Transfer ownership first';
-  const message = `You own ${names}. In the company’s people list, open a colleague and choose Transfer ownership. Then you can delete your account.`;
-  const { membership } = useSession.getState();
-  const confirmLabel = membership.isOwner ? 'Choose someone' : 'OK';
-  const isConfirmed = await confirmAction({ title, message, confirmLabel });
-  if (isConfirmed && membership.isOwner) router.push(routes.company());
+  const isConfirmed = await confirmAction({
+    title: 'Transfer ownership first',
+    message: `You own ${names}. Choose a colleague to take over, and then you can delete your account.`,
+    confirmLabel: membership.isOwner ? 'Choose someone' : 'Switch company',
+  });
+  if (!isConfirmed) return false;
+  if (membership.isOwner) return (await chooseNewOwner(membership)) && transferOwnedCompanies();
+  await openCompany(ownedMemberships[0], routes.profile());
+  return false;
 }
 
 export async function confirmAccountDeletion() {
-  if (!requireOnline()) return;
+  if (!requireOnline() || !(await transferOwnedCompanies())) return;
   const { memberships } = useSession.getState().account;
-  const ownedMemberships = memberships.filter(({ isOwner }) => isOwner);
-  if (ownedMemberships.length > 0) {
-    await explainRequiredTransfer(ownedMemberships);
-    return;
-  }
   const names = formatList(memberships.map(({ companyName }) => companyName));
   const consequence = names
     ? `You will leave ${names}. Your versions, comments and work record stay there under your name. `

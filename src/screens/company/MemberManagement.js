@@ -1,3 +1,4 @@
+import { confirmOwnershipTransfer } from '../../components/account/ownershipTransfer';
 import { ActionRow } from '../../components/ui/ActionRow';
 import { RowCard } from '../../components/ui/Card';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -8,7 +9,6 @@ import {
   chooseSuperior,
   confirmAdminGrant,
   confirmAdminRevocation,
-  confirmOwnershipTransfer,
   confirmRemoval,
 } from './memberActions';
 

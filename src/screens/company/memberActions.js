@@ -1,13 +1,11 @@
-import { changeSuperior, fetchRemovalImpact, transferOwnership } from '../../api/companies';
+import { changeSuperior, fetchRemovalImpact } from '../../api/companies';
 import { fetchGrantImpact, revokeGrant, saveGrant } from '../../api/grants';
 import { pickMember } from '../../components/members/MemberPickerSheet';
 import { confirmAction } from '../../components/overlays/ConfirmDialog';
-import { playSuccessHaptic } from '../../components/ui/haptics';
 import { formatNames } from '../../formatting/text';
 import { requireOnline } from '../../hooks/useAction';
 import { showOverlay } from '../../stores/overlays';
 import { showSnackbar } from '../../stores/snackbar';
-import { refreshAccountQuietly } from '../../stores/startApp';
 import { RemoveMemberSheet } from './RemoveMemberSheet';
 
 export async function chooseSuperior(member) {
@@ -53,21 +51,6 @@ export async function confirmAdminRevocation({ displayName, adminGrantId }) {
     isDestructive: true,
   });
   if (isConfirmed) await revokeGrant(adminGrantId);
-}
-
-export async function confirmOwnershipTransfer({ id, displayName }, companyName) {
-  if (!requireOnline()) return;
-  const isConfirmed = await confirmAction({
-    title: `Make ${displayName} the Owner?`,
-    message: `${displayName} will own ${companyName}, and you will be an admin who reports to them. Everyone keeps their access. Only the new Owner can undo this.`,
-    confirmLabel: 'Transfer',
-    isDestructive: true,
-  });
-  if (!isConfirmed) return;
-  await transferOwnership(id);
-  playSuccessHaptic();
-  showSnackbar(`${displayName} is now the Owner`);
-  await refreshAccountQuietly();
 }
 
 /** Resolves to whether the member was removed. */

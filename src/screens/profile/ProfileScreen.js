@@ -104,7 +104,7 @@ export function ProfileScreen() {
   const styles = useStyles();
   const { account, membership } = useSession();
   const isOnline = useIsOnline();
-  const [refresh, isRefreshing] = useAction(() => refreshAccount());
+  const [reloadAccount, isRefreshing] = useAction(() => refreshAccount());
   useFocusEffect(watchAccount);
 
   // The session ends while this screen is still mounted.
@@ -120,7 +120,7 @@ export function ProfileScreen() {
   );
   return (
     <Screen header={header}>
-      <ScreenScrollView resource={{ refresh, isRefreshing }}>
+      <ScreenScrollView resource={{ refresh: reloadAccount, isRefreshing }}>
         {isOnline ? null : (
           <Notice icon="cloud-off-outline" tone="warning">
             You’re offline. Invites and unread counts may be out of date.

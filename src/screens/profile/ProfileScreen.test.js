@@ -5,7 +5,7 @@ import { refreshPermission } from '../../notifications/permission';
 import { hasUnsentWork, writeLocalValue } from '../../offline/localValues';
 import { dispatchFrame } from '../../realtime/frames';
 import { usePreferences } from '../../stores/preferences';
-import { refreshAccount, useSession } from '../../stores/session';
+import { refreshAccount, switchCompany, useSession } from '../../stores/session';
 import { findRequests, mockRefusal, mockRequest } from '../../test/mockServer';
 import { pressButton, renderScreen } from '../../test/renderScreen';
 import { ACCOUNT, MEMBERSHIP } from '../../test/resetApp';
@@ -91,6 +91,25 @@ it('asks an Owner to transfer before deleting the account', async () => {
   await openProfile();
   await pressButton('Delete account');
   expect(await screen.findByText('Transfer ownership first')).toBeOnTheScreen();
+});
+
+it('continues the deletion once the Owner has chosen a successor', async () => {
+  const liam = { id: 'liam', displayName: 'Liam Okafor', kind: 'staff', status: 'active' };
+  mockRequest('GET /members', { items: [liam] });
+  mockRequest('PUT /company/owner', () => mockAccount({ memberships: [STAFF_MEMBERSHIP] }));
+  await openProfile();
+  for (const name of ['Delete account', 'Choose someone', 'Liam Okafor', 'Transfer']) {
+    await pressButton(name);
+  }
+  expect(await screen.findByText('Delete your account?')).toBeOnTheScreen();
+});
+
+it('switches to the owned company that blocks the deletion', async () => {
+  await openProfile({ memberships: [PARTNER_MEMBERSHIP, MEMBERSHIP] });
+  await act(() => switchCompany('harbor'));
+  await pressButton('Delete account');
+  await pressButton('Switch company');
+  expect(await screen.findByText('You’re now in Acme Trial')).toBeOnTheScreen();
 });
 
 it('signs out after deleting the account', async () => {
