@@ -180,3 +180,24 @@ test('a fixed address opens after joining its company there', async ({ openApp, 
   await findButton(page, 'Join').click();
   await expect(page.getByRole('heading', { name: 'Rates' })).toBeVisible();
 });
+
+test('an invite accepted on another phone leads past the welcome screen', async ({ openApp }) => {
+  const user = await ApiUser.signIn(createEmailAddress('Noah Weber'));
+  const page = await openApp(user);
+  await expect(findButton(page, 'Check for an invite')).toBeVisible();
+  await joinSecondCompany(user, 'Noah Weber');
+  await findButton(page, 'Check for an invite').click();
+  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+});
+
+test('a manager answers an access request from Home', async ({ openApp, owner }) => {
+  const liam = await owner.addMember('Liam Okafor');
+  const document = await owner.createDocument('Lease');
+  await liam.post(`/addresses/${document.slug}/access-requests`);
+  const page = await openApp(owner);
+  await findButton(page, /^Unread. Liam asked for access/).click();
+  await findButton(page, 'Give access to Liam Okafor').click();
+  await findButton(page, /^Edit/).click();
+  await expect(findText(page, 'Liam Okafor can now edit')).toBeVisible();
+  expect((await liam.get(`/documents/${document.id}`)).role).toBe('edit');
+});

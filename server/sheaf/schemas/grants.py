@@ -44,6 +44,8 @@ class GrantList(Schema):
     grantable_roles: list[Role]
     # Members who hold a grant on the item itself, or a role at least as high as the viewer's.
     ineligible_member_ids: list[UUID]
+    # Members who asked for access to the document and still have none. Only managers get them.
+    requesters: list[MemberSummary]
     items: list[GrantEntry]
     next_cursor: str | None = None
 

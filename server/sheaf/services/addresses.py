@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.clock import get_current_time
 from sheaf.errors import NoAccessError
+from sheaf.models.activity import ActivityItem
 from sheaf.models.companies import Member
 from sheaf.models.documents import Document
 from sheaf.models.events import Event
@@ -21,6 +22,7 @@ from sheaf.services.sessions import Identity
 
 MAX_ACCESS_REQUESTS_PER_DAY = 20
 ACCESS_REQUEST_WINDOW = timedelta(days=1)
+ACCESS_REQUEST_LIFETIME = timedelta(days=14)
 
 
 async def _find_document(
@@ -66,6 +68,32 @@ async def request_access(session: AsyncSession, identity: Identity, slug: str) -
         document_id=document.id,
     )
     await publish_event(session, event, [await _find_nearest_manager_id(session, document)])
+
+
+async def list_access_requesters(
+    session: AsyncSession, document_id: UUID, excluded_ids: list[UUID]
+) -> list[Member]:
+    """The members whose request has neither lapsed nor been answered with a grant."""
+    later_grant = exists().where(
+        ActivityItem.ref_id == document_id,
+        ActivityItem.type == "access_granted",
+        ActivityItem.member_id == Event.actor_id,
+        ActivityItem.last_event_id > Event.id,
+    )
+    requester_ids = select(Event.actor_id).where(
+        Event.document_id == document_id,
+        Event.type == "access_requested",
+        Event.at > get_current_time() - ACCESS_REQUEST_LIFETIME,
+        ~later_grant,
+    )
+    requesters = await session.scalars(
+        select(Member)
+        .where(
+            Member.id.in_(requester_ids), Member.id.not_in(excluded_ids), Member.status == "active"
+        )
+        .order_by(Member.display_name, Member.id)
+    )
+    return list(requesters)
 
 
 async def _has_recent_request(session: AsyncSession, member: Member, document: Document) -> bool:

@@ -20,6 +20,7 @@ from sheaf.services.access import (
     select_folder_role,
 )
 from sheaf.services.access_changes import apply_access_loss
+from sheaf.services.addresses import list_access_requesters
 from sheaf.services.events import publish_change, publish_event
 from sheaf.services.grant_chains import (
     GrantGraph,
@@ -198,6 +199,10 @@ async def list_grants(
                 ],
             )
         )
+    requesters = []
+    if target_type == "document" and actor_role == "manage":
+        holder_ids = [entry.member.id for entry in entries]
+        requesters = await list_access_requesters(session, item.id, holder_ids)
     return GrantList(
         title=get_title(item),
         role=actor_role,
@@ -207,5 +212,6 @@ async def list_grants(
             for entry in entries
             if not entry.is_inherited or has_role(entry.role, actor_role)
         ],
+        requesters=[describe_member(actor, requester) for requester in requesters],
         items=entries,
     )

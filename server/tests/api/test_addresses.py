@@ -80,3 +80,33 @@ async def test_requests_are_limited_per_day(liam):
         await request_access(liam, "unknownslug2")
 
     assert (await request_access(liam, "unknownslug2")).status_code == 429
+
+
+async def list_requester_ids(member, document):
+    grant_list = await member.get_json("/grants", targetType="document", targetId=document["id"])
+    return [requester["id"] for requester in grant_list["requesters"]]
+
+
+@pytest.mark.parametrize(("role", "is_listed"), [("manage", True), ("edit", False)])
+async def test_only_managers_see_who_asked_for_access(
+    owner, liam, priya, document, role, is_listed
+):
+    await owner.grant_role(priya, role, document)
+    await request_access(liam, document["slug"])
+
+    assert await list_requester_ids(priya, document) == ([liam.id] if is_listed else [])
+
+
+async def test_grant_on_the_folder_answers_a_request(owner, liam, folder, document):
+    await request_access(liam, document["slug"])
+    await owner.grant_role(liam, "view", folder)
+
+    assert await list_requester_ids(owner, document) == []
+
+
+async def test_revoking_the_grant_does_not_revive_the_request(owner, liam, document):
+    await request_access(liam, document["slug"])
+    grant = await owner.grant_role(liam, "view", document)
+    await owner.delete(f"/grants/{grant['id']}")
+
+    assert await list_requester_ids(owner, document) == []

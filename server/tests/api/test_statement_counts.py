@@ -19,7 +19,7 @@ EXPECTED_COUNT_BY_PATH = {
     "/folders/{folder_id}/partners": 5,
     "/follow-rules": 7,
     "/follow-rules/{rule_id}/timeline": 5,
-    "/grants": 4,
+    "/grants": 5,
     "/me": 4,
     "/members": 2,
     "/members/{member_id}/record": 5,

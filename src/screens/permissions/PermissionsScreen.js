@@ -17,7 +17,7 @@ import { showOverlay } from '../../stores/overlays';
 import { useMembership } from '../../stores/session';
 import { useResource } from '../../stores/useResource';
 import { AddPeopleSheet } from './AddPeopleSheet';
-import { showGrantMenu } from './grantMenu';
+import { showGrantMenu, showRequesterMenu } from './grantMenu';
 
 function describeGrant({ member, grantedBy, isInherited, inheritedFrom }) {
   if (!grantedBy) return 'Owner';
@@ -48,6 +48,24 @@ function GrantRow({ grant, grantList }) {
   );
 }
 
+function RequesterRow({ member, documentId, grantList }) {
+  return (
+    <ListRow
+      badge={
+        <Button
+          aria-label={`Give access to ${member.displayName}`}
+          isCompact
+          label="Give access"
+          onPress={() => showRequesterMenu(member, documentId, grantList)}
+        />
+      }
+      leading={<Avatar person={member} />}
+      subtitle={member.email}
+      title={member.displayName}
+    />
+  );
+}
+
 export function PermissionsScreen() {
   const { type: targetType, id: targetId } = useLocalSearchParams();
   const resource = useResource(getGrantsResource(targetType, targetId));
@@ -68,7 +86,7 @@ export function PermissionsScreen() {
       header={<DetailHeader subtitle={grantList?.title} title="Permissions" />}
     >
       <ResourceView resource={resource}>
-        {({ items, role }) => (
+        {({ items, role, requesters = [] }) => (
           <CardList
             header={
               <Notice icon="information-outline" tone="neutral">
@@ -76,9 +94,16 @@ export function PermissionsScreen() {
                 {targetType === 'folder' ? ' They apply to everything in this folder.' : ''}
               </Notice>
             }
-            renderItem={(grant) => <GrantRow grant={grant} grantList={grantList} />}
+            renderItem={(item, section) =>
+              section.key === 'requesters' ? (
+                <RequesterRow documentId={targetId} grantList={grantList} member={item} />
+              ) : (
+                <GrantRow grant={item} grantList={grantList} />
+              )
+            }
             resource={resource}
             sections={[
+              { key: 'requesters', title: 'Asked for access', items: requesters },
               {
                 key: 'direct',
                 title: `On this ${targetType}`,

@@ -1,4 +1,4 @@
-import { changeGrant, fetchGrantImpact, revokeGrant } from '../../api/grants';
+import { changeGrant, fetchGrantImpact, revokeGrant, saveGrant } from '../../api/grants';
 import { showActionSheet } from '../../components/overlays/ActionSheet';
 import { confirmAction } from '../../components/overlays/ConfirmDialog';
 import { Avatar } from '../../components/ui/Avatar';
@@ -59,5 +59,26 @@ export function showGrantMenu(grant, grantList) {
         onPress: () => confirmRevocation(grant, grantList.title),
       },
     ],
+  });
+}
+
+/** Offers the roles that answer the access request of `member`. */
+export function showRequesterMenu(member, documentId, grantList) {
+  if (!requireOnline()) return;
+
+  async function grantRole(role) {
+    await saveGrant({ targetType: 'document', targetId: documentId, memberId: member.id, role });
+    showSnackbar(`${member.displayName} can now ${role}`);
+  }
+
+  showActionSheet({
+    title: member.displayName,
+    subtitle: `Asked for access to ${grantList.title}`,
+    leading: <Avatar person={member} />,
+    actions: grantList.grantableRoles.map((role) => ({
+      ...ROLE_DETAILS[role],
+      label: ROLE_LABELS[role],
+      onPress: () => grantRole(role),
+    })),
   });
 }
