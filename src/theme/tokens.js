@@ -19,6 +19,8 @@ const lightColors = {
   highlight: '#ffe9a3',
   badge: '#c50f1f',
   switchTrack: '#c3d2e5',
+  fieldBorder: '#c3d2e5',
+  selectedSegment: '#ffffff',
   inverseSurface: '#102640',
   inverseText: '#f1f6fc',
   inverseAccent: '#80bcff',
@@ -50,6 +52,8 @@ const darkColors = {
   successSoft: '#17351f',
   highlight: '#5c4a12',
   switchTrack: '#375069',
+  fieldBorder: '#375069',
+  selectedSegment: '#375069',
   inverseSurface: '#293c50',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
@@ -82,13 +86,12 @@ export const tones = {
 export const headingFontFamily = 'Manrope_800ExtraBold';
 const heading = { fontFamily: headingFontFamily, letterSpacing: -0.45 };
 
-// Headings are large already, so large text scales them less, as the platforms' own titles do.
-export const maxHeadingScale = 1.2;
-
 export const typography = {
   title: { ...heading, fontSize: 24, lineHeight: 31 },
   heading: { ...heading, fontSize: 21, lineHeight: 28 },
   subheading: { ...heading, fontSize: 17, lineHeight: 23 },
+  barTitle: { ...heading, fontSize: 17, lineHeight: 20 },
+  barSubtitle: { fontSize: 12, lineHeight: 15 },
   body: { fontSize: 16, lineHeight: 25 },
   input: { fontSize: 16 },
   row: { fontSize: 15, lineHeight: 21 },
@@ -96,6 +99,18 @@ export const typography = {
   metadata: { fontSize: 12, lineHeight: 16 },
   tab: { fontSize: 11, lineHeight: 14 },
   badge: { fontSize: 9, lineHeight: 12 },
+};
+
+// The largest font scale of each variant that has one. Headings are large already, and bars have
+// little room. At a scale of 1.6, a subheading must still be larger than a row's title.
+export const maxFontScales = {
+  title: 1.2,
+  heading: 1.3,
+  subheading: 1.5,
+  barTitle: 1.25,
+  barSubtitle: 1.25,
+  tab: 1.1,
+  badge: 1,
 };
 
 export const radii = { mark: 4, pill: 8, control: 14, card: 20, sheet: 24, round: 999 };

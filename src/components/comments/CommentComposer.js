@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { createStyles } from '../../theme';
+import { createStyles, sizes } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
 import { canSendDraft, MAX_COMMENT_LENGTH } from './commentDraft';
@@ -71,5 +71,5 @@ export function CommentComposer({ documentId, draft, onChange, onSend, inputRef,
 }
 
 const useStyles = createStyles(() => ({
-  input: { maxHeight: MAX_INPUT_HEIGHT, minHeight: 0, paddingRight: 0 },
+  input: { maxHeight: MAX_INPUT_HEIGHT, minHeight: sizes.touchTarget, paddingRight: 0 },
 }));

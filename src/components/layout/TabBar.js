@@ -48,14 +48,7 @@ function Tab({ tab, isSelected, badgeCount, onPress }) {
           </View>
         ) : null}
       </View>
-      <Text
-        adjustsFontSizeToFit
-        color={color}
-        isBold
-        maxFontSizeMultiplier={1.2}
-        numberOfLines={1}
-        variant="tab"
-      >
+      <Text adjustsFontSizeToFit color={color} isBold numberOfLines={1} variant="tab">
         {tab.label}
       </Text>
     </Touchable>

@@ -29,7 +29,7 @@ export function ProgressBar({ fraction, label, style }) {
 
 const useStyles = createStyles((colors) => ({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.gap, marginTop: 3 },
-  track: { backgroundColor: colors.surfaceInset, borderRadius: radii.round, flex: 1, minWidth: 48 },
+  track: { backgroundColor: colors.border, borderRadius: radii.round, flex: 1, minWidth: 48 },
   fill: { backgroundColor: colors.accent, borderRadius: radii.round, height: 6 },
   label: { flexShrink: 1 },
 }));

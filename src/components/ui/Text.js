@@ -1,9 +1,9 @@
 import { createContext, use } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { maxHeadingScale, typography, useColors } from '../../theme';
+import { maxFontScales, typography, useColors } from '../../theme';
 
-const HEADING_VARIANTS = ['title', 'heading', 'subheading'];
+const HEADING_VARIANTS = ['title', 'heading', 'subheading', 'barTitle'];
 const NestingContext = createContext(false);
 
 /**
@@ -17,7 +17,7 @@ export function Text({ variant, color, isBold, style, children, ...props }) {
   const isHeading = HEADING_VARIANTS.includes(variant);
   return (
     <NativeText
-      maxFontSizeMultiplier={isHeading ? maxHeadingScale : undefined}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       role={isHeading && !isNested ? 'heading' : undefined}
       style={[
         typography[variant ?? (isNested ? null : 'row')],

@@ -78,7 +78,7 @@ const useStyles = createStyles((colors) => ({
   box: {
     alignItems: 'center',
     backgroundColor: colors.surface,
-    borderColor: colors.border,
+    borderColor: colors.fieldBorder,
     borderRadius: radii.control,
     borderWidth: 1.5,
     flexDirection: 'row',
@@ -91,6 +91,7 @@ const useStyles = createStyles((colors) => ({
     ...typography.input,
     color: colors.text,
     flex: 1,
+    minHeight: sizes.touchTarget,
     minWidth: 0,
     outlineStyle: 'solid',
     outlineWidth: 0,
