@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { goBack, routes } from '../../navigation/routes';
 import { useMembership } from '../../stores/session';
 import { createStyles, sizes, spacing } from '../../theme';
@@ -9,17 +10,28 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-function HeaderText({ title, subtitle, variant }) {
+const LONG_TITLE_LENGTH = 20;
+
+/** Outside a tab's first screen, a title that has little room is set smaller and can wrap. */
+function HeaderText({ title, subtitle, isTabRoot }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  const isCompact = !isTabRoot && (isNarrow || title?.length > LONG_TITLE_LENGTH);
+  const fullSizeVariant = isTabRoot ? 'title' : 'heading';
   return (
     <View style={styles.text}>
       {title ? (
-        <Text adjustsFontSizeToFit minimumFontScale={0.75} numberOfLines={1} variant={variant}>
+        <Text
+          adjustsFontSizeToFit={!isCompact}
+          minimumFontScale={0.75}
+          numberOfLines={isCompact ? 2 : 1}
+          variant={isCompact ? 'barTitle' : fullSizeVariant}
+        >
           {title}
         </Text>
       ) : null}
       {subtitle ? (
-        <Text color="textSecondary" numberOfLines={1} variant="metadata">
+        <Text color="textSecondary" numberOfLines={1} variant="barSubtitle">
           {subtitle}
         </Text>
       ) : null}
@@ -31,18 +43,22 @@ function HeaderText({ title, subtitle, variant }) {
 export function TabHeader({ title, subtitle, onBack, children }) {
   const styles = useStyles();
   const { memberId, displayName } = useMembership();
+  // On a narrow screen, the back button takes the avatar's room.
+  const hasAvatar = !(useIsNarrow() && onBack);
   return (
     <View style={[styles.header, !onBack && styles.indented]}>
       {onBack ? <IconButton icon="arrow-left" label="Back" onPress={onBack} /> : null}
-      <HeaderText subtitle={subtitle} title={title} variant={onBack ? 'heading' : 'title'} />
+      <HeaderText isTabRoot={!onBack} subtitle={subtitle} title={title} />
       {children}
-      <Touchable
-        aria-label="Profile"
-        onPress={() => router.push(routes.profile())}
-        style={styles.profile}
-      >
-        <Avatar person={{ id: memberId, displayName }} size={34} />
-      </Touchable>
+      {hasAvatar ? (
+        <Touchable
+          aria-label="Profile"
+          onPress={() => router.push(routes.profile())}
+          style={styles.profile}
+        >
+          <Avatar person={{ id: memberId, displayName }} size={34} />
+        </Touchable>
+      ) : null}
     </View>
   );
 }
@@ -60,7 +76,7 @@ export function DetailHeader({
   return (
     <View style={styles.header}>
       <IconButton icon={backIcon} label={backLabel} onPress={onBack} />
-      <HeaderText subtitle={subtitle} title={title} variant="heading" />
+      <HeaderText subtitle={subtitle} title={title} />
       {children}
     </View>
   );

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStyles, radii, spacing } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -8,10 +9,11 @@ import { Text } from './Text';
 /** `action` holds the props of a `Button`. */
 export function EmptyState({ icon, title, message, action, children }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
-    <View style={styles.container}>
-      <View style={styles.disc}>
-        <Icon color="accent" name={icon} size={48} />
+    <View style={[styles.container, isNarrow && styles.narrowContainer]}>
+      <View style={[styles.disc, isNarrow && styles.smallDisc]}>
+        <Icon color="accent" name={icon} size={isNarrow ? 32 : 48} />
       </View>
       <Text style={styles.centered} variant="heading">
         {title}
@@ -42,6 +44,8 @@ const useStyles = createStyles((colors) => ({
     marginBottom: spacing.tight,
     width: 104,
   },
-  centered: { textAlign: 'center' },
-  action: { marginTop: spacing.gutter, paddingHorizontal: spacing.wide },
+  narrowContainer: { padding: spacing.gap },
+  smallDisc: { height: 64, width: 64 },
+  centered: { maxWidth: 300, textAlign: 'center' },
+  action: { marginTop: spacing.gutter, minWidth: 140, paddingHorizontal: spacing.wide },
 }));

@@ -1,13 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStyles, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { PillRow } from './Pill';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-// Under this width, in units of text size, a badge beside the text would squeeze it.
-const NARROW_WIDTH = 340;
 
 /**
  * `badge` is a pill beside the text, which moves under it on a narrow screen or with large text.
@@ -30,8 +28,7 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   const Body = onPress ? Touchable : View;
   return (
     <View style={[styles.row, isTopAligned && styles.topAligned, style]}>
@@ -43,7 +40,7 @@ export function ListRow({
         {leading}
         <View style={styles.text}>
           {title ? (
-            <Text color={titleColor} isBold numberOfLines={2}>
+            <Text color={titleColor} isBold numberOfLines={isNarrow ? 4 : 2}>
               {title}
             </Text>
           ) : null}

@@ -12,7 +12,7 @@ export function Pill({ label, icon, tone = 'neutral', style }) {
   return (
     <View style={[styles.pill, { backgroundColor: colors[background] }, style]}>
       {icon ? <Icon color={foreground} name={icon} size={14} /> : null}
-      <Text color={foreground} isBold numberOfLines={1} style={styles.label} variant="metadata">
+      <Text color={foreground} isBold numberOfLines={2} style={styles.label} variant="metadata">
         {label}
       </Text>
     </View>

@@ -57,7 +57,7 @@ function PermissionRow() {
   const isGranted = status === 'granted';
   return (
     <ListRow
-      accessory={status ? <Pill {...PERMISSION_PILLS[status]} /> : null}
+      badge={status ? <Pill {...PERMISSION_PILLS[status]} /> : null}
       hasChevron
       leading={<IconTile icon={isGranted ? 'bell-ring-outline' : 'bell-off-outline'} />}
       onPress={enableNotifications}

@@ -33,7 +33,7 @@ export function SavedSearchRow({ saved, onPress }) {
 
   return (
     <ListRow
-      accessory={
+      badge={
         saved.newMatchCount > 0 ? <Pill label={`${saved.newMatchCount} new`} tone="accent" /> : null
       }
       leading={<IconTile {...getTileProps(saved)} />}
