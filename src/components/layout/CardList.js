@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { useImperativeHandle, useRef } from 'react';
+import { use, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, radii, spacing } from '../../theme';
 import { Divider } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Spinner } from '../ui/Spinner';
-import { useBottomClearance } from './Screen';
+import { SheetContext, useBottomClearance } from './Screen';
 import { ScreenScrollView, useScrollProps } from './ScreenScrollView';
 import { useScrollRestoration } from './useScrollRestoration';
 
@@ -33,6 +33,8 @@ function flattenSections(sections) {
 export function CardList({ ref, sections, renderItem, resource, header, empty, ...listProps }) {
   const styles = useStyles();
   const paddingBottom = useBottomClearance();
+  // The cards do not show on a sheet, so there the rows align with its title.
+  const paddingHorizontal = use(SheetContext) ? 0 : spacing.gutter;
   const scrollProps = useScrollProps(resource);
   const listRef = useRef(null);
   const restorationProps = useScrollRestoration(listRef);
@@ -51,7 +53,12 @@ export function CardList({ ref, sections, renderItem, resource, header, empty, .
   function renderRow({ item: { section, item, isFirst, isLast } }) {
     if (!item) {
       return (
-        <SectionHeader action={section.action} isMinor={section.isMinor} title={section.title} />
+        <SectionHeader
+          action={section.action}
+          hasNoGap
+          isMinor={section.isMinor}
+          title={section.title}
+        />
       );
     }
     return (
@@ -67,7 +74,7 @@ export function CardList({ ref, sections, renderItem, resource, header, empty, .
   const isLoadingMore = resource?.data?.nextCursor && !resource.error;
   return (
     <FlashList
-      contentContainerStyle={{ paddingBottom, paddingHorizontal: spacing.gutter }}
+      contentContainerStyle={{ paddingBottom, paddingHorizontal }}
       data={rows}
       getItemType={(row) => (row.item ? (row.item.type ?? 'item') : 'header')}
       keyExtractor={(row) => row.key}

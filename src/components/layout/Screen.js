@@ -7,6 +7,8 @@ import { createStyles, spacing } from '../../theme';
 
 /** The height that the floating tab bar covers; 0 outside the tabs. */
 export const TabBarClearanceContext = createContext(0);
+/** True inside a full-height sheet. */
+export const SheetContext = createContext(false);
 const FooterContext = createContext(false);
 
 /** The padding that keeps the end of scrolling content clear of the tab bar and the home bar. */

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, durations, radii, spacing } from '../../theme';
 import { useBottomInset } from '../layout/Footer';
 import { FormScrollView } from '../layout/FormScrollView';
+import { SheetContext } from '../layout/Screen';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { OverlayFrame, useOverlay } from './OverlayHost';
@@ -64,7 +65,7 @@ export function Sheet({
             <View style={styles.header}>
               {leading}
               <View style={styles.titles}>
-                <Text numberOfLines={2} variant="subheading">
+                <Text numberOfLines={3} variant="subheading">
                   {title}
                 </Text>
                 {subtitle ? (
@@ -78,7 +79,9 @@ export function Sheet({
           </View>
         </GestureDetector>
         {isFullHeight ? (
-          <View style={styles.fullHeight}>{children}</View>
+          <View style={styles.fullHeight}>
+            <SheetContext value>{children}</SheetContext>
+          </View>
         ) : (
           <FormScrollView contentContainerStyle={!isFlush && styles.content}>
             {children}

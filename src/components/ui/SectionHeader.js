@@ -4,14 +4,17 @@ import { createStyles, sizes, spacing } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
-/** @param {{ title: string, isMinor?: boolean, action?: { label: string, onPress: Function } }} props */
-export function SectionHeader({ title, isMinor, action }) {
+/**
+ * The heading of the card that follows it. It cancels its container's gap, unless `hasNoGap`.
+ * @param {{ title: string, isMinor?: boolean, hasNoGap?: boolean, action?: { label: string, onPress: Function } }} props
+ */
+export function SectionHeader({ title, isMinor, hasNoGap, action }) {
   const styles = useStyles();
   const textProps = isMinor
     ? { color: 'textSecondary', isBold: true, role: 'heading', variant: 'caption' }
     : { variant: 'subheading' };
   return (
-    <View style={[styles.header, isMinor && styles.minor]}>
+    <View style={[styles.header, isMinor && styles.minor, !hasNoGap && styles.overGap]}>
       <Text style={styles.title} {...textProps}>
         {title}
       </Text>
@@ -28,5 +31,6 @@ const useStyles = createStyles(() => ({
     paddingLeft: spacing.gap - 2,
   },
   minor: { minHeight: 30 },
+  overGap: { marginBottom: -spacing.gap },
   title: { flex: 1 },
 }));

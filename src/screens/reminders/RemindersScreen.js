@@ -39,7 +39,7 @@ function UpcomingSection({ reminders: { items, totalCount } }) {
   };
   return (
     <View>
-      <SectionHeader action={action} title="Coming up" />
+      <SectionHeader action={action} hasNoGap title="Coming up" />
       <RowCard>
         {items.slice(0, UPCOMING_ROW_COUNT).map((reminder) => (
           <ReminderRow key={reminder.id} reminder={reminder} />
@@ -97,7 +97,7 @@ export function RemindersScreen() {
     <>
       {reminders.data ? <UpcomingSection reminders={reminders.data} /> : null}
       <View>
-        <SectionHeader title="Following" />
+        <SectionHeader hasNoGap title="Following" />
         {ruleCount === 0 && !targetType ? null : (
           <FilterChips onChange={setTargetType} options={filterOptions} value={targetType} />
         )}

@@ -24,7 +24,7 @@ function SavedSearches({ title, items, onOpen }) {
   if (items.length === 0) return null;
   return (
     <View>
-      <SectionHeader title={title} />
+      <SectionHeader hasNoGap title={title} />
       <RowCard>
         {items.map((saved) => (
           <SavedSearchRow key={saved.id} onPress={() => onOpen(saved)} saved={saved} />
@@ -45,7 +45,11 @@ function RecentSearches({ queries, replaceQueries, onOpen }) {
   }
   return (
     <View>
-      <SectionHeader action={{ label: 'Clear', onPress: clearQueries }} title="Recent searches" />
+      <SectionHeader
+        action={{ label: 'Clear', onPress: clearQueries }}
+        hasNoGap
+        title="Recent searches"
+      />
       <ChipRow isWrapped>
         {queries.map((query) => (
           <Chip key={query} label={query} onPress={() => onOpen(query)} />
@@ -59,7 +63,7 @@ function RecentlyViewed({ documents }) {
   if (documents.length === 0) return null;
   const renderDocument = (document) => (
     <ListRow
-      accessory={
+      badge={
         document.lastViewedVersion < document.currentVersion ? (
           <Pill label="Changed" tone="accent" />
         ) : null
@@ -74,7 +78,7 @@ function RecentlyViewed({ documents }) {
   );
   return (
     <View>
-      <SectionHeader title="Recently viewed" />
+      <SectionHeader hasNoGap title="Recently viewed" />
       <RowCard>{documents.map(renderDocument)}</RowCard>
     </View>
   );
