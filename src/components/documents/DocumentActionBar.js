@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { requireOnline, useAction } from '../../hooks/useAction';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { routes } from '../../navigation/routes';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 import { ButtonRow, Footer } from '../layout/Footer';
@@ -27,13 +28,32 @@ function BarItem({ icon, label, href, count }) {
         <Icon name={icon} />
         {count ? (
           <View style={styles.badge}>
-            <Text allowFontScaling={false} color="onPrimary" isBold variant="badge">
+            <Text color="onPrimary" isBold variant="badge">
               {count > 99 ? '99+' : count}
             </Text>
           </View>
         ) : null}
       </View>
-      <Text allowFontScaling={false} color="textSecondary" isBold numberOfLines={1} variant="tab">
+      <Text adjustsFontSizeToFit color="textSecondary" isBold numberOfLines={1} variant="tab">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** On a narrow screen it has the shape of a `BarItem`, so that the bar stays one line high. */
+function EditButton({ icon, label, hasIconBeside, onPress }) {
+  const styles = useStyles();
+  if (!useIsNarrow())
+    return <Button icon={hasIconBeside && icon} label={label} onPress={onPress} />;
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.item, styles.filledItem]}
+    >
+      <Icon color="onPrimary" name={icon} />
+      <Text color="onPrimary" isBold variant="tab">
         {label}
       </Text>
     </Touchable>
@@ -46,23 +66,21 @@ export function DocumentActionBar({ document }) {
   const [replaceFile] = useAction(() => promptToReplaceFile(document));
   const editProps =
     kind === 'richtext'
-      ? { icon: 'pencil', label: 'Edit', onPress: () => openEditor(id) }
-      : { label: 'Replace', onPress: replaceFile };
+      ? { icon: 'pencil', label: 'Edit', hasIconBeside: true, onPress: () => openEditor(id) }
+      : { icon: 'file-replace-outline', label: 'Replace', onPress: replaceFile };
   return (
     <Footer>
       <View style={styles.bar}>
-        <View style={styles.items}>
-          <BarItem href={routes.versions(id)} icon="history" label="Versions" />
-          <BarItem
-            count={review.openCommentCount}
-            href={routes.comments(id)}
-            icon="comment-text-outline"
-            label="Comments"
-          />
-          <BarItem href={routes.approval(id)} icon="check-decagram-outline" label="Approval" />
-          <BarItem href={routes.links(id)} icon="link-box-variant-outline" label="Linked" />
-        </View>
-        {allowedActions.includes('edit') ? <Button style={styles.edit} {...editProps} /> : null}
+        <BarItem href={routes.versions(id)} icon="history" label="Versions" />
+        <BarItem
+          count={review.openCommentCount}
+          href={routes.comments(id)}
+          icon="comment-text-outline"
+          label="Comments"
+        />
+        <BarItem href={routes.approval(id)} icon="check-decagram-outline" label="Approval" />
+        <BarItem href={routes.links(id)} icon="link-box-variant-outline" label="Linked" />
+        {allowedActions.includes('edit') ? <EditButton {...editProps} /> : null}
       </View>
     </Footer>
   );
@@ -90,18 +108,22 @@ export function OlderVersionActionBar({ document, number }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  // The button moves to a line of its own when large text does not fit beside the items.
-  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
-  items: { flexDirection: 'row', flexGrow: 100, minWidth: 208 },
+  bar: { flexDirection: 'row', gap: spacing.tight },
   item: {
     alignItems: 'center',
     flexGrow: 1,
+    flexShrink: 1,
     gap: 2,
     justifyContent: 'center',
     minHeight: sizes.control,
     minWidth: sizes.touchTarget,
   },
-  edit: { flexGrow: 1 },
+  filledItem: {
+    backgroundColor: colors.primary,
+    borderRadius: radii.control,
+    flexShrink: 0,
+    paddingHorizontal: 6,
+  },
   badge: {
     alignItems: 'center',
     backgroundColor: colors.primary,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { formatShortMoment } from '../../formatting/dates';
 import { APPROVAL_STATUSES, joinDetails } from '../../formatting/text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { showSnackbar } from '../../stores/snackbar';
 import { createStyles, sizes, spacing } from '../../theme';
 import { Avatar } from '../ui/Avatar';
@@ -32,12 +33,14 @@ function ApprovalPill({ status, progress }) {
 export function DocumentHeading({ document, version }) {
   const styles = useStyles();
   const isCurrent = version.number === document.currentVersion;
-  const titleVariant = document.title.length > LONG_TITLE_LENGTH ? 'subheading' : 'title';
+  const isNarrow = useIsNarrow();
+  const longTitleVariant = isNarrow ? 'barTitle' : 'subheading';
+  const shortTitleVariant = isNarrow ? 'subheading' : 'title';
+  const titleVariant =
+    document.title.length > LONG_TITLE_LENGTH ? longTitleVariant : shortTitleVariant;
   return (
     <View style={styles.heading}>
-      <Text maxFontSizeMultiplier={1.3} variant={titleVariant}>
-        {document.title}
-      </Text>
+      <Text variant={titleVariant}>{document.title}</Text>
       <View style={styles.details}>
         <View style={styles.author}>
           <Avatar person={version.author} size={24} />

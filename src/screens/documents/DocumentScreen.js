@@ -23,6 +23,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { Notice } from '../../components/ui/Notice';
 import { TextSkeleton } from '../../components/ui/Skeleton';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { routes } from '../../navigation/routes';
 import { useResource } from '../../stores/useResource';
 import { createStyles, spacing } from '../../theme';
@@ -44,6 +45,7 @@ function getCurrentVersion(document) {
 
 function DocumentView({ resource, version, firstView, params }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const document = resource.data;
   const isCurrent = version.number === document.currentVersion;
   const unreadRange = useReadMark(isCurrent ? document : undefined);
@@ -75,8 +77,12 @@ function DocumentView({ resource, version, firstView, params }) {
     return <OlderVersionActionBar document={document} number={version.number} />;
   }
 
-  // The heading gives its space to the text once the member scrolls or types a query.
-  const isHeadingHidden = isScrolled || (find.isOpen && !find.isFromSearch);
+  // The heading gives its space to the text once the member scrolls or types a query, and on a
+  // narrow screen to any match.
+  const isHeadingHidden = isScrolled || (find.isOpen && (isNarrow || !find.isFromSearch));
+  const heading = isHeadingHidden ? null : (
+    <DocumentHeading document={document} version={version} />
+  );
   const header = (
     <DocumentHeader
       document={document}
@@ -94,7 +100,7 @@ function DocumentView({ resource, version, firstView, params }) {
           <>
             <View style={styles.summary}>
               <ScreenScrollView contentContainerStyle={styles.summaryContent} resource={resource}>
-                {isHeadingHidden ? null : <DocumentHeading document={document} version={version} />}
+                {isNarrow ? null : heading}
                 {isHeadingHidden && !params.query ? null : (
                   <DocumentNotices
                     document={document}
@@ -111,6 +117,8 @@ function DocumentView({ resource, version, firstView, params }) {
                     Text only. Select a passage to comment on it.
                   </Notice>
                 ) : null}
+                {/* Where the summary can overflow, the notices come first and stay whole. */}
+                {isNarrow ? heading : null}
               </ScreenScrollView>
             </View>
             <DocumentContent
@@ -160,6 +168,6 @@ export function DocumentScreen() {
 }
 
 const useStyles = createStyles(() => ({
-  summary: { maxHeight: '55%' },
+  summary: { maxHeight: '60%' },
   summaryContent: { paddingBottom: spacing.gap },
 }));
