@@ -40,7 +40,8 @@ export function StaleDataNotice({ resource }) {
   if (!useIsOnline()) {
     return (
       <Notice icon="cloud-off-outline" style={styles.notice} tone="warning">
-        You’re offline. Saved {formatDistanceToNow(resource.savedAt)} ago.
+        You’re offline.
+        {resource.savedAt ? ` Saved ${formatDistanceToNow(resource.savedAt)} ago.` : ''}
       </Notice>
     );
   }

@@ -90,13 +90,14 @@ export function SearchHome({ savedResource, recentSearches, onOpenSaved, onOpenQ
   const resources = [savedResource, viewedResource];
   if (resources.some(({ data, error }) => !data && !error)) return <ListSkeleton />;
 
+  const resource = combineResources(viewedResource, savedResource);
   const savedSearches = savedResource.data?.items ?? [];
   const documents = viewedResource.data?.items ?? [];
   const isEmpty = savedSearches.length + documents.length + recentSearches.queries.length === 0;
   return (
     <>
-      {viewedResource.data ? <StaleDataNotice resource={viewedResource} /> : null}
-      <ScreenScrollView resource={combineResources(viewedResource, savedResource)}>
+      <StaleDataNotice resource={resource} />
+      <ScreenScrollView resource={resource}>
         <SavedSearches
           items={savedSearches.filter((saved) => saved.isFollowing)}
           onOpen={onOpenSaved}
