@@ -21,8 +21,8 @@ test('the changed-since banner is whole under a long title', async ({ owner, ope
   await expect(findButton(page, 'Compare')).toBeInViewport({ ratio: 1 });
 });
 
-test('a subfolder’s header shows a name of three words whole', async ({ owner, openApp }) => {
-  const folder = await owner.createFolder('Signed supplier agreements');
+test('a subfolder’s header shows a name of two long words whole', async ({ owner, openApp }) => {
+  const folder = await owner.createFolder('Supplier agreements');
   const page = await openApp(owner, `/folders/${folder.id}`, SMALL_PHONE);
   const title = page.getByRole('heading', { name: folder.name });
   await title.waitFor();

@@ -10,13 +10,14 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const LONG_TITLE_LENGTH = 20;
+// The longest titles that fit at full size. A tab's header has more buttons.
+const MAX_TITLE_LENGTHS = { tab: 16, detail: 20 };
 
 /** Outside a tab's first screen, a title that has little room is set smaller and can wrap. */
-function HeaderText({ title, subtitle, isTabRoot }) {
+function HeaderText({ title, subtitle, isTabRoot, maxLength }) {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
-  const isCompact = !isTabRoot && (isNarrow || title?.length > LONG_TITLE_LENGTH);
+  const isCompact = !isTabRoot && (isNarrow || title?.length > maxLength);
   const fullSizeVariant = isTabRoot ? 'title' : 'heading';
   return (
     <View style={styles.text}>
@@ -48,7 +49,12 @@ export function TabHeader({ title, subtitle, onBack, children }) {
   return (
     <View style={[styles.header, !onBack && styles.indented]}>
       {onBack ? <IconButton icon="arrow-left" label="Back" onPress={onBack} /> : null}
-      <HeaderText isTabRoot={!onBack} subtitle={subtitle} title={title} />
+      <HeaderText
+        isTabRoot={!onBack}
+        maxLength={MAX_TITLE_LENGTHS.tab}
+        subtitle={subtitle}
+        title={title}
+      />
       {children}
       {hasAvatar ? (
         <Touchable
@@ -76,7 +82,7 @@ export function DetailHeader({
   return (
     <View style={styles.header}>
       <IconButton icon={backIcon} label={backLabel} onPress={onBack} />
-      <HeaderText subtitle={subtitle} title={title} />
+      <HeaderText maxLength={MAX_TITLE_LENGTHS.detail} subtitle={subtitle} title={title} />
       {children}
     </View>
   );

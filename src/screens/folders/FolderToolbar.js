@@ -6,6 +6,7 @@ import { showActionSheet } from '../../components/overlays/ActionSheet';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { updatePreferences, usePreferences } from '../../stores/preferences';
 import { useMembership } from '../../stores/session';
 import { createStyles, sizes, spacing } from '../../theme';
@@ -29,6 +30,7 @@ const ORDERS = [
 
 function Breadcrumbs({ folder, navigation }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const scrollRef = useRef(null);
   const { companyName, kind, rootFolderId } = useMembership();
   const ancestors = [
@@ -56,9 +58,17 @@ function Breadcrumbs({ folder, navigation }) {
           <Icon name="chevron-right" size={16} />
         </Fragment>
       ))}
-      <Text color="textSecondary" numberOfLines={1} style={styles.current} variant="caption">
-        {folder.isRoot ? rootCaption : folder.name}
-      </Text>
+      {/* The header names a subfolder too, so its name gives way to the ancestors' links. */}
+      {isNarrow && !folder.isRoot ? null : (
+        <Text
+          color="textSecondary"
+          numberOfLines={1}
+          style={[styles.current, !folder.isRoot && styles.folderName]}
+          variant="caption"
+        >
+          {folder.isRoot ? rootCaption : folder.name}
+        </Text>
+      )}
     </ScrollView>
   );
 }
@@ -113,9 +123,12 @@ const useStyles = createStyles(() => ({
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.tight,
+    justifyContent: 'center',
     maxWidth: 180,
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     paddingHorizontal: spacing.tight,
   },
   current: { paddingHorizontal: spacing.tight },
+  folderName: { maxWidth: 140 },
 }));
