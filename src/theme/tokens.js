@@ -26,6 +26,7 @@ const lightColors = {
   inverseAccent: '#80bcff',
   backdrop: 'rgba(7, 16, 27, 0.5)',
   tileOverlay: 'rgba(255, 255, 255, 0.35)',
+  letterbox: '#000000',
   // Page images are white in both themes, so marks drawn over them do not change either.
   paper: '#ffffff',
   paperHighlight: 'rgba(255, 205, 41, 0.4)',

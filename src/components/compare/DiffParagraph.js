@@ -96,7 +96,7 @@ const useStyles = createStyles((colors) => ({
     width: 3,
   },
   block: { flexDirection: 'row' },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   marker: { minWidth: LIST_INDENT, paddingRight: 6 },
   checkbox: { marginRight: 6, marginTop: 2 },
   quote: { borderLeftColor: colors.accentBorder, borderLeftWidth: 3, paddingLeft: spacing.gutter },

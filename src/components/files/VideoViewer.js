@@ -74,7 +74,7 @@ export function VideoViewer({ file, onOpenFile }) {
 
 const useStyles = createStyles((colors) => ({
   frame: {
-    backgroundColor: colors.surface,
+    backgroundColor: colors.letterbox,
     borderRadius: radii.card,
     flex: 1,
     marginBottom: spacing.gap,

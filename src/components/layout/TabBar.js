@@ -106,7 +106,8 @@ const useStyles = createStyles((colors) => ({
     flexShrink: 1,
     gap: 1,
     justifyContent: 'center',
-    minWidth: 52,
+    minWidth: 48,
+    paddingHorizontal: 2,
   },
   selected: { backgroundColor: colors.accentSoft },
   badge: {

@@ -44,8 +44,8 @@ const useStyles = createStyles((colors) => ({
     marginBottom: spacing.tight,
     width: 104,
   },
-  narrowContainer: { padding: spacing.gap },
+  narrowContainer: { padding: spacing.gutter },
   smallDisc: { height: 64, width: 64 },
-  centered: { maxWidth: 300, textAlign: 'center' },
+  centered: { textAlign: 'center' },
   action: { marginTop: spacing.gutter, minWidth: 140, paddingHorizontal: spacing.wide },
 }));

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 import { playSelectionHaptic } from './haptics';
 import { Text } from './Text';
@@ -8,6 +9,8 @@ import { Touchable } from './Touchable';
 /** @param {{ options: { value: string, label: string }[] }} props */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
+  // Equal widths would wrap the longer labels on a narrow screen.
+  const flexBasis = useIsNarrow() ? 'auto' : 0;
   return (
     <View aria-label={label} role="radiogroup" style={styles.control}>
       {options.map((option) => {
@@ -22,7 +25,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
               onChange(option.value);
             }}
             role="radio"
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { flexBasis }, isSelected && styles.selected]}
           >
             <Text
               color={isSelected ? 'text' : 'textSecondary'}

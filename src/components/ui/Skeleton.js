@@ -51,10 +51,18 @@ export function ListSkeleton() {
   );
 }
 
-export function TextSkeleton() {
+/** `hasHeading` adds the lines of a title and its details above the card. */
+export function TextSkeleton({ hasHeading }) {
   const styles = useStyles();
   return (
     <Pulse>
+      {hasHeading ? (
+        <View style={styles.heading}>
+          <View style={[styles.line, styles.headingLine, styles.titleLine]} />
+          <View style={[styles.line, styles.headingLine]} />
+          <View style={[styles.line, styles.headingLine]} />
+        </View>
+      ) : null}
       <Card>
         {[...LINE_WIDTHS, ...LINE_WIDTHS].map((width, index) => (
           <View key={index} style={[styles.line, index % 3 === 0 && { width }]} />
@@ -81,5 +89,8 @@ const useStyles = createStyles((colors) => ({
   },
   lines: { flex: 1, gap: spacing.gap },
   line: { backgroundColor: colors.surfaceInset, borderRadius: radii.pill, height: 12 },
+  heading: { gap: spacing.inset, padding: 6, paddingBottom: spacing.inset },
+  headingLine: { backgroundColor: colors.border, width: '50%' },
+  titleLine: { height: 22, width: '72%' },
   shortLine: { height: 10, width: '35%' },
 }));

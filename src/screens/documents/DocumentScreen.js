@@ -162,7 +162,10 @@ export function DocumentScreen() {
   }
   return (
     <Screen header={<DetailHeader />}>
-      <ResourceView resource={document ? versionResource : resource} skeleton={<TextSkeleton />} />
+      <ResourceView
+        resource={document ? versionResource : resource}
+        skeleton={<TextSkeleton hasHeading />}
+      />
     </Screen>
   );
 }
