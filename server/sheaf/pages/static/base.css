@@ -192,7 +192,7 @@ a {
   border-radius: 50%;
   background: var(--accent-soft);
   color: var(--accent);
-  font-size: 1.5rem;
+  font-size: 24px;
 }
 
 .notice-symbol.warning {

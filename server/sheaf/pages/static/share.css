@@ -99,7 +99,29 @@ html {
 }
 
 .page {
+  display: grid;
   margin: 0;
+}
+
+/* The panel covers the browser's own mark for a broken image. */
+.page img,
+.page-error {
+  grid-area: 1 / 1;
+  min-width: 0;
+}
+
+.page-error {
+  position: relative;
+  padding: 48px 20px;
+  border-radius: var(--radius-pill);
+  background: var(--surface);
+  color: var(--text-secondary);
+  text-align: center;
+}
+
+.page-error .button {
+  max-width: 12rem;
+  margin: 0 auto;
 }
 
 .page img {
@@ -126,6 +148,9 @@ html {
 }
 
 .banner a {
+  display: block;
+  margin-bottom: -12px;
+  padding-block: 10px 12px;
   font-weight: 600;
 }
 
@@ -154,9 +179,15 @@ html {
 
 .viewer-actions {
   display: flex;
+  flex-wrap: wrap;
   gap: 8px;
   max-width: 480px;
   margin: 0 auto;
+}
+
+/* The buttons stack when large text does not fit side by side. */
+.viewer-actions .button {
+  flex: 1 1 8rem;
 }
 
 .viewer-actions [aria-disabled='true'] {
@@ -195,10 +226,26 @@ dialog p {
   color: var(--text-secondary);
 }
 
-dialog .button.secondary {
-  flex: none;
+dialog .viewer-actions .button {
+  flex-basis: auto;
   width: auto;
-  padding-inline: 20px;
+}
+
+@media screen {
+  .viewer {
+    container-type: inline-size;
+  }
+
+  /* With large text, a pinned footer would cover much of the document. */
+  @container (width < 16rem) {
+    .viewer-footer {
+      position: static;
+    }
+
+    .viewer-header img {
+      display: none;
+    }
+  }
 }
 
 @media screen and (width >= 720px) {

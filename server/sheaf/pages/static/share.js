@@ -115,17 +115,17 @@ function trackFurthestPage(pages) {
 
 function bindPageRetry(page) {
   const image = page.querySelector('img');
-  const retryButton = page.querySelector('button');
+  const errorPanel = page.querySelector('.page-error');
 
   function showRetry() {
-    retryButton.hidden = false;
+    errorPanel.hidden = false;
     checkStatus();
   }
 
   image.addEventListener('error', showRetry);
   if (image.complete && image.currentSrc && image.naturalWidth === 0) showRetry();
-  retryButton.addEventListener('click', () => {
-    retryButton.hidden = true;
+  errorPanel.querySelector('button').addEventListener('click', () => {
+    errorPanel.hidden = true;
     image.setAttribute('src', image.src);
   });
 }

@@ -3,10 +3,11 @@
 {% for page in content.pages %}
 <figure class="page" data-page="{{ loop.index }}">
   <img src="{{ version_path }}/pages/{{ loop.index }}" width="{{ page.width | round | int }}" height="{{ page.height | round | int }}" alt="Page {{ loop.index }} of {{ loop.length }}" loading="{{ 'eager' if loop.first else 'lazy' }}" />
-  <figcaption>
-    <span aria-hidden="true">Page {{ loop.index }} of {{ loop.length }}</span>
-    <button class="button secondary" hidden>This page didn’t load. Try again</button>
-  </figcaption>
+  <div class="page-error" hidden>
+    <p>Page {{ loop.index }} didn’t load.</p>
+    <button class="button secondary">Try again</button>
+  </div>
+  <figcaption aria-hidden="true">Page {{ loop.index }} of {{ loop.length }}</figcaption>
 </figure>
 {% endfor %}
 {% elif content.kind in ("richtext", "text", "video") %}
@@ -23,7 +24,7 @@
   {{ watermark(visit.share.watermark, visit.watermark_time, watermark_tile_width) }}
 </div>
 {% if content.kind == "video" %}
-<p class="banner" id="video-error" role="alert" hidden>This browser can’t play the video. Ask the sender for an MP4 version.</p>
+<p class="banner" id="video-error" role="alert" hidden>This browser can’t play the video. Reload the page, or ask the sender for an MP4 version.</p>
 {% elif content.is_truncated %}
 <p class="banner">This file is very long, so only its beginning is shown.</p>
 {% endif %}
