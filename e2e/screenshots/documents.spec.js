@@ -73,6 +73,14 @@ test('document view', async ({ owner, openApp }) => {
   await captureScreen(page, 'document-offline');
 });
 
+test('document view with a long title', async ({ owner, openApp }) => {
+  const { path } = await createAgreement(owner);
+  await owner.patch(path, { title: LONG_TITLE });
+  const page = await openApp(owner, path);
+  await expect(findReader(page)).toContainText('Rotterdam');
+  await captureScreen(page, 'document-long-title');
+});
+
 test('versions and compare', async ({ owner, openApp }) => {
   const { path } = await createAgreement(owner);
   const page = await openApp(owner, `${path}/versions`);
@@ -84,8 +92,10 @@ test('versions and compare', async ({ owner, openApp }) => {
   await captureScreen(page, 'versions-picking');
 
   await findButton(page, 'Compare v1 → v3').click();
-  await findButton(page, 'Next change').click();
+  await findButton(page, 'Next change').waitFor();
   await captureScreen(page, 'compare');
+  await findButton(page, 'Next change').click();
+  await captureScreen(page, 'compare-next-change');
   await findButton(page, 'From v1').click();
   await captureScreen(page, 'compare-picker');
   await page.getByRole('radio', { name: /^v2/ }).click();
@@ -179,6 +189,4 @@ test('links and fixed address', async ({ owner, openApp }) => {
   await page.goto('/d/unknownslug2');
   await findButton(page, 'Ask for access').waitFor();
   await captureScreen(page, 'address-no-access');
-  await page.goto(contract.address);
-  await captureScreen(page, 'address-browser');
 });

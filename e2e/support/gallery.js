@@ -3,12 +3,11 @@ import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
-import { maxHeadingScale } from '../../src/theme/tokens';
 import { ApiUser } from './ApiUser';
+import { enlargeText, SMALL_PHONE } from './largeText';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_DELAY_MS = 250;
-const LARGE_TEXT = { textScale: 1.6, headingScale: maxHeadingScale };
 
 export const getDemoPath = () => path.join(process.env.E2E_RUN_DIRECTORY, 'demo.json');
 
@@ -20,28 +19,6 @@ export function loadDemo() {
     new ApiUser(person.email, person.token).setMembership(person),
   ]);
   return { ...demo, people: Object.fromEntries(people) };
-}
-
-/**
- * A browser has no font scale setting, so this adds a style sheet that scales the text that a phone
- * would. Icons, tiles and the tab bar keep their size.
- */
-function scaleText({ textScale, headingScale }) {
-  const selector = '[dir="auto"], [dir="auto"] span, input, textarea';
-  const rules = [...document.querySelectorAll(selector)].map((element, index) => {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    const isFixed = element.closest('[role="tablist"], [aria-hidden="true"]:not([dir])');
-    element.dataset.textIndex = index;
-    if (isFixed || /material/i.test(fontFamily)) return '';
-    const scale = /Manrope/.test(fontFamily) ? headingScale : textScale;
-    return `[data-text-index="${index}"] {
-      font-size: calc(${fontSize} * ${scale}) !important;
-      line-height: calc(${lineHeight} * ${scale}) !important;
-    }`;
-  });
-  const styleElement = document.createElement('style');
-  styleElement.textContent = rules.join('');
-  return document.head.appendChild(styleElement);
 }
 
 async function saveImage(page, name) {
@@ -60,10 +37,10 @@ export async function captureScreen(page, name, { isLoading = false } = {}) {
     await saveImage(page, `${name}-${colorScheme}`);
   }
   const viewport = page.viewportSize();
-  await page.setViewportSize({ width: 320, height: 640 });
+  await page.setViewportSize(SMALL_PHONE.viewport);
   await page.waitForTimeout(SETTLE_DELAY_MS);
-  const largeTextStyle = await page.evaluateHandle(scaleText, LARGE_TEXT);
+  const restoreText = await enlargeText(page);
   await saveImage(page, `${name}-small`);
-  await largeTextStyle.evaluate((element) => element.remove());
+  await restoreText();
   await page.setViewportSize(viewport);
 }
