@@ -51,6 +51,20 @@ test('an editor accepts a suggestion into a new version', async ({
   expect((await priya.get(path)).contentHtml).toContain('<strong>40 days</strong>');
 });
 
+test('accepting a suggestion whose quote just changed ends at its outdated thread', async ({
+  owner,
+  review: { liam, priya, document, path },
+  openApp,
+}) => {
+  await liam.post(`${path}/comments`, { body: 'Sooner', anchorText: '45', suggestedText: '40' });
+  const page = await openApp(priya, `${path}/comments`);
+  await findButton(page, 'Accept change').click();
+  await owner.saveVersion(document, '<p>Invoices are due on delivery.</p>');
+  await findButton(page, 'Accept').click();
+  await expect(findText(page, /The quoted text has changed/)).toBeVisible();
+  await expect(findButton(page, 'Mark done')).toBeVisible();
+});
+
 test('a quote keeps its percent escapes', async ({ review: { liam, path }, openApp }) => {
   const quote = 'example.com/a%20b & 4%';
   const page = await openApp(liam, `${path}/comments?quote=${encodeURIComponent(quote)}`);

@@ -95,3 +95,19 @@ test('a draft comes back with a new grant after a restart', async ({ owner, open
 
   await expectWholeEditSaved(page, owner, document);
 });
+
+test('Go back in the editor skips the screen of its trashed document', async ({
+  owner,
+  openApp,
+}) => {
+  const document = await owner.createDocument('Terms', BASE_HTML);
+  const page = await openApp(owner, '/folders');
+  await findText(page, 'Terms', { exact: true }).click();
+  await findButton(page, 'Edit').click();
+  await expect(findEditor(page)).toBeVisible();
+  await owner.delete(`/documents/${document.id}`);
+
+  await findButton(page, 'Go back').click();
+
+  await expect(page.getByRole('heading', { name: 'Documents', exact: true })).toBeVisible();
+});

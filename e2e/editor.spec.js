@@ -192,6 +192,7 @@ test('a conflict copies the text, reopens the latest and keeps a draft', async (
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('Net 30. Mine.');
   await typeAtEnd(page, ' Merged.');
   await saveEdit(page);
+  await findButton(page, 'Keep draft').click();
   await findButton(page, 'Open draft').click();
   await findButton(page, 'View draft').click();
   await expect(findReader(page)).toHaveText('Net 30. Mine.');

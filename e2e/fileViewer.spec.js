@@ -72,3 +72,18 @@ test('an uploaded video loads in the player', async ({ owner, openApp }) => {
 
   await expect(page.locator('video')).toHaveJSProperty('videoWidth', 300);
 });
+
+test('a video that failed to load plays after Retry', async ({ owner, openApp }) => {
+  const page = await openApp(owner);
+  const video = Buffer.from(await page.evaluate(recordVideo));
+  const document = await owner.uploadDocument('tour.webm', video);
+  const fileUrl = `**/files/${document.file.ref}`;
+  await page.route(fileUrl, (route) => route.abort());
+  await page.goto(`/documents/${document.id}`);
+  await expect(findButton(page, 'Retry')).toBeVisible();
+  await page.unroute(fileUrl);
+
+  await findButton(page, 'Retry').click();
+
+  await expect(page.locator('video')).toHaveJSProperty('videoWidth', 300);
+});

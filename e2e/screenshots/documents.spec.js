@@ -88,7 +88,7 @@ test('versions and compare', async ({ owner, openApp }) => {
   await captureScreen(page, 'versions');
   await findButton(page, 'Compare two versions').click();
   await page.getByRole('checkbox', { name: /^v1/ }).click();
-  await page.getByRole('checkbox', { name: /^v3/ }).click();
+  await page.getByRole('checkbox', { name: /^v3/ }).check();
   await captureScreen(page, 'versions-picking');
 
   await findButton(page, 'Compare v1 → v3').click();

@@ -57,11 +57,13 @@ export function useDraft(name) {
     setLoaded({ key, value });
   }
 
-  function discardDraft() {
-    setDraft(null);
+  function storeDraftNow(value) {
+    setDraft(value);
     return flushDraft();
   }
 
+  const discardDraft = () => storeDraftNow(null);
+
   const draft = loaded?.key === key ? loaded.value : undefined;
-  return { draft, replacementCount, setDraft, discardDraft };
+  return { draft, replacementCount, setDraft, storeDraftNow, discardDraft };
 }

@@ -7,8 +7,8 @@ import { openEditor } from './DocumentActionBar';
 
 /** What the member should know before reading. `unreadRange` comes from `useReadMark`. */
 export function DocumentNotices({ document, version, unreadRange }) {
-  const { id, currentVersion, review, allowedActions } = document;
-  const hasDraft = useHasDraft(id) && allowedActions.includes('edit');
+  const { id, currentVersion, review } = document;
+  const hasDraft = useHasDraft(id);
 
   if (version.number !== currentVersion) {
     return (

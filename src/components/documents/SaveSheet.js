@@ -3,9 +3,10 @@ import { useEffect, useState } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { getSaveImpactResource } from '../../api/versions';
 import { formatCount } from '../../formatting/text';
-import { useAction } from '../../hooks/useAction';
+import { showError, useAction } from '../../hooks/useAction';
 import { confirmDiscard } from '../../hooks/useUnsavedGuard';
 import { showOverlay } from '../../stores/overlays';
+import { invalidateResources } from '../../stores/resources';
 import { useActiveResource } from '../../stores/useResource';
 import { Sheet } from '../overlays/Sheet';
 import { Button } from '../ui/Button';
@@ -58,6 +59,13 @@ function SaveSheet({
   const impact = useActiveResource(documentId ? getSaveImpactResource(documentId) : null);
   const isImpactLoading = Boolean(documentId) && !impact.data && !impact.error;
 
+  // Pressing the button again cannot succeed, so the sheet gives way to the current state.
+  function reportRefusal(error) {
+    onClose();
+    invalidateResources();
+    showError(error);
+  }
+
   const [submitNote, isSaving] = useAction(
     async () => {
       setErrorMessage(null);
@@ -68,7 +76,8 @@ function SaveSheet({
     },
     (error) => {
       setUploadFraction(null);
-      if (error.code === 'stale_version') onClose({ isStale: true });
+      if (error.code === 'stale_version') onClose({ isStale: true, note });
+      else if (error.status === 409) reportRefusal(error);
       else if (error.code !== 'cancelled') setErrorMessage(getErrorMessage(error));
     },
   );
@@ -118,7 +127,7 @@ function SaveSheet({
 /**
  * Asks for the change note, says what a new version of `documentId` affects, and calls
  * `onSave(note, { signal, onProgress })`. An upload can be cancelled from `onProgress(0)` until
- * `onProgress(null)`. Resolves to `{ saved }`, to `{ isStale: true }` after a conflict, or to
- * undefined if the user dismisses it.
+ * `onProgress(null)`. Resolves to `{ saved }`, to `{ isStale: true, note }` after a conflict, or
+ * to undefined if the user dismisses it.
  */
 export const promptToSave = (options) => showOverlay(SaveSheet, options);

@@ -56,6 +56,15 @@ export const confirmDraftDiscard = () =>
     isDestructive: true,
   });
 
+export const confirmConflictingDiscard = () =>
+  confirmAction({
+    title: 'Discard your earlier draft?',
+    message: 'Your new version is saved. Keep the draft if it has changes you still need.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep draft',
+    isDestructive: true,
+  });
+
 function DraftSheet({ html, subtitle, onClose }) {
   async function copyAndClose() {
     await copyRichText(html);

@@ -15,12 +15,14 @@ const getDraftName = (documentId) => `document/${documentId}`;
  * They are one stored value, so that moving a text from one to the other cannot lose it.
  */
 export function useEditorDrafts(documentId) {
-  const { draft, replacementCount, setDraft, discardDraft } = useDraft(getDraftName(documentId));
+  const { draft, replacementCount, setDraft, storeDraftNow, discardDraft } = useDraft(
+    getDraftName(documentId),
+  );
   const { working = null, conflicting = [] } = draft ?? {};
 
   function storeDrafts(changes) {
     const next = { working, conflicting, ...changes };
-    return next.working || next.conflicting.length > 0 ? setDraft(next) : discardDraft();
+    return next.working || next.conflicting.length > 0 ? storeDraftNow(next) : discardDraft();
   }
 
   return {
@@ -30,10 +32,11 @@ export function useEditorDrafts(documentId) {
     conflicting,
     // `id` becomes the version's id: resending the same text is one save, and other text is not.
     setWorking: (html, { baseVersion, baseHtml }) =>
-      storeDrafts({ working: { id: randomUUID(), html, baseVersion, baseHtml } }),
+      setDraft({ working: { id: randomUUID(), html, baseVersion, baseHtml }, conflicting }),
     discardWorking: () => storeDrafts({ working: null }),
     markWorkingConflicting: () =>
       storeDrafts({ working: null, conflicting: [...conflicting, working] }),
+    discardAll: discardDraft,
     discardConflicting: (id) =>
       storeDrafts({ conflicting: conflicting.filter((other) => other.id !== id) }),
   };

@@ -13,6 +13,11 @@ const STATES = {
     title: 'Can’t play this video',
     message: 'Another app on your phone may be able to play it.',
   },
+  interrupted: {
+    icon: 'alert-circle-outline',
+    title: 'Couldn’t load this video',
+    message: 'Check your connection and try again.',
+  },
   not_saved: {
     icon: 'cloud-off-outline',
     title: 'You’re offline',
@@ -22,13 +27,13 @@ const STATES = {
 const DEFAULT_STATE = { icon: 'file-eye-outline', title: 'No preview' };
 
 /** Says why a file cannot be shown. `message` is the server's sentence for `reason`. */
-export function NoPreview({ file, reason, message, onOpenFile }) {
+export function NoPreview({ file, reason, message, action, onOpenFile }) {
   const styles = useStyles();
-  const action = { label: 'Open in another app', icon: 'open-in-new', onPress: onOpenFile };
+  const openAction = { label: 'Open in another app', icon: 'open-in-new', onPress: onOpenFile };
   return (
     <ScreenScrollView>
       <EmptyState
-        action={onOpenFile && action}
+        action={action ?? (onOpenFile && openAction)}
         message={message}
         {...(STATES[reason] ?? DEFAULT_STATE)}
       >

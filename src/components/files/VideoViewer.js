@@ -34,7 +34,7 @@ function Player({ source, onFailure }) {
 export function VideoViewer({ file, onOpenFile }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  // One of: locating, streaming, downloading, local (with `uri`), failed.
+  // One of: locating, streaming, downloading, local (with `uri`), interrupted, failed.
   const [playback, setPlayback] = useState({ stage: 'locating' });
   const { ref, name } = file;
   const { stage } = playback;
@@ -48,7 +48,9 @@ export function VideoViewer({ file, onOpenFile }) {
         showFailure,
       );
     } else if (stage === 'downloading' && isOnline) {
-      loadCachedFile(getOriginalEntry({ ref, name })).then(playCopy, showFailure);
+      loadCachedFile(getOriginalEntry({ ref, name })).then(playCopy, () =>
+        setPlayback({ stage: 'interrupted' }),
+      );
     }
   }, [stage, isOnline, ref, name]);
 
@@ -62,6 +64,10 @@ export function VideoViewer({ file, onOpenFile }) {
     return <NoPreview file={file} onOpenFile={onOpenFile} reason="unplayable" />;
   }
   if (!isOnline && stage !== 'locating') return <NoPreview file={file} reason="not_saved" />;
+  if (stage === 'interrupted') {
+    const action = { label: 'Retry', onPress: () => setPlayback({ stage: 'locating' }) };
+    return <NoPreview action={action} file={file} reason="interrupted" />;
+  }
   if (stage !== 'streaming') return <Spinner style={styles.spinner} />;
   return (
     <Player

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { createStyles } from '../../theme';
-import { clamp, getZoomedOffset, MAX_ZOOM, MIN_ZOOM } from './pageLayout';
+import { clampNumber, getZoomedOffset, MAX_ZOOM, MIN_ZOOM } from './pageLayout';
 
 const DOUBLE_TAP_ZOOM = 2.5;
 const DOUBLE_TAP_MAX_DISTANCE = 12;
@@ -30,7 +30,7 @@ export function ZoomView({ ref, viewport, contentSize, zoom, onZoomChange, onScr
   }
 
   function zoomTo(requestedZoom, focus) {
-    const newZoom = clamp(requestedZoom, MIN_ZOOM, MAX_ZOOM);
+    const newZoom = clampNumber(requestedZoom, MIN_ZOOM, MAX_ZOOM);
     if (newZoom === zoom) return;
     pendingOffsetRef.current = getZoomedOffset(offsetRef.current, focus, newZoom / zoom);
     onZoomChange(newZoom);
@@ -72,7 +72,7 @@ export function ZoomView({ ref, viewport, contentSize, zoom, onZoomChange, onScr
     .simultaneousWithExternalGesture(horizontalScroll, verticalScroll)
     .onStart((event) => pinchFocus.set({ x: event.focalX, y: event.focalY }))
     .onUpdate((event) => {
-      pinchScale.set(clamp(zoom * event.scale, MIN_ZOOM, MAX_ZOOM) / zoom);
+      pinchScale.set(clampNumber(zoom * event.scale, MIN_ZOOM, MAX_ZOOM) / zoom);
     })
     // eslint-disable-next-line react-hooks/refs -- The callback runs on a gesture, not in render.
     .onEnd((event) => zoomTo(zoom * event.scale, pinchFocus.get()));

@@ -6,7 +6,7 @@ export const MAX_ZOOM = 4;
 // Where a match comes to rest, as a fraction of the viewport's height.
 const MATCH_POSITION = 0.35;
 
-export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
+export const clampNumber = (value, min, max) => Math.min(Math.max(value, min), max);
 
 /** Every length is proportional to `zoom`, so a scroll offset can be scaled with it. */
 export function layOutPages(pages, viewportWidth, zoom) {
@@ -29,7 +29,7 @@ export function findPageIndex(frames, offset) {
 
 /** Where `match` starts in the content, or the top of its page if it has no rectangle. */
 export function getMatchPoint(frames, { page, rectangles: [rectangle] }) {
-  const frame = frames[clamp(page, 1, frames.length) - 1];
+  const frame = frames[clampNumber(page, 1, frames.length) - 1];
   if (!rectangle) return { x: 0, y: frame.top };
   return {
     x: frame.left + (rectangle.x + rectangle.width / 2) * frame.width,

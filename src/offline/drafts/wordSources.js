@@ -1,9 +1,10 @@
 /** Finds which words of an edited text come from its base text. */
 import diffSequences from 'diff-sequences';
 
-// An entity, a character of a script without spaces, a word or number, or any other character.
-const UNSPACED = '\\u0e00-\\u0eff\\u3040-\\u30ff\\u3400-\\u9fff';
-const WORD_PATTERN = new RegExp(`&\\w+;|(?:(?![${UNSPACED}])[\\p{L}\\p{M}\\p{N}])+|\\S`, 'gu');
+// An entity, a word or number, or one character. Thai, Lao, kana and Han have no spaces, so they
+// match by character.
+const WORD_PATTERN =
+  /&\w+;|(?:(?![\u0e00-\u0eff\u3040-\u30ff\u3400-\u9fff])[\p{L}\p{M}\p{N}])+|\S/gu;
 const COMMON_WORD_PATTERN = /^(?:\p{Ll}{1,3}|[,.])$/u;
 // A run of this many words that the base has anywhere was moved or copied, not typed.
 const PASSAGE_WORD_COUNT = 5;

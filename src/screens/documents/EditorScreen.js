@@ -1,16 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 
 import { getDocumentResource } from '../../api/documents';
 import { saveVersion } from '../../api/versions';
 import { promptToSave } from '../../components/documents/SaveSheet';
+import { useLeaveDocument } from '../../components/documents/useOpenDocument';
 import {
   askHowToLeave,
+  confirmConflictingDiscard,
   confirmDraftDiscard,
   confirmReopening,
   copyRichText,
-  showDraft,
 } from '../../components/editor/draftOverlays';
+import { DraftNotice } from '../../components/editor/DraftNotice';
 import { EditorLayout } from '../../components/editor/EditorLayout';
 import { StrandedDraftNotices } from '../../components/editor/StrandedDraftNotices';
 import { useEditorDrafts } from '../../components/editor/useEditorDrafts';
@@ -32,6 +35,7 @@ import { createStyles, spacing } from '../../theme';
 
 function DocumentEditor({ document, drafts }) {
   const { working } = drafts;
+  const isStale = Boolean(working) && working.baseVersion < document.currentVersion;
   const latestContent = {
     html: document.contentHtml,
     baseHtml: document.contentHtml,
@@ -62,20 +66,30 @@ function DocumentEditor({ document, drafts }) {
     await copyRichText(html);
   });
 
+  // The change note of a save that met a conflict.
+  const [unsavedNote, setUnsavedNote] = useState('');
+
   const [saveDraft] = useAction(async () => {
     const result = await promptToSave({
       documentId: document.id,
       title: `Save as v${content.baseVersion + 1}`,
       subtitle: document.title,
       submitLabel: 'Save version',
+      initialNote: unsavedNote,
       onSave(note) {
         const { id, html, baseVersion } = draftsRef.current.working;
         return saveVersion(document.id, { id, baseVersion, note, contentHtml: html });
       },
     });
-    if (result?.isStale) await resolveConflict();
+    if (result?.isStale) {
+      setUnsavedNote(result.note);
+      await resolveConflict();
+    }
     if (!result?.saved) return;
     await draftsRef.current.discardWorking();
+    const hasEarlierDraft = draftsRef.current.conflicting.length > 0;
+    if (hasEarlierDraft && (await confirmConflictingDiscard()))
+      await draftsRef.current.discardAll();
     allowLeaving();
     goBack();
     showSnackbar(`Saved as v${result.saved.number}`);
@@ -87,18 +101,15 @@ function DocumentEditor({ document, drafts }) {
     setContent(latestContent);
   }
 
-  async function viewConflictingDraft(draft) {
-    const choice = await showDraft(draft.html, `Your unsaved changes to v${draft.baseVersion}`);
-    if (choice === 'discard') await draftsRef.current.discardConflicting(draft.id);
-  }
-
-  const isStale = Boolean(working) && working.baseVersion < document.currentVersion;
+  // The member's own newer version can be this text, saved by a request whose response was lost.
+  const { memberId } = useMembership();
+  const isSaveRefused = isStale && document.updatedBy.id !== memberId;
   return (
     <EditorLayout
       canSave={Boolean(working)}
       content={content}
       onChange={(html) => drafts.setWorking(html, content)}
-      onSave={saveDraft}
+      onSave={isSaveRefused ? resolveConflict : saveDraft}
       subtitle={document.title}
       title="Edit"
     >
@@ -117,20 +128,58 @@ function DocumentEditor({ document, drafts }) {
         </Notice>
       ) : null}
       {drafts.conflicting.map((draft) => (
-        <Notice
-          action={{ label: 'View draft', onPress: () => viewConflictingDraft(draft) }}
-          icon="content-save-outline"
+        <DraftNotice
+          draft={draft}
           key={draft.id}
-        >
-          {`Your changes to v${draft.baseVersion} are kept as a draft.`}
-        </Notice>
+          onDiscard={() => draftsRef.current.discardConflicting(draft.id)}
+        />
       ))}
     </EditorLayout>
   );
 }
 
-export function EditorScreen() {
+/** What shows in place of the editor, with the drafts that the member cannot continue. */
+function EditorFallback({ documentId, resource, drafts, isEditable }) {
   const styles = useStyles();
+  const leaveDocument = useLeaveDocument(documentId);
+  const document = resource.data;
+  const refusal = (
+    <>
+      <View style={styles.notices}>
+        {drafts.working ? (
+          <DraftNotice draft={drafts.working} onDiscard={drafts.discardWorking} />
+        ) : null}
+        {drafts.conflicting.map((draft) => (
+          <DraftNotice
+            draft={draft}
+            key={draft.id}
+            onDiscard={() => drafts.discardConflicting(draft.id)}
+          />
+        ))}
+      </View>
+      <EmptyState
+        action={{ label: 'Go back', onPress: goBack }}
+        icon="pencil-off-outline"
+        message={
+          document?.kind === 'file'
+            ? 'A file is changed by replacing it with a new one.'
+            : 'Your role lets you read this document, but not change it.'
+        }
+        title="You can’t edit this"
+      />
+    </>
+  );
+  return (
+    <Screen header={<DetailHeader subtitle={document?.title} title="Edit" />}>
+      <StrandedDraftNotices itemId={documentId} style={styles.notices} />
+      <ResourceView onBack={leaveDocument} resource={resource} skeleton={<TextSkeleton />}>
+        {() => (isEditable ? <TextSkeleton /> : refusal)}
+      </ResourceView>
+    </Screen>
+  );
+}
+
+export function EditorScreen() {
   const { id } = useLocalSearchParams();
   const resource = useResource(getDocumentResource(id));
   const drafts = useEditorDrafts(id);
@@ -148,30 +197,11 @@ export function EditorScreen() {
     return <DocumentEditor document={document} drafts={drafts} key={drafts.replacementCount} />;
   }
 
-  const refusal = (
-    <EmptyState
-      action={
-        drafts.working
-          ? { label: 'Copy my text', onPress: () => copyRichText(drafts.working.html) }
-          : { label: 'Go back', onPress: goBack }
-      }
-      icon="pencil-off-outline"
-      message={
-        document?.kind === 'file'
-          ? 'A file is changed by replacing it with a new one.'
-          : 'Your role lets you read this document, but not change it.'
-      }
-      title="You can’t edit this"
-    />
-  );
   return (
-    <Screen header={<DetailHeader subtitle={document?.title} title="Edit" />}>
-      {isHidden ? <StrandedDraftNotices itemId={id} style={styles.notice} /> : null}
-      <ResourceView resource={resource} skeleton={<TextSkeleton />}>
-        {() => (isEditable ? <TextSkeleton /> : refusal)}
-      </ResourceView>
-    </Screen>
+    <EditorFallback documentId={id} drafts={drafts} isEditable={isEditable} resource={resource} />
   );
 }
 
-const useStyles = createStyles(() => ({ notice: { marginHorizontal: spacing.gutter } }));
+const useStyles = createStyles(() => ({
+  notices: { gap: spacing.gap, marginHorizontal: spacing.gutter },
+}));

@@ -1,12 +1,14 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { hasUnsentWork } from '../../offline/localValues';
 import { useConnection } from '../../stores/connection';
 import { invalidateResources } from '../../stores/resources';
 import { createDocumentDetail, installPageMock } from '../../test/documentFixtures';
 import { findRequests, mockRefusal, mockRequest } from '../../test/mockServer';
 import { restoreAccess, revokeAccess } from '../../test/offlineFixtures';
 import { pressButton, renderScreen } from '../../test/renderScreen';
+import { MEMBERSHIP } from '../../test/resetApp';
 import { EditorScreen } from './EditorScreen';
 
 const SAVE = 'POST /documents/terms/versions';
@@ -92,14 +94,81 @@ it('loads a newer version while nothing is edited', async () => {
   await waitFor(() => expect(page.getLastLoad().html).toBe(NEWER.contentHtml));
 });
 
-it('saves on the version that the edit started from', async () => {
+it('reports a known conflict without asking for a change note', async () => {
   await page.editHtml(EDITED_HTML);
   receiveNewerVersion();
   await screen.findByText('v6 was saved while you were editing v5.');
 
+  await pressButton('Save');
+
+  expect(await screen.findByText('Someone saved a newer version')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Change note')).toBeNull();
+});
+
+it("resends a save when the newer version is the member's own", async () => {
+  await page.editHtml(EDITED_HTML);
+  mockRequest('GET /documents/terms', { ...NEWER, updatedBy: { id: MEMBERSHIP.memberId } });
+  act(invalidateResources);
+  await screen.findByText('v6 was saved while you were editing v5.');
+
   await submitSaveSheet();
 
+  await waitFor(() => expect(findRequests(SAVE)).toHaveLength(1));
+});
+
+it('saves on the version that the edit started from', async () => {
+  await page.editHtml(EDITED_HTML);
+  await pressButton('Save');
+  receiveNewerVersion();
+  await screen.findByText('v6 was saved while you were editing v5.', {
+    includeHiddenElements: true,
+  });
+
+  await pressButton('Save version');
+
   await waitFor(() => expect(findRequests(SAVE)[0].body.baseVersion).toBe(5));
+});
+
+describe('after a conflict is resolved', () => {
+  beforeEach(async () => {
+    mockRefusal(SAVE, 409, 'stale_version');
+    await page.editHtml(EDITED_HTML);
+    await pressButton('Save');
+    fireEvent.changeText(await screen.findByLabelText('Change note'), 'Longer terms');
+    await screen.findByText(/external share/);
+    mockRequest('GET /documents/terms', NEWER);
+    await pressButton('Save version');
+    await pressButton('Copy my text and reopen');
+    await waitFor(() => expect(page.getLastLoad().html).toBe(NEWER.contentHtml));
+    mockRequest(SAVE, { number: 7 });
+    await page.editHtml('<p>Net 75</p>');
+    await submitSaveSheet();
+  });
+
+  it('saves with the change note of the refused save', () => {
+    expect(findRequests(SAVE)[1].body).toMatchObject({ baseVersion: 6, note: 'Longer terms' });
+  });
+
+  it.each([
+    ['Discard', false],
+    ['Keep draft', true],
+  ])('asks about the earlier draft, and obeys %s', async (buttonName, isKept) => {
+    await pressButton(buttonName);
+
+    await waitFor(() => expect(router.back).toHaveBeenCalled());
+    expect(await hasUnsentWork()).toBe(isKept);
+  });
+});
+
+it('lets a member who lost the edit role read their draft', async () => {
+  await page.editHtml(EDITED_HTML);
+  mockRequest('GET /documents/terms', createDocumentDetail({ allowedActions: ['comment'] }));
+  act(invalidateResources);
+
+  await pressButton('View draft');
+  await page.startPage();
+
+  expect(page.getLastLoad()).toMatchObject({ html: EDITED_HTML, isEditable: false });
 });
 
 it('ignores an edit of content that has been replaced', async () => {

@@ -54,7 +54,7 @@ function showVersionMenu(document, version) {
 function CompareFooter({ documentId, latestNumber, pickedNumbers, onChange }) {
   function startComparing() {
     if (latestNumber === 2) router.push(routes.compare(documentId, { from: 1, to: 2 }));
-    else onChange([]);
+    else onChange([latestNumber]);
   }
   if (pickedNumbers === null) {
     return (
@@ -65,13 +65,14 @@ function CompareFooter({ documentId, latestNumber, pickedNumbers, onChange }) {
   }
   const range = { from: Math.min(...pickedNumbers), to: Math.max(...pickedNumbers) };
   const isComplete = pickedNumbers.length === 2;
+  const prompt = pickedNumbers.length === 1 ? 'Pick one more' : 'Pick two versions';
   return (
     <Footer>
       <ButtonRow>
         <Button label="Cancel" onPress={() => onChange(null)} variant="soft" />
         <Button
           disabled={!isComplete}
-          label={isComplete ? `Compare v${range.from} → v${range.to}` : 'Pick two versions'}
+          label={isComplete ? `Compare v${range.from} → v${range.to}` : prompt}
           onPress={() => router.push(routes.compare(documentId, range))}
         />
       </ButtonRow>
