@@ -63,7 +63,7 @@ it.each([
   ['approval_requested', 'approval', '/documents/d/approval'],
   ['approval_result', 'approval', '/documents/d/approval'],
   ['approval_cancelled', 'approval', '/documents/d/approval'],
-  ['access_granted', 'folder', '/folders/f'],
+  ['access_granted', 'folder', '/browse/f'],
   ['access_requested', 'access', '/permissions/document/d'],
   ['share_opened', 'share', '/shares/s'],
   ['share_confirmed', 'share', '/shares/s'],
