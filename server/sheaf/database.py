@@ -1,17 +1,32 @@
-from sqlalchemy import make_url
+from typing import Any
+
+from sqlalchemy import event, make_url
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 CONNECT_TIMEOUT_SECONDS = 5
+SERVER_SETTINGS = {
+    # JIT compilation takes longer than any of the product's queries.
+    "jit": "off",
+    # Stops a firewall from dropping an idle pooled connection without closing it.
+    "tcp_keepalives_idle": "60",
+}
 
 
 def create_database_engine(database_url: str, pool_size: int = 10) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         make_url(database_url).set(drivername="postgresql+asyncpg"),
         pool_size=pool_size,
         max_overflow=pool_size,
-        pool_pre_ping=True,
         # Parameters hold document text, which must stay out of exception messages and logs.
         hide_parameters=True,
-        # JIT compilation takes longer than any of the product's queries.
-        connect_args={"server_settings": {"jit": "off"}, "timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={"server_settings": SERVER_SETTINGS, "timeout": CONNECT_TIMEOUT_SECONDS},
     )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    return engine
+
+
+def _reject_closed_connection(connection: Any, *_: Any) -> None:
+    """Makes the pool reconnect. asyncpg sees a close without the round trips of `pool_pre_ping`."""
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError("The server closed the pooled connection")

@@ -11,6 +11,7 @@ from sheaf.database import create_database_engine
 from sheaf.models.documents import Document
 from sheaf.models.folders import Folder
 from sheaf.services.search.indexing import index_folder, write_document_index
+from sheaf.services.search.packing import pack_postings
 from sheaf.settings import DatabaseSettings, load_settings
 
 
@@ -25,10 +26,11 @@ async def rebuild_index(sessions: async_sessionmaker[AsyncSession]) -> tuple[int
         document_ids = (await session.scalars(select(Document.id))).all()
     for folder in tqdm(folders, desc="Folders", disable=None):
         async with sessions.begin() as session:
-            await index_folder(session, folder)
+            await index_folder(session, folder, is_rebuild=True)
     for document_id in tqdm(document_ids, desc="Documents", disable=None):
         async with sessions.begin() as session:
-            await write_document_index(session, document_id)
+            await write_document_index(session, document_id, is_rebuild=True)
+    await pack_postings(sessions)
     return len(folders), len(document_ids)
 
 

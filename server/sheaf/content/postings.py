@@ -13,13 +13,15 @@ from sheaf.content.word_forms import STOP_WORDS, list_compound_parts
 # Markers are punctuation, so a marked term never collides with a word.
 TITLE_WORD_MARKER = "^"
 COMPOUND_PART_MARKER = "~"
+# Every item has this term. Its postings count the items, and answer a query without words.
+ALL_ITEMS_TERM = "*"
 
 BM25_K1 = 1.2
 BM25_B = 0.75
 AVERAGE_WORD_COUNT = 300
 TITLE_BONUS = 0.3
 STOP_WORD_WEIGHT = 0.3
-# Weights are stored as integers, so that scores compare exactly in a paging cursor.
+# Weights are stored as integers.
 WEIGHT_SCALE = 100
 # Lengths are rounded to powers of this, so that a small edit leaves most weights unchanged.
 LENGTH_STEP = 1.1
@@ -62,7 +64,7 @@ def compute_postings(title: list[Token], texts: list[list[Token]]) -> dict[str, 
     title_terms = {token.term for token in title}
     neighbors = compute_neighbors([title, *texts])
 
-    postings = {}
+    postings = {ALL_ITEMS_TERM: Posting(1, 0)}
     for term, frequency in frequencies.items():
         # A stop word is found in a text, but only a title ranks by it ("IT policy").
         weight = STOP_WORD_WEIGHT if term in STOP_WORDS else frequency / (frequency + saturation)

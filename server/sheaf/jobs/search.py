@@ -6,7 +6,11 @@ from sheaf.jobs.definitions import JobHandler, PeriodicTask
 from sheaf.runtime import Runtime
 from sheaf.services.search.folder_moves import FOLDER_MATCHING_JOB, update_folder_matches
 from sheaf.services.search.match_tracking import MATCHING_JOB, update_matches
+from sheaf.services.search.packing import pack_postings
 from sheaf.services.search.paging import delete_expired_pages
+
+# Reading this many pending postings of a term adds under 1 ms to a search.
+MAX_PENDING_POSTINGS = 500
 
 
 async def match_saved_searches(runtime: Runtime, payload: dict[str, Any]) -> None:
@@ -24,8 +28,20 @@ async def delete_expired_search_pages(runtime: Runtime) -> None:
         await delete_expired_pages(session)
 
 
+async def pack_frequent_terms(runtime: Runtime) -> None:
+    await pack_postings(runtime.sessions, MAX_PENDING_POSTINGS)
+
+
+async def pack_all_terms(runtime: Runtime) -> None:
+    await pack_postings(runtime.sessions)
+
+
 HANDLERS = [
     JobHandler(MATCHING_JOB, match_saved_searches),
     JobHandler(FOLDER_MATCHING_JOB, match_moved_folder),
 ]
-PERIODIC_TASKS = [PeriodicTask(delete_expired_search_pages, timedelta(hours=1))]
+PERIODIC_TASKS = [
+    PeriodicTask(delete_expired_search_pages, timedelta(hours=1)),
+    PeriodicTask(pack_frequent_terms, timedelta(minutes=5)),
+    PeriodicTask(pack_all_terms, timedelta(days=1)),
+]

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import Computed, Index, text
+from sqlalchemy import Computed, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sheaf.models.base import Base, CompanyId, CreatedAt, FolderId, MemberId, PrimaryKey
@@ -21,6 +21,8 @@ class Folder(Base):
     )
 
     id: Mapped[PrimaryKey]
+    # A compact key for the search index. It is negative, and a document's is positive.
+    search_key: Mapped[int] = mapped_column(Identity(start=-1, increment=-1), unique=True)
     company_id: Mapped[CompanyId] = mapped_column(index=True)
     parent_id: Mapped[FolderId | None]
     name: Mapped[str]

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Integer, PrimaryKeyConstraint, SmallInteger, Text, Uuid
+from sqlalchemy import ForeignKey, Index, Integer, PrimaryKeyConstraint, SmallInteger, Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -12,36 +12,49 @@ from sheaf.models.documents import Document
 from sheaf.models.follow_rules import FollowRule
 
 
-class PostingColumns:
-    """One row per term and item. See `sheaf.content.postings.Posting`."""
+class IndexedItem(Base):
+    """The current postings of one document or folder, which its next save is compared with."""
 
-    # No foreign key: the row is deleted with its item, and the check would slow every save.
+    __tablename__ = "indexed_item"
+
+    # The item's `search_key`. A trigger deletes the row with its item.
+    key: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    terms: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    weights: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger))
+    neighbors: Mapped[list[int]] = mapped_column(ARRAY(Integer))
+
+
+class TermColumns:
+    # No foreign key: the check would run for each of a save's hundreds of rows.
     company_id: Mapped[UUID]
     # Byte order, so that a prefix is one range of the index.
     term: Mapped[str] = mapped_column(Text(collation="C"))
-    weight: Mapped[int] = mapped_column(SmallInteger)
-    neighbors: Mapped[int]
 
 
-class DocumentPosting(PostingColumns, Base):
-    __tablename__ = "document_posting"
+class PendingPosting(TermColumns, Base):
+    """A change to a term's `PackedPostingList`. See `sheaf.content.postings.Posting`."""
+
+    __tablename__ = "pending_posting"
     __table_args__ = (
         PrimaryKeyConstraint(
             "company_id", "term", "key", postgresql_include=["neighbors", "weight"]
         ),
-        Index(None, "key"),
     )
 
-    # `Document.search_key`. A trigger deletes the rows with their document, because a foreign key
-    # would be checked for each of a save's hundreds of rows.
     key: Mapped[int]
+    # 0 when the item no longer has the term.
+    weight: Mapped[int] = mapped_column(SmallInteger)
+    neighbors: Mapped[int]
 
 
-class FolderPosting(PostingColumns, Base):
-    __tablename__ = "folder_posting"
-    __table_args__ = (PrimaryKeyConstraint("company_id", "term", "key"), Index(None, "key"))
+class PackedPostingList(TermColumns, Base):
+    """A term's postings in one value. Only the worker writes it, so saves share no row."""
 
-    key: Mapped[UUID] = mapped_column(ForeignKey("folder.id", ondelete="CASCADE"))
+    __tablename__ = "packed_posting_list"
+    __table_args__ = (PrimaryKeyConstraint("company_id", "term"),)
+
+    # Records of `posting_lists.POSTING_DTYPE`, ordered by key.
+    postings: Mapped[bytes]
 
 
 class PassageColumns:
@@ -84,8 +97,7 @@ class SearchPage(Base):
     number: Mapped[int] = mapped_column(primary_key=True)
     # No foreign key: its row lock would make every search wait for a write to the log.
     member_id: Mapped[UUID]
-    document_keys: Mapped[list[int]] = mapped_column(ARRAY(Integer))
-    folder_keys: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    item_keys: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     created_at: Mapped[CreatedAt]
 
 

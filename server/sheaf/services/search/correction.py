@@ -1,50 +1,55 @@
 """Typo correction. Only items that the member can open decide whether and how a word changes."""
 
-from collections import defaultdict
+from collections import Counter
+from collections.abc import Hashable, Mapping
 from dataclasses import replace
-from functools import cache
+from typing import TypeVar
 
-from sqlalchemy import Select, bindparam, func, select, true
+import numpy as np
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.query_parser import ParsedQuery, QueryWord
 from sheaf.content.tokenizer import stem_words, tokenize
 from sheaf.content.word_forms import is_correctable, list_one_edit_variants
 from sheaf.models.companies import Member
-from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
-from sheaf.services.search.matches import PreparedQuery
-from sheaf.services.search.plan import Requirement, TermRange, match_term
-from sheaf.services.search.prefilters import is_in_small_scope, unnest_term_ranges
-from sheaf.services.search.ranking_inputs import get_range_parameters
-from sheaf.services.search.targets import DOCUMENTS, FOLDERS, SearchTarget
+from sheaf.schemas.search import SearchFilters
+from sheaf.services.search.item_checks import ItemChecker
+from sheaf.services.search.matches import PreparedQuery, prepare_query
+from sheaf.services.search.plan import Requirement, count_postings, match_term
+from sheaf.services.search.posting_lists import Keys, load_posting_lists
 
 MAX_CORRECTED_WORDS = 8
 MAX_VARIANTS_PER_WORD = 4
 # Variants are ordered by their number of visible items, counted up to this.
-MAX_COUNTED_ITEMS = 10
+MAX_COUNTED_ITEMS = 5
+FIRST_BATCH_SIZE = 60
+
+Name = TypeVar("Name", bound=Hashable)
 
 
 def has_unindexed_word(prepared: PreparedQuery) -> bool:
     """Tells whether a correctable word is in no item at all, so the query need not run as typed."""
-    indexed_ranges = prepared.statistics.document_ranges | prepared.statistics.folder_ranges
     return any(
-        indexed_ranges.isdisjoint(branch.terms for branch in requirement.branches)
+        count_postings(requirement, prepared.counts) == 0
         for requirement in _list_correctable(prepared).values()
     )
 
 
 async def correct_query(
     session: AsyncSession, member: Member, prepared: PreparedQuery
-) -> ParsedQuery | None:
+) -> PreparedQuery | None:
     """Adds the visible one-edit variants to each word without a visible hit; None if none has."""
-    words = await _list_words_without_hits(session, member, prepared)
+    checker = ItemChecker(session, member, SearchFilters(), ParsedQuery())
+    words = await _list_words_without_hits(checker, prepared)
+    if not words:
+        return None
     stems_by_word = {word: set(stem_words(list_one_edit_variants(word.word))) for word in words}
     ranges = {match_term(stem) for stems in stems_by_word.values() for stem in stems}
-    counts: dict[str, int] = defaultdict(int)
-    for target in (DOCUMENTS, FOLDERS):
-        found = await _count_visible_items(session, member, target, ranges, MAX_COUNTED_ITEMS)
-        for terms, count in found.items():
-            counts[terms.first] += count
+    lists = await load_posting_lists(session, member.company_id, ranges)
+    keys_by_stem = {
+        terms.first: entry.keys for terms, entry in lists.items() if entry.posting_count
+    }
+    counts = await _count_visible_items(checker, keys_by_stem, MAX_COUNTED_ITEMS)
 
     corrected_words = []
     for word in prepared.query.words:
@@ -56,7 +61,8 @@ async def correct_query(
         )
     if corrected_words == prepared.query.words:
         return None
-    return replace(prepared.query, words=corrected_words)
+    query = replace(prepared.query, words=corrected_words)
+    return await prepare_query(session, member, query, {**lists, **prepared.posting_lists})
 
 
 def build_corrected_text(text: str, query: ParsedQuery, matched_words: list[str]) -> str:
@@ -92,68 +98,32 @@ def _list_correctable(prepared: PreparedQuery) -> dict[QueryWord, Requirement]:
 
 
 async def _list_words_without_hits(
-    session: AsyncSession, member: Member, prepared: PreparedQuery
+    checker: ItemChecker, prepared: PreparedQuery
 ) -> list[QueryWord]:
-    ranges_by_word = {
-        word: {branch.terms for branch in requirement.branches}
+    keys_by_word = {
+        word: np.concatenate([prepared.posting_lists[b.terms].keys for b in requirement.branches])
         for word, requirement in _list_correctable(prepared).items()
     }
-    for target, indexed_ranges in (
-        (DOCUMENTS, prepared.statistics.document_ranges),
-        (FOLDERS, prepared.statistics.folder_ranges),
-    ):
-        ranges = indexed_ranges & set().union(*ranges_by_word.values())
-        found = await _count_visible_items(session, member, target, ranges, max_count=1)
-        ranges_by_word = {
-            word: word_ranges
-            for word, word_ranges in ranges_by_word.items()
-            if word_ranges.isdisjoint(found)
-        }
-    return list(ranges_by_word)[:MAX_CORRECTED_WORDS]
+    counts = await _count_visible_items(checker, keys_by_word, max_count=1)
+    return [word for word in keys_by_word if word not in counts][:MAX_CORRECTED_WORDS]
 
 
 async def _count_visible_items(
-    session: AsyncSession,
-    member: Member,
-    target: SearchTarget,
-    term_ranges: set[TermRange],
-    max_count: int,
-) -> dict[TermRange, int]:
-    """Returns the ranges that a visible item has a term in, each with a count up to `max_count`."""
-    if not term_ranges:
-        return {}
-    ranges = list(term_ranges)
-    parameters = get_member_parameters(member) | get_range_parameters(ranges)
-    parameters["max_count"] = max_count
-    rows = await session.execute(_select_visible_counts(target), parameters)
-    return {ranges[number - 1]: count for number, count in rows}
-
-
-@cache
-def _select_visible_counts(target: SearchTarget) -> Select[int, int]:
-    posting = target.posting
-    term_range = unnest_term_ranges()
-    item = (
-        target.select_visible(BOUND_MEMBER)
-        .with_only_columns(target.key)
-        .where(target.key == posting.key)
-        .correlate(posting)
-        .limit(1)
-        .lateral("item")
-    )
-    visible = (
-        select(posting.key)
-        .join(item, true())
-        .where(
-            posting.company_id == BOUND_MEMBER.company_id,
-            posting.term.between(term_range.c.first, term_range.c.last),
-            is_in_small_scope(posting.key) if target is DOCUMENTS else true(),
-        )
-        .limit(bindparam("max_count"))
-        .lateral("visible")
-    )
-    return (
-        select(term_range.c.number, func.count())
-        .select_from(term_range.join(visible, true()))
-        .group_by(term_range.c.number)
-    )
+    checker: ItemChecker, keys_by_name: Mapping[Name, Keys], max_count: int
+) -> dict[Name, int]:
+    """Returns the names that have a visible item, each with a count up to `max_count`."""
+    counts: Counter[Name] = Counter()
+    unchecked = {name: keys for name, keys in keys_by_name.items() if len(keys)}
+    batch_size = FIRST_BATCH_SIZE
+    while unchecked:
+        batches = {name: keys[:batch_size].tolist() for name, keys in unchecked.items()}
+        visible_keys = set(await checker.check_keys(list(set().union(*batches.values()))))
+        for name, batch in batches.items():
+            counts[name] += len(visible_keys.intersection(batch))
+        unchecked = {
+            name: await checker.narrow_keys(keys[batch_size:])
+            for name, keys in unchecked.items()
+            if counts[name] < max_count and len(keys) > batch_size
+        }
+        batch_size *= 2
+    return {name: min(count, max_count) for name, count in counts.items() if count}

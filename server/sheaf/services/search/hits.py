@@ -3,13 +3,15 @@
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Row, Select, any_, bindparam
+from sqlalchemy import Integer, Row, Select, any_, bindparam
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.highlighting import Highlighter, Segment, build_snippet, split_segments
 from sheaf.content.query_parser import ParsedQuery
 from sheaf.models.companies import Member
+from sheaf.models.documents import Document
+from sheaf.models.folders import Folder
 from sheaf.schemas.common import PathSegment
 from sheaf.schemas.search import DocumentHit, FolderHit, HitGroup, MatchLocation, TextSegment
 from sheaf.services.access import get_visible_paths
@@ -21,10 +23,8 @@ from sheaf.services.item_rows import (
 )
 from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 from sheaf.services.participants import describe_participant
-from sheaf.services.search.matches import Match
-from sheaf.services.search.ranking import COMPLETE_TIER, OWN_TIER, PARTIAL_TIER
+from sheaf.services.search.matches import COMPLETE_TIER, OWN_TIER, PARTIAL_TIER, Match
 from sheaf.services.search.snippets import PassageRow, load_best_passages
-from sheaf.services.search.targets import DOCUMENTS, FOLDERS, SearchTarget
 
 ItemRow = Row[*tuple[Any, ...]]
 
@@ -40,8 +40,12 @@ async def build_hits(
 ) -> list[DocumentHit | FolderHit]:
     if not matches:
         return []
-    documents = await _load_rows(session, member, DOCUMENTS, matches)
-    folders = await _load_rows(session, member, FOLDERS, matches)
+    documents = await _load_rows(
+        session, member, Document, [m.key for m in matches if m.is_document]
+    )
+    folders = await _load_rows(
+        session, member, Folder, [m.key for m in matches if not m.is_document]
+    )
     passages = await load_best_passages(session, documents, query) if documents else {}
     parent_ids = {key: row.Document.folder_id for key, row in documents.items()} | {
         key: row.Folder.parent_id for key, row in folders.items()
@@ -58,22 +62,20 @@ async def build_hits(
 
 
 async def _load_rows(
-    session: AsyncSession, member: Member, target: SearchTarget, matches: list[Match]
-) -> dict[Any, ItemRow]:
-    keys = [match.key for match in matches if match.target is target]
+    session: AsyncSession, member: Member, item: type[Document] | type[Folder], keys: list[int]
+) -> dict[int, ItemRow]:
     if not keys:
         return {}
     parameters = get_member_parameters(member) | {"keys": keys}
-    return {row.key: row for row in await session.execute(_select_rows(target), parameters)}
+    rows = await session.execute(_select_rows(item), parameters)
+    return {row[0].search_key: row for row in rows}
 
 
 @cache
-def _select_rows(target: SearchTarget) -> Select[*tuple[Any, ...]]:
-    select_rows = select_document_rows if target is DOCUMENTS else select_folder_rows
-    return (
-        select_rows(BOUND_MEMBER)
-        .add_columns(target.key.label("key"), target.is_followed(BOUND_MEMBER).label("is_followed"))
-        .where(target.key == any_(bindparam("keys", type_=ARRAY(target.key.type))))
+def _select_rows(item: type[Document] | type[Folder]) -> Select[*tuple[Any, ...]]:
+    select_rows = select_document_rows if item is Document else select_folder_rows
+    return select_rows(BOUND_MEMBER).where(
+        item.search_key == any_(bindparam("keys", type_=ARRAY(Integer)))
     )
 
 
@@ -86,7 +88,7 @@ class HitBuilder:
     def build(
         self, match: Match, row: ItemRow, passage: PassageRow | None, path: list[PathSegment]
     ) -> DocumentHit | FolderHit:
-        is_document = match.target is DOCUMENTS
+        is_document = match.is_document
         item = (build_document_item if is_document else build_folder_item)(self._member, row)
         title_ranges = self._highlighter.find_ranges(item.title, is_title=True)
         snippet, location = self._explain_match(row, passage, has_title_match=bool(title_ranges))
@@ -99,7 +101,7 @@ class HitBuilder:
             match=location if self._has_query else None,
             path=path,
             is_mine=row[0].created_by_id == self._member.id,
-            is_followed=row.is_followed,
+            is_followed=row.is_following,
         )
 
     def _explain_match(

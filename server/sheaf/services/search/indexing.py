@@ -5,17 +5,17 @@ from pathlib import PurePosixPath
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Result, bindparam, delete, insert, select, text
+from sqlalchemy import bindparam, delete, insert, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sheaf.content.index_entry import IndexEntry, build_index_entry
-from sheaf.content.passages import SourceText
+from sheaf.content.index_entry import build_index_entry
+from sheaf.content.passages import Passage, SourceText
 from sheaf.content.postings import Posting
 from sheaf.models.comments import Comment
 from sheaf.models.documents import Document, Version
 from sheaf.models.files import StoredFile
 from sheaf.models.folders import Folder
-from sheaf.services.search.targets import DOCUMENTS, FOLDERS, SearchTarget
+from sheaf.models.search_index import DocumentPassage, FolderPassage, IndexedItem
 
 # A longer text is tokenized in a thread, so that it does not block the event loop.
 MAX_INLINE_TEXT_LENGTH = 8_000
@@ -43,17 +43,29 @@ COMMENTS_STATEMENT = (
     .order_by(Comment.created_at)
 )
 
-SELECT_POSTINGS_SQL = "SELECT term, weight, neighbors FROM {table} WHERE key = :key"
-DELETE_POSTINGS_SQL = "DELETE FROM {table} WHERE key = :key AND term = ANY(:terms)"
-INSERT_POSTINGS_SQL = """
-    INSERT INTO {table} (company_id, key, term, weight, neighbors)
+STORED_POSTINGS_STATEMENT = select(
+    IndexedItem.terms, IndexedItem.weights, IndexedItem.neighbors
+).where(IndexedItem.key == bindparam("key"))
+STORE_ITEM_STATEMENT = text("""
+    INSERT INTO indexed_item (key, terms, weights, neighbors)
+    VALUES (:key, :terms, :weights, :neighbors)
+    ON CONFLICT (key) DO UPDATE
+    SET terms = excluded.terms, weights = excluded.weights, neighbors = excluded.neighbors
+""")
+STORE_CHANGES_STATEMENT = text("""
+    INSERT INTO pending_posting (company_id, key, term, weight, neighbors)
     SELECT :company_id, :key, * FROM unnest(
         CAST(:terms AS text[]), CAST(:weights AS smallint[]), CAST(:neighbors AS integer[])
     )
-"""
+    ON CONFLICT (company_id, term, key) DO UPDATE
+    SET weight = excluded.weight, neighbors = excluded.neighbors
+""")
+REMOVED_POSTING = Posting(weight=0, neighbors=0)
 
 
-async def write_document_index(session: AsyncSession, document_id: UUID) -> UUID | None:
+async def write_document_index(
+    session: AsyncSession, document_id: UUID, *, is_rebuild: bool = False
+) -> UUID | None:
     """Returns the document's `company_id`, or None for a document that has been purged."""
     locked = await session.execute(LOCK_STATEMENT, {"document_id": document_id})
     if (document := locked.one_or_none()) is None:
@@ -64,18 +76,21 @@ async def write_document_index(session: AsyncSession, document_id: UUID) -> UUID
         entry = await asyncio.to_thread(build_index_entry, document.title, sources)
     else:
         entry = build_index_entry(document.title, sources)
-    await _write_entry(session, DOCUMENTS, document.company_id, document.search_key, entry)
     company_id: UUID = document.company_id
+    await _write_postings(session, company_id, document.search_key, entry.postings, is_rebuild)
+    await _write_passages(session, DocumentPassage, document.search_key, entry.passages)
     return company_id
 
 
-async def index_folder(session: AsyncSession, folder: Folder) -> None:
+async def index_folder(session: AsyncSession, folder: Folder, *, is_rebuild: bool = False) -> None:
     """Brings the index up to date with a folder's name."""
-    name = await session.scalar(
-        select(Folder.name).where(Folder.id == folder.id).with_for_update(key_share=True)
-    )
-    if name is not None:
-        await _write_entry(session, FOLDERS, folder.company_id, folder.id, build_index_entry(name))
+    statement = select(Folder.name, Folder.search_key).where(Folder.id == folder.id)
+    if row := (await session.execute(statement.with_for_update(key_share=True))).one_or_none():
+        entry = build_index_entry(row.name)
+        await _write_postings(
+            session, folder.company_id, row.search_key, entry.postings, is_rebuild
+        )
+        await _write_passages(session, FolderPassage, folder.id, entry.passages)
 
 
 async def _load_content(
@@ -103,43 +118,52 @@ async def _load_comments(session: AsyncSession, document_id: UUID) -> list[Sourc
     ]
 
 
-async def _write_entry(
-    session: AsyncSession, target: SearchTarget, company_id: UUID, key: Any, entry: IndexEntry
+async def _write_passages(
+    session: AsyncSession,
+    model: type[DocumentPassage] | type[FolderPassage],
+    key: int | UUID,
+    passages: list[Passage],
 ) -> None:
-    await _write_postings(session, target, company_id, key, entry.postings)
-    table = target.passage.metadata.tables[target.passage.__tablename__]
+    table = model.metadata.tables[model.__tablename__]
     await session.execute(delete(table).where(table.c.key == key))
     rows = [
         {"key": key, "position": position}
         | {name: value for name, value in passage._asdict().items() if name in table.c}
-        for position, passage in enumerate(entry.passages)
+        for position, passage in enumerate(passages)
     ]
     if rows:
         await session.execute(insert(table), rows)
 
 
+async def load_item_postings(session: AsyncSession, key: int) -> dict[str, Posting]:
+    rows = await session.execute(STORED_POSTINGS_STATEMENT, {"key": key})
+    terms, weights, neighbors = rows.one_or_none() or ([], [], [])
+    return dict(zip(terms, map(Posting, weights, neighbors), strict=True))
+
+
 async def _write_postings(
     session: AsyncSession,
-    target: SearchTarget,
     company_id: UUID,
-    key: Any,
+    key: int,
     postings: dict[str, Posting],
+    is_rebuild: bool,
 ) -> None:
-    """Rewrites only the postings that changed."""
+    """Writes only the postings that changed, or all of them in a rebuild."""
+    stored = await load_item_postings(session, key)
+    changes = dict.fromkeys(stored.keys() - postings.keys(), REMOVED_POSTING) | {
+        term: posting
+        for term, posting in postings.items()
+        if is_rebuild or posting != stored.get(term)
+    }
+    if changes:
+        item = {"company_id": company_id, "key": key}
+        await session.execute(STORE_CHANGES_STATEMENT, item | _split_columns(changes))
+        await session.execute(STORE_ITEM_STATEMENT, item | _split_columns(postings))
 
-    async def execute_sql(template: str, **parameters: Any) -> Result[*tuple[Any, ...]]:
-        statement = text(template.format(table=target.posting.__tablename__))
-        return await session.execute(statement, parameters | {"key": key})
 
-    rows = await execute_sql(SELECT_POSTINGS_SQL)
-    stored = {term: (weight, neighbors) for term, weight, neighbors in rows.all()}
-    if outdated_terms := [term for term in stored if stored[term] != postings.get(term)]:
-        await execute_sql(DELETE_POSTINGS_SQL, terms=outdated_terms)
-    if new_terms := [term for term in postings if stored.get(term) != postings[term]]:
-        await execute_sql(
-            INSERT_POSTINGS_SQL,
-            company_id=company_id,
-            terms=new_terms,
-            weights=[postings[term].weight for term in new_terms],
-            neighbors=[postings[term].neighbors for term in new_terms],
-        )
+def _split_columns(postings: dict[str, Posting]) -> dict[str, list[Any]]:
+    return {
+        "terms": list(postings),
+        "weights": [posting.weight for posting in postings.values()],
+        "neighbors": [posting.neighbors for posting in postings.values()],
+    }

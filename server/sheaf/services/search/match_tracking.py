@@ -1,17 +1,13 @@
 """Records which documents match each saved search, to tell when one starts to match."""
 
-from bisect import bisect_left
-from collections.abc import Callable
-from dataclasses import replace
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, delete, exists, false, literal, select
+from sqlalchemy import ARRAY, Integer, delete, exists, false, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from sheaf.content.query_parser import parse_query
+from sheaf.content.query_parser import ParsedQuery, parse_query
 from sheaf.models.comments import Comment
 from sheaf.models.companies import Member
 from sheaf.models.documents import Document, Version
@@ -19,21 +15,20 @@ from sheaf.models.events import Event
 from sheaf.models.files import StoredFile
 from sheaf.models.follow_rules import FollowRule
 from sheaf.models.search import SavedSearch, SearchMatch
-from sheaf.models.search_index import DocumentPosting
 from sheaf.schemas.search import SearchFilters
 from sheaf.services.access import select_visible_folder_ids
 from sheaf.services.events import publish_event
 from sheaf.services.job_queue import enqueue_job
-from sheaf.services.search.plan import (
-    TermCounts,
-    TermRange,
-    build_plan,
-    list_requirements,
-    list_term_ranges,
+from sheaf.services.search.indexing import load_item_postings
+from sheaf.services.search.item_checks import ItemChecker
+from sheaf.services.search.item_statements import PLANNER_SETTINGS_STATEMENT
+from sheaf.services.search.plan import QueryPlan, build_plan, list_requirements, list_term_ranges
+from sheaf.services.search.posting_lists import (
+    PostingLists,
+    build_item_posting_lists,
+    load_posting_lists,
 )
-from sheaf.services.search.ranking import PLANNER_SETTINGS_STATEMENT, select_hits
-from sheaf.services.search.ranking_inputs import build_ranking_inputs
-from sheaf.services.search.targets import DOCUMENTS
+from sheaf.services.search.scoring import score_items
 
 MATCHING_JOB = "match_saved_searches"
 
@@ -55,14 +50,13 @@ async def record_existing_matches(
 ) -> None:
     """Stores what matches a new or edited search now, so that none of it is reported as new."""
     await session.execute(delete(SearchMatch).where(SearchMatch.saved_search_id == saved_search.id))
-    if built := _build_match_statement(member, saved_search, lambda _: True, document_key=None):
-        statement, parameters = built
-        await session.execute(PLANNER_SETTINGS_STATEMENT)
-        hit = statement.subquery()
-        table = SearchMatch.metadata.tables[SearchMatch.__tablename__]
-        rows = select(literal(saved_search.id), hit.c.key, false())
-        columns = ["saved_search_id", "document_key", "is_new"]
-        await session.execute(insert(table).from_select(columns, rows), parameters)
+    await session.execute(PLANNER_SETTINGS_STATEMENT)
+    query, plan = _plan_search(saved_search)
+    lists = await load_posting_lists(session, member.company_id, plan.term_ranges)
+    keys = await _find_matching_keys(session, member, saved_search, query, plan, lists)
+    rows = select(literal(saved_search.id), func.unnest(literal(keys, ARRAY(Integer))), false())
+    columns = ["saved_search_id", "document_key", "is_new"]
+    await session.execute(insert(SearchMatch).from_select(columns, rows))
 
 
 async def update_matches(session: AsyncSession, document_id: UUID, actor_id: UUID | None) -> None:
@@ -115,15 +109,8 @@ async def update_matches(session: AsyncSession, document_id: UUID, actor_id: UUI
 
 async def _find_matching_searches(session: AsyncSession, document: Document) -> dict[UUID, UUID]:
     """Maps the id of each saved search that the document matches to the id of its member."""
-    key = document.search_key
-    terms = sorted(
-        await session.scalars(select(DocumentPosting.term).where(DocumentPosting.key == key))
-    )
-
-    def has_term_in(term_range: TermRange) -> bool:
-        index = bisect_left(terms, term_range.first)
-        return index < len(terms) and terms[index] <= term_range.last
-
+    postings = await load_item_postings(session, document.search_key)
+    terms = sorted(postings)
     searches = await session.execute(
         select(SavedSearch, Member)
         .join(Member, Member.id == SavedSearch.member_id)
@@ -132,36 +119,40 @@ async def _find_matching_searches(session: AsyncSession, document: Document) -> 
     )
     matching = {}
     for saved_search, member in searches.all():
-        built = _build_match_statement(member, saved_search, has_term_in, key)
-        if built and (await session.execute(*built)).first():
+        query, plan = _plan_search(saved_search)
+        lists = build_item_posting_lists(document.search_key, postings, terms, plan.term_ranges)
+        if await _find_matching_keys(session, member, saved_search, query, plan, lists):
             matching[saved_search.id] = member.id
     return matching
 
 
-def _build_match_statement(
-    member: Member,
-    saved_search: SavedSearch,
-    has_term_in: Callable[[TermRange], bool],
-    document_key: int | None,
-) -> tuple[Select[*tuple[Any, ...]], dict[str, Any]] | None:
-    """Selects the documents with every word, as typed. None when `has_term_in` rules all out."""
+def _plan_search(saved_search: SavedSearch) -> tuple[ParsedQuery, QueryPlan]:
     query = parse_query(saved_search.query)
     requirements = list_requirements(query)
     # Scores are not needed here, so neither are the real counts.
-    plan = build_plan(requirements, TermCounts(0, dict.fromkeys(list_term_ranges(requirements), 0)))
-    plan = replace(plan, branches=[branch for branch in plan.branches if has_term_in(branch.terms)])
-    if not plan.can_match(is_complete=True):
-        return None
+    counts = dict.fromkeys(list_term_ranges(requirements), 0)
+    return query, build_plan(query, requirements, counts)
+
+
+async def _find_matching_keys(
+    session: AsyncSession,
+    member: Member,
+    saved_search: SavedSearch,
+    query: ParsedQuery,
+    plan: QueryPlan,
+    lists: PostingLists,
+) -> list[int]:
+    """Returns the documents of `lists` that have every word, as typed, and pass the filters."""
+    candidates = score_items(plan, lists)
+    keys = candidates.keys[candidates.is_complete & (candidates.keys > 0)]
+    if len(keys) == 0:
+        return []
     filters = SearchFilters.model_validate(saved_search.filters)
-    shape, parameters = build_ranking_inputs(member, query, plan, filters)
-    is_single_item = document_key is not None
-    shape = shape._replace(has_many_postings=not is_single_item, is_single_item=is_single_item)
-    statement = select_hits(DOCUMENTS, shape)
     if filters.folder_id and filters.folder_id != member.company.root_folder_id:
-        visible_ids = select_visible_folder_ids(member)
-        statement = statement.where(literal(filters.folder_id).in_(visible_ids))
-    overrides = {"required_mask": plan.complete_mask, "item_key": document_key}
-    return statement, parameters | overrides
+        is_visible = literal(filters.folder_id).in_(select_visible_folder_ids(member))
+        if not await session.scalar(select(is_visible)):
+            return []
+    return await ItemChecker(session, member, filters, query).find_hits(keys, limit=len(keys))
 
 
 async def _get_last_actor_id(session: AsyncSession, document: Document) -> UUID:

@@ -1,44 +1,49 @@
-"""Runs one parsed query against the documents and the folders, and merges their hits."""
+"""Runs one parsed query: scores its candidates, orders them, and checks them in that order."""
 
-from collections.abc import Mapping, Sequence
-from dataclasses import dataclass, replace
-from typing import Any, NamedTuple
+import asyncio
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import NamedTuple
 
+import numpy as np
+from numpy.typing import NDArray
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.query_parser import ParsedQuery
 from sheaf.models.companies import Member
 from sheaf.schemas.search import SearchFilters, SearchSort
 from sheaf.services.search.filters import allows_folders, list_document_types
+from sheaf.services.search.item_checks import ItemChecker
 from sheaf.services.search.plan import (
     QueryPlan,
     Requirement,
+    TermCounts,
+    TermRange,
     build_plan,
     list_requirements,
     list_term_ranges,
 )
-from sheaf.services.search.pruning import fetch_pruned_hits
-from sheaf.services.search.ranking import TIER_STEP, select_best_hits
-from sheaf.services.search.ranking_inputs import build_ranking_inputs
-from sheaf.services.search.targets import DOCUMENTS, FOLDERS, SearchTarget
-from sheaf.services.search.term_counts import IndexStatistics, load_index_statistics
+from sheaf.services.search.posting_lists import Keys, PostingLists, load_posting_lists
+from sheaf.services.search.scoring import Candidates, score_items
 
 # Every counted hit is checked against the access rules, and a phrase hit against its text.
-MAX_COUNT = 300
-MAX_PHRASE_COUNT = 100
-MANY_POSTINGS = 1000
+MAX_COUNT = 100
+# More postings are scored in a thread, so that they do not block the event loop.
+MAX_INLINE_POSTING_COUNT = 300_000
 
-SeenKeys = Mapping[SearchTarget, Sequence[Any]]
+PARTIAL_TIER, COMPLETE_TIER, OWN_TIER = range(3)
+# A rank is its tier, then 56 bits for the update time or for the score and the position.
+TIER_SHIFT = 56
+SCORE_SHIFT = 28
 
 
 class Match(NamedTuple):
-    rank: int
-    target: SearchTarget
-    key: Any
+    key: int
+    tier: int
 
     @property
-    def tier(self) -> int:
-        return self.rank // TIER_STEP
+    def is_document(self) -> bool:
+        return self.key > 0
 
 
 class MatchList(NamedTuple):
@@ -51,40 +56,28 @@ class MatchList(NamedTuple):
 class PreparedQuery:
     query: ParsedQuery
     requirements: list[Requirement]
-    statistics: IndexStatistics
+    posting_lists: PostingLists
+    counts: TermCounts
     plan: QueryPlan
 
-    @classmethod
-    async def load(
-        cls, session: AsyncSession, member: Member, query: ParsedQuery
-    ) -> "PreparedQuery":
-        requirements = list_requirements(query)
-        term_ranges = list_term_ranges(requirements)
-        statistics = await load_index_statistics(session, member.company_id, term_ranges)
-        return cls(query, requirements, statistics, build_plan(requirements, statistics.counts))
 
-    def get_plan(self, target: SearchTarget) -> QueryPlan:
-        """Returns the plan without the branches that have no posting for `target`."""
-        statistics = self.statistics
-        ranges = statistics.document_ranges if target is DOCUMENTS else statistics.folder_ranges
-        branches = [branch for branch in self.plan.branches if branch.terms in ranges]
-        return replace(self.plan, branches=branches)
+async def prepare_query(
+    session: AsyncSession, member: Member, query: ParsedQuery, known: PostingLists | None = None
+) -> PreparedQuery:
+    """Reads the posting lists of `query` that are not in `known`."""
+    lists = dict(known or {})
 
-    @property
-    def has_many_postings(self) -> bool:
-        """A query without terms matches every document."""
-        counts = self.statistics.counts.posting_counts
-        posting_count = sum(counts[branch.terms] for branch in self.plan.branches)
-        return posting_count > MANY_POSTINGS or self.plan.complete_mask == 0
+    async def load_missing(ranges: set[TermRange]) -> None:
+        if missing := ranges - lists.keys():
+            lists.update(await load_posting_lists(session, member.company_id, missing))
 
-    def list_targets(self, filters: SearchFilters) -> list[SearchTarget]:
-        # Without a query, the results list folders only on request.
-        has_folders = self.query.has_search_terms or "folder" in filters.type
-        targets = [
-            *([DOCUMENTS] if list_document_types(filters) else []),
-            *([FOLDERS] if has_folders and allows_folders(filters) else []),
-        ]
-        return [target for target in targets if self.get_plan(target).can_match()]
+    requirements = list_requirements(query)
+    ranges = list_term_ranges(requirements)
+    await load_missing(ranges)
+    counts = {terms: lists[terms].posting_count for terms in ranges}
+    plan = build_plan(query, requirements, counts)
+    await load_missing(plan.term_ranges)
+    return PreparedQuery(query, requirements, lists, counts, plan)
 
 
 async def find_matches(
@@ -95,27 +88,57 @@ async def find_matches(
     *,
     sort: SearchSort = "relevance",
     limit: int = 1,
-    seen_keys: SeenKeys | None = None,
+    seen_keys: Sequence[int] = (),
 ) -> MatchList:
     """Returns the best `limit` hits outside `seen_keys`, and how many such hits there are."""
-    max_count = MAX_PHRASE_COUNT if prepared.query.phrases else MAX_COUNT
-    matches = []
-    hit_count = 0
-    for target in prepared.list_targets(filters):
-        plan = prepared.get_plan(target)
-        shape, parameters = build_ranking_inputs(member, prepared.query, plan, filters)
-        has_many_postings = target is DOCUMENTS and prepared.has_many_postings
-        shape = shape._replace(sort=sort, has_many_postings=has_many_postings)
-        parameters |= {"count_limit": max_count + 1, "page_size": limit}
-        if seen_keys:
-            parameters["seen_keys"] = seen_keys[target]
-        rows = None
-        if has_many_postings and sort == "relevance":
-            counts = prepared.statistics.counts
-            rows = await fetch_pruned_hits(session, member, plan, counts, shape, parameters)
-        if rows is None:
-            rows = (await session.execute(select_best_hits(target, shape), parameters)).all()
-        matches += [Match(row.rank, target, row.key) for row in rows]
-        hit_count += rows[0].hit_count if rows else 0
-    matches.sort(key=lambda match: match.rank, reverse=True)
-    return MatchList(matches[:limit], min(hit_count, max_count), hit_count > max_count)
+    candidates = await _list_candidates(prepared, filters, seen_keys)
+    if len(candidates.keys) == 0:
+        return MatchList([], 0, is_count_capped=False)
+    checker = ItemChecker(session, member, filters, prepared.query)
+    if sort == "date" or prepared.plan.matches_all_items:
+        keys, ranks = await _rank_by_date(checker, candidates)
+    else:
+        keys, ranks = await _rank_by_score(checker, candidates)
+
+    max_count = max(MAX_COUNT, limit)
+    hit_keys = await checker.find_hits(keys[ranks.argsort()[::-1]], max_count + 1)
+    tiers = ranks[keys.searchsorted(np.array(hit_keys[:limit], keys.dtype))] >> TIER_SHIFT
+    matches = list(map(Match, hit_keys, tiers.tolist()))
+    return MatchList(matches, min(len(hit_keys), max_count), len(hit_keys) > max_count)
+
+
+async def _list_candidates(
+    prepared: PreparedQuery, filters: SearchFilters, seen_keys: Sequence[int]
+) -> Candidates:
+    arguments = prepared.plan, prepared.posting_lists, seen_keys
+    if sum(prepared.counts.values()) > MAX_INLINE_POSTING_COUNT:
+        candidates = await asyncio.to_thread(score_items, *arguments)
+    else:
+        candidates = score_items(*arguments)
+    has_documents = bool(list_document_types(filters))
+    # Without a query, the results list folders only on request.
+    has_folders = allows_folders(filters) and (
+        prepared.query.has_search_terms or "folder" in filters.type
+    )
+    # The keys are sorted, so the folders come first.
+    folder_count = int(candidates.keys.searchsorted(np.int32(0)))
+    kept = slice(0 if has_folders else folder_count, None if has_documents else folder_count)
+    return Candidates(candidates.keys[kept], candidates.scores[kept], candidates.is_complete[kept])
+
+
+async def _rank_by_score(
+    checker: ItemChecker, candidates: Candidates
+) -> tuple[Keys, NDArray[np.int64]]:
+    keys, scores, is_complete = candidates
+    is_own = is_complete & np.isin(keys, await checker.load_own_keys(keys[is_complete]))
+    tiers = is_complete.astype(np.int64) + is_own
+    # Of equal scores, the newer document comes first.
+    return keys, tiers << TIER_SHIFT | scores.astype(np.int64) << SCORE_SHIFT | np.arange(len(keys))
+
+
+async def _rank_by_date(
+    checker: ItemChecker, candidates: Candidates
+) -> tuple[Keys, NDArray[np.int64]]:
+    times = await checker.load_update_times(candidates.keys)
+    ranks = candidates.is_complete.astype(np.int64) << TIER_SHIFT | times
+    return candidates.keys[times > 0], ranks[times > 0]

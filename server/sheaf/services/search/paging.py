@@ -14,16 +14,14 @@ from sheaf.errors import GoneError
 from sheaf.models.companies import Member
 from sheaf.models.search_index import SearchPage
 from sheaf.services.pagination import decode_cursor, encode_cursor
-from sheaf.services.search.matches import Match, SeenKeys
-from sheaf.services.search.targets import DOCUMENTS, FOLDERS
+from sheaf.services.search.matches import Match
 
 CURSOR_LIFETIME = timedelta(days=1)
 CURSOR_ADAPTER = TypeAdapter(tuple[UUID, Annotated[int, Field(ge=1, lt=2**31)]])
 STORE_STATEMENT = text("""
-    INSERT INTO search_page (search_id, number, member_id, document_keys, folder_keys, created_at)
-    VALUES (:search_id, :number, :member_id, :document_keys, :folder_keys, :created_at)
-    ON CONFLICT (search_id, number)
-    DO UPDATE SET document_keys = excluded.document_keys, folder_keys = excluded.folder_keys
+    INSERT INTO search_page (search_id, number, member_id, item_keys, created_at)
+    VALUES (:search_id, :number, :member_id, :item_keys, :created_at)
+    ON CONFLICT (search_id, number) DO UPDATE SET item_keys = excluded.item_keys
 """)
 
 
@@ -32,30 +30,22 @@ class PagePosition:
     search_id: UUID
     # The number of earlier pages.
     page_count: int
-    seen_keys: SeenKeys
-
-    @property
-    def seen_count(self) -> int:
-        return sum(map(len, self.seen_keys.values()))
+    seen_keys: list[int]
 
 
 async def load_position(session: AsyncSession, member: Member, cursor: str | None) -> PagePosition:
     if not cursor:
-        return PagePosition(uuid4(), 0, {DOCUMENTS: [], FOLDERS: []})
+        return PagePosition(uuid4(), 0, [])
     search_id, page_count = decode_cursor(cursor, CURSOR_ADAPTER)
-    statement = select(SearchPage.document_keys, SearchPage.folder_keys).where(
+    statement = select(SearchPage.item_keys).where(
         SearchPage.search_id == search_id,
         SearchPage.number <= page_count,
         SearchPage.member_id == member.id,
     )
-    pages = (await session.execute(statement)).all()
+    pages = (await session.scalars(statement)).all()
     if len(pages) != page_count:
         raise GoneError("cursor_expired", "These results are out of date. Search again.")
-    seen_keys = {
-        DOCUMENTS: [key for page in pages for key in page.document_keys],
-        FOLDERS: [key for page in pages for key in page.folder_keys],
-    }
-    return PagePosition(search_id, page_count, seen_keys)
+    return PagePosition(search_id, page_count, [key for keys in pages for key in keys])
 
 
 async def store_page(
@@ -66,8 +56,7 @@ async def store_page(
         "search_id": position.search_id,
         "number": position.page_count + 1,
         "member_id": member.id,
-        "document_keys": [match.key for match in matches if match.target is DOCUMENTS],
-        "folder_keys": [match.key for match in matches if match.target is FOLDERS],
+        "item_keys": [match.key for match in matches],
         "created_at": get_current_time(),
     }
     await session.execute(STORE_STATEMENT, page)

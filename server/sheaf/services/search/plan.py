@@ -3,11 +3,14 @@
 import math
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass, replace
-from functools import reduce
-from operator import or_
 from typing import NamedTuple
 
-from sheaf.content.postings import COMPOUND_PART_MARKER, TITLE_WORD_MARKER, get_neighbor_bits
+from sheaf.content.postings import (
+    ALL_ITEMS_TERM,
+    COMPOUND_PART_MARKER,
+    TITLE_WORD_MARKER,
+    get_neighbor_bits,
+)
 from sheaf.content.query_parser import ParsedQuery, Phrase, QueryWord, is_bigram
 from sheaf.content.tokenizer import is_unspaced
 from sheaf.content.word_forms import (
@@ -17,9 +20,11 @@ from sheaf.content.word_forms import (
 )
 
 # A prefix with more postings than this is matched in titles only.
-MAX_PREFIX_POSTINGS = 20_000
+MAX_PREFIX_POSTINGS = 50_000
 # Each requirement is one bit of an integer. A longer query keeps its rarest words.
 MAX_REQUIREMENTS = 30
+# A phrase with this many other words is selective without the long lists of its stop words.
+SELECTIVE_PHRASE_WORD_COUNT = 3
 IDF_SCALE = 100
 APPROXIMATE_MATCH_BOOST = 0.3
 LAST_CHARACTER = "\U0010ffff"
@@ -30,14 +35,17 @@ class TermRange(NamedTuple):
 
     first: str
     last: str
-    is_limited: bool = False
+    # A range with more postings than this is counted, but not read.
+    max_count: int | None = None
+
+    def exceeds_limit(self, posting_count: int) -> bool:
+        return self.max_count is not None and posting_count > self.max_count
 
 
-class TermCounts(NamedTuple):
-    """Company-wide numbers. They include hidden items, so they never reach a response."""
+ITEM_COUNT_RANGE = TermRange(ALL_ITEMS_TERM, ALL_ITEMS_TERM, max_count=0)
 
-    document_count: int
-    posting_counts: Mapping[TermRange, int]
+# The number of postings in each range, company-wide, `ITEM_COUNT_RANGE` included.
+TermCounts = Mapping[TermRange, int]
 
 
 @dataclass(frozen=True)
@@ -51,6 +59,9 @@ class Branch:
     neighbors: int = 0
     factor: int = 0
     requirement_bit: int = 0
+
+
+ALL_ITEMS_BRANCH = Branch(TermRange(ALL_ITEMS_TERM, ALL_ITEMS_TERM), requirement_bit=1)
 
 
 @dataclass(frozen=True)
@@ -71,12 +82,15 @@ class QueryPlan:
     # The requirement bits of an item that has every word, and those that every hit must have.
     complete_mask: int
     phrase_mask: int
+    excluded_ranges: list[TermRange]
 
-    def can_match(self, *, is_complete: bool = False) -> bool:
-        """Tells whether the branches can give a hit, or with `is_complete` one with every word."""
-        mask = reduce(or_, (branch.requirement_bit for branch in self.branches), 0)
-        required_mask = self.complete_mask if is_complete else self.phrase_mask
-        return mask & required_mask == required_mask and (mask != 0 or self.complete_mask == 0)
+    @property
+    def term_ranges(self) -> set[TermRange]:
+        return {branch.terms for branch in self.branches}.union(self.excluded_ranges)
+
+    @property
+    def matches_all_items(self) -> bool:
+        return self.branches == [ALL_ITEMS_BRANCH]
 
 
 def list_requirements(query: ParsedQuery) -> list[Requirement]:
@@ -87,18 +101,22 @@ def list_requirements(query: ParsedQuery) -> list[Requirement]:
 
 
 def list_term_ranges(requirements: list[Requirement]) -> set[TermRange]:
-    return {branch.terms for requirement in requirements for branch in requirement.branches}
+    """Returns the ranges whose counts `build_plan` needs."""
+    ranges = {branch.terms for requirement in requirements for branch in requirement.branches}
+    return ranges | {ITEM_COUNT_RANGE}
 
 
 def exceeds_limit(branch: Branch, counts: TermCounts) -> bool:
-    return branch.terms.is_limited and counts.posting_counts[branch.terms] > MAX_PREFIX_POSTINGS
+    return branch.terms.exceeds_limit(counts[branch.terms])
 
 
 def count_postings(requirement: Requirement, counts: TermCounts) -> int:
-    return sum(counts.posting_counts[branch.terms] for branch in requirement.branches)
+    return sum(counts[branch.terms] for branch in requirement.branches)
 
 
-def build_plan(requirements: list[Requirement], counts: TermCounts) -> QueryPlan:
+def build_plan(
+    query: ParsedQuery, requirements: list[Requirement], counts: TermCounts
+) -> QueryPlan:
     # The phrase check reads the text, so a phrase's word can be left out without a wrong hit.
     usable = [
         requirement
@@ -122,7 +140,10 @@ def build_plan(requirements: list[Requirement], counts: TermCounts) -> QueryPlan
             for branch in requirement.branches
             if not exceeds_limit(branch, counts)
         ]
-    return QueryPlan(branches, complete_mask, phrase_mask)
+    if complete_mask == 0:
+        branches, complete_mask = [ALL_ITEMS_BRANCH], ALL_ITEMS_BRANCH.requirement_bit
+    excluded_ranges = [match_term(term) for term in query.excluded_terms]
+    return QueryPlan(branches, complete_mask, phrase_mask, excluded_ranges)
 
 
 def match_term(term: str) -> TermRange:
@@ -135,11 +156,11 @@ def _match_prefix(prefix: str) -> TermRange:
 
 def _compute_factor(branch: Branch, requirement: Requirement, counts: TermCounts) -> int:
     """Returns BM25's inverse document frequency, lowered for an approximate match."""
-    posting_count = counts.posting_counts[branch.terms]
+    posting_count = counts[branch.terms]
     boost = 1.0
     if branch.is_approximate:
         posting_count, boost = count_postings(requirement, counts), APPROXIMATE_MATCH_BOOST
-    other_count = max(counts.document_count - posting_count, 0)
+    other_count = max(counts[ITEM_COUNT_RANGE] - posting_count, 0)
     idf = math.log(1 + (other_count + 0.5) / (posting_count + 0.5))
     return math.ceil(idf * boost * IDF_SCALE)
 
@@ -166,7 +187,7 @@ def _list_word_branches(word: QueryWord) -> list[Branch]:
 def _list_completion_branches(prefix: str, term: str) -> list[Branch]:
     # A space sorts before every character of a term, so this start skips only `term` itself.
     first = f"{prefix} " if prefix == term else prefix
-    ranges = [TermRange(first, prefix + LAST_CHARACTER, is_limited=True)]
+    ranges = [TermRange(first, prefix + LAST_CHARACTER, MAX_PREFIX_POSTINGS)]
     ranges += map(match_term, sorted(list_completion_stems(prefix) - {term}))
     return [Branch(terms, is_approximate=True) for terms in ranges]
 
@@ -174,14 +195,14 @@ def _list_completion_branches(prefix: str, term: str) -> list[Branch]:
 def _list_phrase_requirements(phrase: Phrase) -> Iterator[Requirement]:
     tokens = phrase.tokens
     complete_words = phrase.words[:-1] if phrase.is_prefix else phrase.words
-    has_content = not STOP_WORDS.issuperset(complete_words)
+    content_word_count = sum(word not in STOP_WORDS for word in complete_words)
     for index, token in enumerate(tokens):
         is_incomplete = index == len(complete_words)
         if is_unspaced(token.word) and not is_bigram(token):
             if index > 0 and is_bigram(tokens[index - 1]):
                 continue
             branches = [Branch(_match_prefix(token.word))]
-        elif token.word in STOP_WORDS and has_content:
+        elif token.word in STOP_WORDS and content_word_count >= SELECTIVE_PHRASE_WORD_COUNT:
             continue
         else:
             branches = [Branch(match_term(token.term))]

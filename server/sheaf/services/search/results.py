@@ -9,9 +9,15 @@ from sheaf.services.access import get_folder_access
 from sheaf.services.search.correction import build_corrected_text, correct_query, has_unindexed_word
 from sheaf.services.search.filters import drop_filter, list_active_filters
 from sheaf.services.search.hits import build_hits
-from sheaf.services.search.matches import MatchList, PreparedQuery, find_matches
+from sheaf.services.search.item_statements import PLANNER_SETTINGS_STATEMENT
+from sheaf.services.search.matches import (
+    PARTIAL_TIER,
+    MatchList,
+    PreparedQuery,
+    find_matches,
+    prepare_query,
+)
 from sheaf.services.search.paging import PagePosition, load_position, store_page
-from sheaf.services.search.ranking import PARTIAL_TIER, PLANNER_SETTINGS_STATEMENT
 
 
 async def search_items(
@@ -22,7 +28,7 @@ async def search_items(
         await get_folder_access(session, member, request.folder_id)
     position = await load_position(session, member, request.cursor)
     typed_query = parse_query(request.q)
-    prepared = await PreparedQuery.load(session, member, typed_query)
+    prepared = await prepare_query(session, member, typed_query)
     if typed_query.is_empty and request.q.strip() and not list_active_filters(request):
         found = MatchList([], 0, is_count_capped=False)
     else:
@@ -36,7 +42,7 @@ async def search_items(
         corrected_query = build_corrected_text(request.q, prepared.query, texts)
     if found.is_count_capped or found.hit_count > len(found.matches):
         next_cursor = await store_page(session, member, position, found.matches)
-    total_count = position.seen_count + found.hit_count
+    total_count = len(position.seen_keys) + found.hit_count
     return SearchResults(
         items=hits,
         next_cursor=next_cursor,
@@ -74,8 +80,7 @@ async def _find_with_correction(
         found = await run_query(prepared)
         if request.as_typed or any(match.tier != PARTIAL_TIER for match in found.matches):
             return prepared, found
-    if corrected_query := await correct_query(session, member, prepared):
-        corrected = await PreparedQuery.load(session, member, corrected_query)
+    if corrected := await correct_query(session, member, prepared):
         return corrected, await run_query(corrected)
     return prepared, found or await run_query(prepared)
 

@@ -7,7 +7,7 @@ from sqlalchemy import Row, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.query_parser import ParsedQuery
-from sheaf.services.search.ranking_inputs import get_phrase_pattern
+from sheaf.services.search.item_checks import get_phrase_pattern
 
 PassageRow = Row[*tuple[Any, ...]]
 

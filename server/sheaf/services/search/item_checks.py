@@ -1,0 +1,107 @@
+"""Checks candidates from the index against the access rules, the filters and the phrases."""
+
+from typing import Any
+
+import numpy as np
+from numpy.typing import NDArray
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sheaf.content.query_parser import ParsedQuery, Phrase
+from sheaf.models.companies import Member
+from sheaf.schemas.search import SearchFilters
+from sheaf.services.member_parameters import get_member_parameters
+from sheaf.services.search import item_statements
+from sheaf.services.search.filters import get_filter_values
+from sheaf.services.search.posting_lists import Keys
+
+# Checked before the scope is read. It is enough when the member can open a sixth of the items.
+FIRST_BATCH_SIZE = 700
+# For more documents than this, reading all of the member's is cheaper than looking each one up.
+MAX_LOOKUP_COUNT = 300
+
+
+def get_phrase_pattern(phrase: Phrase) -> str:
+    """Normalized words hold only letters and digits, so none needs escaping for LIKE."""
+    return f"% {' '.join(phrase.words)}{'' if phrase.is_prefix else ' '}%"
+
+
+class ItemChecker:
+    """Belongs to one request: it keeps the member's scope once it has read it."""
+
+    def __init__(
+        self, session: AsyncSession, member: Member, filters: SearchFilters, query: ParsedQuery
+    ) -> None:
+        filter_values = get_filter_values(member, filters)
+        self._session = session
+        self._filter_names = frozenset(filter_values)
+        self._has_phrases = bool(query.phrases or query.excluded_phrases)
+        self._parameters = {
+            "phrases": [get_phrase_pattern(phrase) for phrase in query.phrases],
+            "excluded_phrases": [get_phrase_pattern(phrase) for phrase in query.excluded_phrases],
+            **filter_values,
+            **get_member_parameters(member),
+        }
+        self._has_read_scope = False
+        self._scope_keys: Keys | None = None
+
+    async def check_keys(self, keys: list[int], limit: int | None = None) -> list[int]:
+        """Returns the first `limit` of `keys` that are hits, in their order."""
+        if not keys:
+            return []
+        statement = item_statements.select_hit_keys(
+            self._filter_names, has_phrases=self._has_phrases
+        )
+        hit_keys: list[int] = await self._fetch_value(statement, keys=keys, limit=limit)
+        return hit_keys
+
+    async def find_hits(self, keys: Keys, limit: int) -> list[int]:
+        """Like `check_keys`, but it avoids looking up many keys that the member cannot open."""
+        hit_keys = await self.check_keys(keys[:FIRST_BATCH_SIZE].tolist(), limit)
+        if len(hit_keys) < limit and len(keys) > FIRST_BATCH_SIZE:
+            other_keys = await self.narrow_keys(keys[FIRST_BATCH_SIZE:])
+            hit_keys += await self.check_keys(other_keys.tolist(), limit - len(hit_keys))
+        return hit_keys
+
+    async def narrow_keys(self, keys: Keys) -> Keys:
+        """Drops documents that cannot be hits. The remaining keys are still unchecked."""
+        if not self._has_read_scope:
+            scope = await self._fetch_value(item_statements.select_scope_keys(self._filter_names))
+            self._scope_keys = None if scope is None else np.array(scope, np.int32)
+            self._has_read_scope = True
+        if self._scope_keys is None:
+            return keys
+        return keys[(keys < 0) | np.isin(keys, self._scope_keys)]
+
+    async def load_own_keys(self, keys: Keys) -> Keys:
+        """Returns at least those of `keys` that the member created or follows."""
+        if len(keys) == 0:
+            return keys
+        reads_all_documents, parameters = _split_keys(keys)
+        statement = item_statements.select_own_keys(reads_all_documents=reads_all_documents)
+        return np.array(await self._fetch_value(statement, **parameters), np.int32)
+
+    async def load_update_times(self, keys: Keys) -> NDArray[np.int64]:
+        """Returns the microseconds for each of the sorted `keys`, or 0 where it is no hit."""
+        reads_all_documents, parameters = _split_keys(keys)
+        statement = item_statements.select_update_times(
+            self._filter_names, reads_all_documents=reads_all_documents
+        )
+        rows = await self._session.execute(statement, self._parameters | parameters)
+        found_keys, found_times = (np.array(column or [], np.int64) for column in rows.one())
+        is_candidate = np.isin(found_keys, keys)
+        times = np.zeros(len(keys), np.int64)
+        times[keys.searchsorted(found_keys[is_candidate])] = found_times[is_candidate]
+        return times
+
+    async def _fetch_value(self, statement: Any, **parameters: Any) -> Any:
+        return await self._session.scalar(statement, self._parameters | parameters)
+
+
+def _split_keys(keys: Keys) -> tuple[bool, dict[str, list[int]]]:
+    """Returns whether there are too many documents to look up, and the keys as parameters."""
+    document_keys = keys[keys > 0]
+    has_many = len(document_keys) > MAX_LOOKUP_COUNT
+    return has_many, {
+        "document_keys": [] if has_many else document_keys.tolist(),
+        "folder_keys": keys[keys < 0].tolist(),
+    }
