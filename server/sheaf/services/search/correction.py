@@ -16,13 +16,13 @@ from sheaf.schemas.search import SearchFilters
 from sheaf.services.search.item_checks import ItemChecker
 from sheaf.services.search.matches import PreparedQuery, prepare_query
 from sheaf.services.search.plan import Requirement, count_postings, match_term
-from sheaf.services.search.posting_lists import Keys, load_posting_lists
+from sheaf.services.search.posting_lists import Keys, list_indexed_terms, load_posting_lists
 
 MAX_CORRECTED_WORDS = 8
 MAX_VARIANTS_PER_WORD = 4
 # Variants are ordered by their number of visible items, counted up to this.
 MAX_COUNTED_ITEMS = 5
-FIRST_BATCH_SIZE = 60
+FIRST_BATCH_SIZE = 50
 
 Name = TypeVar("Name", bound=Hashable)
 
@@ -44,11 +44,10 @@ async def correct_query(
     if not words:
         return None
     stems_by_word = {word: set(stem_words(list_one_edit_variants(word.word))) for word in words}
-    ranges = {match_term(stem) for stems in stems_by_word.values() for stem in stems}
-    lists = await load_posting_lists(session, member.company_id, ranges)
-    keys_by_stem = {
-        terms.first: entry.keys for terms, entry in lists.items() if entry.posting_count
-    }
+    variants = set().union(*stems_by_word.values())
+    indexed_stems = await list_indexed_terms(session, member.company_id, variants)
+    lists = await load_posting_lists(session, member.company_id, {*map(match_term, indexed_stems)})
+    keys_by_stem = {terms.first: posting_list.keys for terms, posting_list in lists.items()}
     counts = await _count_visible_items(checker, keys_by_stem, MAX_COUNTED_ITEMS)
 
     corrected_words = []

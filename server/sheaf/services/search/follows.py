@@ -12,6 +12,7 @@ from sqlalchemy import (
     func,
     or_,
     select,
+    true,
     union_all,
 )
 from sqlalchemy.dialects.postgresql import distinct_on
@@ -34,12 +35,19 @@ def _select_rule_targets(member: Member, *, is_muted: bool) -> Select[UUID]:
 
 def _select_followed_folder_ids(member: Member) -> Select[UUID]:
     """A folder is followed when the nearest rule on it or above it is not a mute."""
+    # OFFSET 0 keeps this a lookup for each rule. The planner expects far more folder rules.
+    subtree = (
+        select(_ancestor.folder_id, _ancestor.distance)
+        .where(_ancestor.ancestor_id == _rule.target_id)
+        .offset(0)
+        .lateral("subtree")
+    )
     nearest_rule = (
-        select(_ancestor.folder_id, _rule.muted)
-        .join(_rule, _rule.target_id == _ancestor.ancestor_id)
+        select(subtree.c.folder_id, _rule.muted)
+        .join_from(_rule, subtree, true())
         .where(_rule.member_id == member.id, _rule.enabled, _rule.target_type == "folder")
-        .ext(distinct_on(_ancestor.folder_id))
-        .order_by(_ancestor.folder_id, _ancestor.distance)
+        .ext(distinct_on(subtree.c.folder_id))
+        .order_by(subtree.c.folder_id, subtree.c.distance)
         .subquery("nearest_rule")
     )
     return select(nearest_rule.c.folder_id).where(~nearest_rule.c.muted)

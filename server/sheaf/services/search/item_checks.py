@@ -14,8 +14,9 @@ from sheaf.services.search import item_statements
 from sheaf.services.search.filters import get_filter_values
 from sheaf.services.search.posting_lists import Keys
 
-# Checked before the scope is read. It is enough when the member can open a sixth of the items.
-FIRST_BATCH_SIZE = 700
+FIRST_BATCH_SIZE = 200
+# When fewer of a batch's keys are hits, reading the scope is cheaper than more lookups.
+SPARSE_HIT_SHARE = 0.06
 # For more documents than this, reading all of the member's is cheaper than looking each one up.
 MAX_LOOKUP_COUNT = 300
 
@@ -56,10 +57,17 @@ class ItemChecker:
 
     async def find_hits(self, keys: Keys, limit: int) -> list[int]:
         """Like `check_keys`, but it avoids looking up many keys that the member cannot open."""
-        hit_keys = await self.check_keys(keys[:FIRST_BATCH_SIZE].tolist(), limit)
-        if len(hit_keys) < limit and len(keys) > FIRST_BATCH_SIZE:
-            other_keys = await self.narrow_keys(keys[FIRST_BATCH_SIZE:])
-            hit_keys += await self.check_keys(other_keys.tolist(), limit - len(hit_keys))
+        hit_keys: list[int] = []
+        batch_size = FIRST_BATCH_SIZE
+        is_sparse = bool(self._filter_names & item_statements.INDEXED_FILTERS)
+        while len(hit_keys) < limit and len(keys):
+            if is_sparse and len(keys) > MAX_LOOKUP_COUNT:
+                keys = await self.narrow_keys(keys)
+            batch, keys = keys[:batch_size], keys[batch_size:]
+            found_keys = await self.check_keys(batch.tolist(), limit - len(hit_keys))
+            hit_keys += found_keys
+            is_sparse = len(found_keys) < len(batch) * SPARSE_HIT_SHARE
+            batch_size *= 2
         return hit_keys
 
     async def narrow_keys(self, keys: Keys) -> Keys:

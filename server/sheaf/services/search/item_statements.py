@@ -49,6 +49,8 @@ from sheaf.services.search.follows import (
 AnySelect = Select[*tuple[Any, ...]] | CompoundSelect[*tuple[Any, ...]]
 
 AUTHOR_FILTERS = frozenset({"mine", "author_id"})
+# With one of these, `select_scope_keys` reads only the documents that pass it.
+INDEXED_FILTERS = AUTHOR_FILTERS | {"ancestor_id"}
 STATEMENT_CACHE_SIZE = 500
 
 # For this transaction only. The statements have the same best plan for every query, and planning

@@ -68,8 +68,7 @@ async def prepare_query(
     lists = dict(known or {})
 
     async def load_missing(ranges: set[TermRange]) -> None:
-        if missing := ranges - lists.keys():
-            lists.update(await load_posting_lists(session, member.company_id, missing))
+        lists.update(await load_posting_lists(session, member.company_id, ranges - lists.keys()))
 
     requirements = list_requirements(query)
     ranges = list_term_ranges(requirements)
@@ -111,7 +110,11 @@ async def _list_candidates(
     prepared: PreparedQuery, filters: SearchFilters, seen_keys: Sequence[int]
 ) -> Candidates:
     arguments = prepared.plan, prepared.posting_lists, seen_keys
-    if sum(prepared.counts.values()) > MAX_INLINE_POSTING_COUNT:
+    ranges = prepared.plan.term_ranges
+    if (
+        sum(len(prepared.posting_lists[terms].postings) for terms in ranges)
+        > MAX_INLINE_POSTING_COUNT
+    ):
         candidates = await asyncio.to_thread(score_items, *arguments)
     else:
         candidates = score_items(*arguments)

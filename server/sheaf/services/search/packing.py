@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from sheaf.models.search_index import PackedPostingList, PendingPosting
-from sheaf.services.search.posting_lists import ENCODE_POSTINGS_SQL, apply_changes, decode_postings
+from sheaf.services.search.posting_lists import ENCODE_POSTINGS_SQL, apply_changes
 
 # Bounds the memory of one transaction, and how long a save can wait for it.
 TERMS_PER_TRANSACTION = 50
@@ -62,7 +62,7 @@ async def _pack_terms(session: AsyncSession, company_id: UUID, terms: Sequence[s
     rows = await session.execute(TAKE_STATEMENT, {"company_id": company_id, "terms": terms})
     lists, unused_terms = [], []
     for term, packed, pending in rows:
-        postings = decode_postings(apply_changes(packed or b"", pending))
+        postings = apply_changes([packed or b""], [pending])
         if len(postings):
             ordered = postings.take(postings["key"].argsort(kind="stable"))
             lists.append({"company_id": company_id, "term": term, "postings": ordered.tobytes()})

@@ -1,8 +1,9 @@
 """Reads the postings of term ranges as arrays: each packed list with its pending changes."""
 
 from bisect import bisect_left, bisect_right
-from collections import defaultdict
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Mapping, Sequence
+from itertools import groupby
+from operator import itemgetter
 from typing import NamedTuple
 from uuid import UUID
 
@@ -24,8 +25,8 @@ ENCODE_POSTINGS_SQL = (
 LOAD_STATEMENT = text(f"""
     SELECT
         number, size,
-        CASE WHEN size <= max_size OR max_size IS NULL THEN packed END,
-        CASE WHEN size <= max_size OR max_size IS NULL THEN pending END
+        CASE WHEN size > max_size THEN '' ELSE coalesce(packed, '') END,
+        CASE WHEN size > max_size THEN '' ELSE coalesce(pending, '') END
     FROM unnest(CAST(:firsts AS text[]), CAST(:lasts AS text[]), CAST(:max_sizes AS integer[]))
         WITH ORDINALITY AS term_range(first, last, max_size, number),
     LATERAL (
@@ -41,6 +42,11 @@ LOAD_STATEMENT = text(f"""
             GROUP BY term
         ) AS pending_list USING (term)
     ) AS term_list
+    ORDER BY number
+""")
+INDEXED_TERMS_STATEMENT = text("""
+    SELECT term FROM packed_posting_list WHERE company_id = :company_id AND term = ANY(:terms)
+    UNION SELECT term FROM pending_posting WHERE company_id = :company_id AND term = ANY(:terms)
 """)
 
 Postings = NDArray[np.void]
@@ -67,6 +73,8 @@ async def load_posting_lists(
 ) -> dict[TermRange, PostingList]:
     """The lists are company-wide, so nothing in them may reach a response unchecked."""
     ranges = list(term_ranges)
+    if not ranges:
+        return {}
     record_size = POSTING_DTYPE.itemsize
     parameters = {
         "company_id": company_id,
@@ -74,17 +82,22 @@ async def load_posting_lists(
         "lasts": [terms.last for terms in ranges],
         "max_sizes": [terms.max_count and terms.max_count * record_size for terms in ranges],
     }
-    counts = {}
-    buffers = defaultdict(list)
-    for number, size, packed, pending in await session.execute(LOAD_STATEMENT, parameters):
-        counts[number] = size // record_size
-        buffers[number].append(apply_changes(packed or b"", pending or b""))
+    rows = (await session.execute(LOAD_STATEMENT, parameters)).all()
     lists = dict.fromkeys(ranges, PostingList(0, decode_postings(b"")))
-    for number, count in counts.items():
-        postings = decode_postings(b"".join(buffers[number]))
-        terms = ranges[number - 1]
+    for (number, size), term_rows in groupby(rows, itemgetter(0, 1)):
+        terms, count = ranges[number - 1], size // record_size
+        _, _, packed_lists, pending_lists = zip(*term_rows, strict=True)
+        postings = apply_changes(packed_lists, pending_lists)
         lists[terms] = PostingList(count if terms.exceeds_limit(count) else len(postings), postings)
     return lists
+
+
+async def list_indexed_terms(
+    session: AsyncSession, company_id: UUID, terms: Collection[str]
+) -> Sequence[str]:
+    """For hundreds of terms, most of them absent, this is faster than loading their lists."""
+    parameters = {"company_id": company_id, "terms": list(terms)}
+    return (await session.scalars(INDEXED_TERMS_STATEMENT, parameters)).all()
 
 
 def build_item_posting_lists(
@@ -103,13 +116,20 @@ def decode_postings(buffer: bytes) -> Postings:
     return np.frombuffer(buffer, POSTING_DTYPE)
 
 
-def apply_changes(packed: bytes, pending: bytes) -> bytes:
-    """Returns one term's current postings: the unchanged ones of `packed`, then the new ones."""
-    if not pending:
+def apply_changes(packed_lists: Sequence[bytes], pending_lists: Sequence[bytes]) -> Postings:
+    """Takes both lists of each term. Returns the unchanged postings, then the new ones."""
+    packed, changes = (decode_postings(b"".join(lists)) for lists in (packed_lists, pending_lists))
+    if len(changes) == 0:
         return packed
-    postings, changes = decode_postings(packed), decode_postings(pending)
-    keys, changed_keys = postings["key"].astype(np.int32), changes["key"].astype(np.int32)
-    starts, ends = keys.searchsorted(changed_keys), keys.searchsorted(changed_keys, "right")
-    if len(replaced_indexes := starts[starts < ends]):
-        packed = np.delete(postings, replaced_indexes).tobytes()
-    return packed + changes.compress(changes["weight"]).tobytes()
+    ids, changed_ids = _compute_ids(packed, packed_lists), _compute_ids(changes, pending_lists)
+    starts, ends = ids.searchsorted(changed_ids), ids.searchsorted(changed_ids, "right")
+    is_unchanged = np.ones(len(packed), np.bool_)
+    is_unchanged[starts[starts < ends]] = False
+    parts = packed.compress(is_unchanged), changes.compress(changes["weight"] > 0)
+    return decode_postings(b"".join(part.data for part in parts))
+
+
+def _compute_ids(postings: Postings, buffers: Sequence[bytes]) -> NDArray[np.int64]:
+    """Combines each posting's key with the index of its term, which gives ascending numbers."""
+    counts = [len(buffer) // POSTING_DTYPE.itemsize for buffer in buffers]
+    return np.repeat(np.arange(len(buffers), dtype=np.int64) << 32, counts) + postings["key"]
