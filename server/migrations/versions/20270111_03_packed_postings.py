@@ -7,8 +7,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-revision = "20270111_01"
-down_revision = "20270110_05"
+revision = "20270111_03"
+down_revision = "20270111_02"
 
 
 def upgrade() -> None:
