@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from sheaf import api, pages
+from sheaf.api import search
 from sheaf.api.cache_control import NoStoreMiddleware
 from sheaf.api.error_handlers import register_error_handlers
 from sheaf.api.request_limits import RequestLimitMiddleware
@@ -41,7 +42,9 @@ def create_routed_app() -> FastAPI:
         redoc_url=None,
         responses={"4XX": {"model": ErrorResponse, "description": "The request was refused"}},
     )
-    for router in collect_attributes(api, "router") + collect_attributes(pages, "router"):
+    routers = collect_attributes(api, "router") + collect_attributes(pages, "router")
+    # Routes are matched in order, and search is requested at each keystroke.
+    for router in sorted(routers, key=lambda router: router is not search.router):
         app.include_router(router)
     register_error_handlers(app)
     app.add_middleware(RequestLimitMiddleware)

@@ -1,12 +1,11 @@
 """Finds a query's matches in a text, and cuts the text into highlighted segments."""
 
+import re
 from collections.abc import Iterator
 from typing import NamedTuple
 
-import regex
-
-from sheaf.content.query_parser import ParsedQuery, Phrase, is_bigram, parse_query
-from sheaf.content.tokenizer import Token, normalize_word, tokenize
+from sheaf.content.query_parser import ParsedQuery, Phrase, is_bigram
+from sheaf.content.tokenizer import Token, normalize_word, tokenize_text
 from sheaf.content.word_forms import (
     MIN_COMPOUND_PART_LENGTH,
     list_compound_parts,
@@ -16,7 +15,9 @@ SNIPPET_LENGTH = 160
 # A phone shows about 80 characters of a snippet, so the first match comes early.
 SNIPPET_LEAD_LENGTH = 24
 ELLIPSIS = "…"
-WHITESPACE_PATTERN = regex.compile(r"\s+")
+WHITESPACE_PATTERN = re.compile(r"\s+")
+# Any whitespace but a single space.
+EXTRA_WHITESPACE_PATTERN = re.compile(r"\s(?:\s+|(?<! ))")
 
 
 class MatchRange(NamedTuple):
@@ -44,13 +45,14 @@ class Highlighter:
             *(word.corrected_terms for word in required_words),
         )
         self._text_prefixes = tuple(word.word for word in required_words if word.is_text_prefix)
-        # A word and its stem have the same first letter. A phrase needs every token.
-        initials = {term[0] for term in self._terms if term[0].isascii() and not query.phrases}
-        self._initials = "".join(sorted(initials))
+        # A stem is the start of its word, except for up to two letters ("dying", "die").
+        starts = {term[: max(len(term) - 2, 1)] for term in self._terms}.union(self._text_prefixes)
+        # A phrase needs every token.
+        self._word_starts = () if query.phrases else tuple(sorted(starts))
 
     def find_ranges(self, text: str, *, is_title: bool = False) -> list[MatchRange]:
         """Returns the matches in `text` in order, with overlapping ones merged."""
-        tokens = tokenize(text, "" if is_title else self._initials)
+        tokens = tokenize_text(text, () if is_title else self._word_starts)
         ranges = list(self._find_words(tokens))
         for phrase in self._phrases:
             ranges.extend(_find_phrase(tokens, phrase))
@@ -77,10 +79,6 @@ class Highlighter:
                     yield from _find_compound_part(text, token, word.word)
 
 
-def find_match_ranges(text: str, query: str) -> list[MatchRange]:
-    return Highlighter(parse_query(query)).find_ranges(text)
-
-
 def split_segments(text: str, ranges: list[MatchRange]) -> list[Segment]:
     segments = []
     offset = 0
@@ -104,7 +102,9 @@ def build_snippet(text: str, ranges: list[MatchRange]) -> list[Segment]:
         segments.insert(0, Segment(ELLIPSIS, False))
     if text[end:].strip():
         segments.append(Segment(ELLIPSIS, False))
-    return [Segment(WHITESPACE_PATTERN.sub(" ", part), is_match) for part, is_match in segments]
+    return [
+        Segment(EXTRA_WHITESPACE_PATTERN.sub(" ", part), is_match) for part, is_match in segments
+    ]
 
 
 def _choose_window(text: str, ranges: list[MatchRange]) -> tuple[int, int]:
@@ -112,7 +112,9 @@ def _choose_window(text: str, ranges: list[MatchRange]) -> tuple[int, int]:
         limit = first.start + SNIPPET_LENGTH // 2
         return len({match.label for match in ranges if first.start <= match.start < limit})
 
-    anchor = max(ranges, key=count_labels).start if ranges else 0
+    has_several_labels = any(match.label != ranges[0].label for match in ranges)
+    anchors = [max(ranges, key=count_labels)] if has_several_labels else ranges
+    anchor = anchors[0].start if anchors else 0
     start = max(0, anchor - SNIPPET_LEAD_LENGTH)
     if start > 0 and (space := WHITESPACE_PATTERN.search(text, start - 1, anchor)):
         start = space.end()

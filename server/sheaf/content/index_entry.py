@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from sheaf.content.passages import Passage, SourceText, build_passages
 from sheaf.content.postings import Posting, compute_postings
-from sheaf.content.tokenizer import tokenize
+from sheaf.content.tokenizer import tokenize_text
 
 
 class IndexEntry(NamedTuple):
@@ -15,7 +15,7 @@ class IndexEntry(NamedTuple):
 
 def build_index_entry(title: str, texts: Sequence[SourceText] = ()) -> IndexEntry:
     sources = [SourceText("title", title), *texts]
-    token_lists = [tokenize(source.text) for source in sources]
+    token_lists = [tokenize_text(source.text) for source in sources]
     passages = [
         passage
         for source, tokens in zip(sources, token_lists, strict=True)

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 
 import regex
 
-from sheaf.content.tokenizer import Token, is_unspaced, tokenize
+from sheaf.content.tokenizer import Token, is_unspaced, tokenize_text
 from sheaf.content.word_forms import MIN_PREFIX_LENGTH, STOP_WORDS, list_completion_stems
 
 MAX_QUERY_LENGTH = 500
@@ -77,7 +77,7 @@ def parse_query(query: str) -> ParsedQuery:
         offset = clause.start(group_name)
         tokens = [
             token._replace(start=token.start + offset, end=token.end + offset)
-            for token in tokenize(clause[group_name])
+            for token in tokenize_text(clause[group_name])
         ]
         if not tokens:
             continue

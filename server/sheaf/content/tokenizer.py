@@ -72,10 +72,10 @@ def is_unspaced(word: str) -> bool:
     return not word.isascii() and UNSPACED_PATTERN.match(word) is not None
 
 
-def tokenize(text: str, initials: str = "") -> list[Token]:
-    """With `initials`, the words that start with another character may be left out."""
+def tokenize_text(text: str, prefixes: tuple[str, ...] = ()) -> list[Token]:
+    """With `prefixes`, the words that start with none of them may be left out."""
     if text.isascii():
-        matches = _get_ascii_pattern(initials).finditer(text)
+        matches = _get_ascii_pattern(prefixes).finditer(text.lower())
         return [
             Token._make(_analyze_word(match[0][:MAX_WORD_LENGTH]) + match.span())
             for match in matches
@@ -93,11 +93,10 @@ def tokenize(text: str, initials: str = "") -> list[Token]:
 
 
 @lru_cache
-def _get_ascii_pattern(initials: str) -> re.Pattern[str]:
-    if not initials:
-        return re.compile(r"[a-zA-Z0-9]+")
-    first_character = re.escape(initials + initials.upper())
-    return re.compile(rf"[{first_character}](?<![a-zA-Z0-9].)[a-zA-Z0-9]*")
+def _get_ascii_pattern(prefixes: tuple[str, ...]) -> re.Pattern[str]:
+    """Matches a word of lowercase text. A literal start lets `re` skip ahead to each candidate."""
+    starts = [rf"{re.escape(prefix)}(?<![a-z0-9].{{{len(prefix)}}})" for prefix in prefixes]
+    return re.compile(f"(?:{'|'.join(starts) or '[a-z0-9]'})[a-z0-9]*")
 
 
 @lru_cache(maxsize=CACHE_SIZE)

@@ -5,6 +5,7 @@ from uuid import UUID
 from sheaf.jobs.definitions import JobHandler, PeriodicTask
 from sheaf.runtime import Runtime
 from sheaf.services.search.folder_moves import FOLDER_MATCHING_JOB, update_folder_matches
+from sheaf.services.search.indexing import write_document_index
 from sheaf.services.search.match_tracking import MATCHING_JOB, update_matches
 from sheaf.services.search.packing import pack_postings
 from sheaf.services.search.paging import delete_expired_pages
@@ -23,6 +24,12 @@ async def match_moved_folder(runtime: Runtime, payload: dict[str, Any]) -> None:
     await update_folder_matches(runtime, UUID(payload["folder_id"]), UUID(payload["actor_id"]))
 
 
+async def reindex_document(runtime: Runtime, payload: dict[str, Any]) -> None:
+    """For a migration, which cannot run the tokenizer itself."""
+    async with runtime.sessions.begin() as session:
+        await write_document_index(session, UUID(payload["document_id"]))
+
+
 async def delete_expired_search_pages(runtime: Runtime) -> None:
     async with runtime.sessions.begin() as session:
         await delete_expired_pages(session)
@@ -37,6 +44,7 @@ async def pack_all_terms(runtime: Runtime) -> None:
 
 
 HANDLERS = [
+    JobHandler("reindex_document", reindex_document),
     JobHandler(MATCHING_JOB, match_saved_searches),
     JobHandler(FOLDER_MATCHING_JOB, match_moved_folder),
 ]

@@ -1,6 +1,6 @@
 """The names of the people who worked on a document, as one viewer may see them."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from typing import NamedTuple
 from uuid import UUID
 
@@ -32,11 +32,18 @@ def describe_participant(
 def mask_mentions(
     viewer: Member | Viewer, text: str, mentioned: Iterable[Member], *, in_collect: bool
 ) -> str:
+    people = {
+        member.display_name: describe_participant(viewer, member, in_collect=in_collect)
+        for member in mentioned
+    }
+    return replace_mentions(text, {name: person.display_name for name, person in people.items()})
+
+
+def replace_mentions(text: str, replacements: Mapping[str, str]) -> str:
     """The app writes a mention into a comment as "@" and the member's display name."""
     # The longest name is first, since another can be the start of it.
-    for member in sorted(mentioned, key=lambda member: -len(member.display_name)):
-        person = describe_participant(viewer, member, in_collect=in_collect)
-        text = text.replace(f"@{member.display_name}", f"@{person.display_name}")
+    for name in sorted(replacements, key=len, reverse=True):
+        text = text.replace(f"@{name}", f"@{replacements[name]}")
     return text
 
 

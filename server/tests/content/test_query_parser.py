@@ -6,7 +6,7 @@ from hypothesis import strategies as st
 
 from sheaf.content.highlighting import Highlighter, build_snippet, split_segments
 from sheaf.content.query_parser import parse_query
-from sheaf.content.tokenizer import tokenize
+from sheaf.content.tokenizer import tokenize_text
 
 FRAGMENTS = [
     '"',
@@ -63,7 +63,7 @@ def test_every_parsed_word_is_safe_in_a_like_pattern(query):
 @given(texts)
 def test_word_offsets_point_at_the_word_in_the_query(query):
     for word in parse_query(query).words:
-        assert tokenize(query[word.start : word.end])[0].word == word.word
+        assert tokenize_text(query[word.start : word.end])[0].word == word.word
 
 
 @given(texts, texts)

@@ -5,8 +5,14 @@ from sqlalchemy import select
 
 from dev.backups import RELEASES_DIRECTORY, count_rows, create_backup, restore_backup
 from dev.deployment import open_deployment
+from sheaf.commands.reindex import rebuild_index
 from sheaf.models.documents import Version
 from sheaf.models.files import StoredFile
+from sheaf.models.search_index import PackedPostingList
+from sheaf.services.search.packing import pack_postings
+
+# A later release stores their rows in other tables, which are compared with a rebuild below.
+REPLACED_INDEX_TABLES = ("document_posting", "folder_posting")
 
 release_directories = pytest.mark.parametrize(
     "release_directory", sorted(RELEASES_DIRECTORY.glob("*")), ids=lambda path: path.name
@@ -28,6 +34,8 @@ async def test_restored_backup_serves_the_same_file(owner, runtime, tmp_path):
 @release_directories
 async def test_migrations_keep_every_row_of_release(release_directory):
     expected_counts = json.loads((release_directory / "row_counts.json").read_text())
+    for name in REPLACED_INDEX_TABLES:
+        expected_counts.pop(name, None)
     async with restore_backup(release_directory) as (database_url, _):
         row_counts = await count_rows(database_url)
     assert {name: row_counts.get(name) for name in expected_counts} == expected_counts
@@ -48,3 +56,19 @@ async def test_every_version_and_file_of_release_opens(release_directory):
             await owner.get_json(f"/documents/{document_id}/versions/{number}")
         for ref, size_bytes in sizes:
             assert len((await owner.get(f"/files/{ref}")).content) == size_bytes
+
+
+@release_directories
+async def test_migrated_index_of_release_equals_a_rebuilt_one(release_directory):
+    statement = select(PackedPostingList.term, PackedPostingList.postings)
+    async with (
+        restore_backup(release_directory) as (database_url, storage_directory),
+        open_deployment(1, 0, database_url, storage_directory) as deployment,
+    ):
+        sessions = deployment.runtime.sessions
+        await pack_postings(sessions)
+        async with sessions() as session:
+            migrated_lists = set(await session.execute(statement))
+        await rebuild_index(sessions)
+        async with sessions() as session:
+            assert set(await session.execute(statement)) == migrated_lists

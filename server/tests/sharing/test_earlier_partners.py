@@ -109,3 +109,16 @@ async def test_route_masks_a_mention_of_the_earlier_partner(owner, folder, nora,
     await owner.patch(f"/folders/{folder['id']}", collectMode=True)
     text = (await nora.get(path.format(document=document["id"], rule=rule["id"]))).text
     assert ("Jonas" in text, "@Another partner please check" in text) == (False, True)
+
+
+async def test_search_finds_no_mention_of_the_earlier_partner(owner, folder, nora):
+    jonas = await owner.add_partner("Jonas Meier", folder)
+    document = await nora.create_document(folder=folder)
+    await owner.post_json(
+        f"/documents/{document['id']}/comments",
+        body="@Jonas Meier please check",
+        mentionedMemberIds=[jonas.id],
+    )
+    await owner.patch(f"/folders/{folder['id']}", collectMode=True)
+    [hit] = (await nora.get_json("/search", q="jonas check"))["items"]
+    assert (hit["group"], hit["snippet"]) == ("partial", "@… please check")

@@ -9,7 +9,7 @@ import numpy as np
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.query_parser import ParsedQuery, QueryWord
-from sheaf.content.tokenizer import stem_words, tokenize
+from sheaf.content.tokenizer import stem_words, tokenize_text
 from sheaf.content.word_forms import is_correctable, list_one_edit_variants
 from sheaf.models.companies import Member
 from sheaf.schemas.search import SearchFilters
@@ -66,7 +66,7 @@ async def correct_query(
 
 def build_corrected_text(text: str, query: ParsedQuery, matched_words: list[str]) -> str:
     """Replaces each corrected word of `text` with the variant that the best hits contain."""
-    tokens = tokenize(" ".join(matched_words))
+    tokens = tokenize_text(" ".join(matched_words))
     for word in sorted(query.words, key=lambda word: word.start, reverse=True):
         if not word.corrected_terms:
             continue

@@ -13,7 +13,7 @@ from sheaf.models.companies import Member
 from sheaf.models.documents import Document
 from sheaf.models.folders import Folder
 from sheaf.schemas.common import PathSegment
-from sheaf.schemas.search import DocumentHit, FolderHit, HitGroup, MatchLocation, TextSegment
+from sheaf.schemas.search import DocumentHit, FolderHit, HitGroup, MatchLocation
 from sheaf.services.access import get_visible_paths
 from sheaf.services.item_rows import (
     build_document_item,
@@ -53,9 +53,11 @@ async def build_hits(
     paths = await get_visible_paths(session, member, set(parent_ids.values()))
     rows = documents | folders
     builder = HitBuilder(member, query)
-    # An item that was hidden since the ranking statement has no row.
+    # An item that was hidden since its check has no row.
     return [
-        builder.build(match, rows[match.key], passages.get(match.key), paths[parent_ids[match.key]])
+        builder.build_hit(
+            match, rows[match.key], passages.get(match.key), paths[parent_ids[match.key]]
+        )
         for match in matches
         if match.key in rows
     ]
@@ -85,7 +87,7 @@ class HitBuilder:
         self._has_query = query.has_search_terms
         self._highlighter = Highlighter(query)
 
-    def build(
+    def build_hit(
         self, match: Match, row: ItemRow, passage: PassageRow | None, path: list[PathSegment]
     ) -> DocumentHit | FolderHit:
         is_document = match.is_document
@@ -95,9 +97,9 @@ class HitBuilder:
         return (DocumentHit if is_document else FolderHit)(
             **vars(item),
             group=GROUP_BY_TIER[match.tier] if self._has_query else None,
-            title_segments=_convert_segments(split_segments(item.title, title_ranges)),
+            title_segments=split_segments(item.title, title_ranges),
             snippet="".join(segment.text for segment in snippet),
-            snippet_segments=_convert_segments(snippet),
+            snippet_segments=snippet,
             match=location if self._has_query else None,
             path=path,
             is_mine=row[0].created_by_id == self._member.id,
@@ -132,7 +134,3 @@ class HitBuilder:
             comment_author=author,
         )
         return build_snippet(text, ranges), location
-
-
-def _convert_segments(segments: list[Segment]) -> list[TextSegment]:
-    return [TextSegment(text=text, is_match=is_match) for text, is_match in segments]

@@ -5,17 +5,19 @@ from pathlib import PurePosixPath
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, insert, select, text
+from sqlalchemy import any_, bindparam, delete, func, insert, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.index_entry import build_index_entry
 from sheaf.content.passages import Passage, SourceText
 from sheaf.content.postings import Posting
 from sheaf.models.comments import Comment
+from sheaf.models.companies import Member
 from sheaf.models.documents import Document, Version
 from sheaf.models.files import StoredFile
 from sheaf.models.folders import Folder
 from sheaf.models.search_index import DocumentPassage, FolderPassage, IndexedItem
+from sheaf.services.participants import replace_mentions
 
 # A longer text is tokenized in a thread, so that it does not block the event loop.
 MAX_INLINE_TEXT_LENGTH = 8_000
@@ -37,8 +39,16 @@ CONTENT_STATEMENT = (
     .outerjoin(StoredFile, StoredFile.id == Version.file_ref)
     .where(Version.document_id == bindparam("document_id"), Version.number == bindparam("number"))
 )
+_mentioned_partner_names = select(Member.display_name).where(
+    Member.id == any_(Comment.mentioned_member_ids), Member.kind == "partner"
+)
 COMMENTS_STATEMENT = (
-    select(Comment.id, Comment.body, Comment.suggested_text)
+    select(
+        Comment.id,
+        Comment.body,
+        Comment.suggested_text,
+        func.array(_mentioned_partner_names.scalar_subquery()),
+    )
     .where(Comment.document_id == bindparam("document_id"), Comment.deleted_at.is_(None))
     .order_by(Comment.created_at)
 )
@@ -112,10 +122,14 @@ async def _load_content(
 
 async def _load_comments(session: AsyncSession, document_id: UUID) -> list[SourceText]:
     comments = await session.execute(COMMENTS_STATEMENT, {"document_id": document_id})
-    return [
-        SourceText("comment", f"{body}\n{suggested_text or ''}", comment_id=comment_id)
-        for comment_id, body, suggested_text in comments
-    ]
+    sources = []
+    for comment_id, body, suggested_text, partner_names in comments:
+        # Everyone searches the same text, and collect mode hides partners from each other.
+        body = replace_mentions(body, dict.fromkeys(partner_names, "…"))
+        sources.append(
+            SourceText("comment", f"{body}\n{suggested_text or ''}", comment_id=comment_id)
+        )
+    return sources
 
 
 async def _write_passages(

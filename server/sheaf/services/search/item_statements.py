@@ -35,8 +35,8 @@ from sheaf.services.access import (
     can_open_folder,
     select_folder_role,
     select_granted_document_ids,
+    select_granted_folder_ids,
     select_visible_documents,
-    select_visible_folder_ids,
 )
 from sheaf.services.member_parameters import BOUND_MEMBER
 from sheaf.services.search.filters import build_conditions, select_filter_subtree
@@ -114,15 +114,15 @@ def _select_scope(filter_names: frozenset[str], *columns: Any) -> AnySelect:
     )
     if AUTHOR_FILTERS.intersection(filter_names):
         return documents
-    visible_ids = select_visible_folder_ids(BOUND_MEMBER)
-    folder_ids = visible_ids
+    granted_ids = select_granted_folder_ids(BOUND_MEMBER)
+    folder_ids = granted_ids
     if "ancestor_id" in filter_names:
-        folder_ids = visible_ids.where(Folder.id.in_(select_filter_subtree()))
+        folder_ids = granted_ids.where(granted_ids.selected_columns[0].in_(select_filter_subtree()))
     return union_all(
         documents.where(Document.folder_id == any_(func.array(folder_ids.scalar_subquery()))),
         documents.where(
             Document.id.in_(select_granted_document_ids(BOUND_MEMBER)),
-            Document.folder_id.not_in(visible_ids),
+            Document.folder_id.not_in(granted_ids),
         ),
     )
 
