@@ -164,3 +164,9 @@ async def test_snippet_is_the_passage_with_most_query_words(owner, search):
     await owner.create_document("Notes", f"<p>Payment. {filler} Late payment interest rate.</p>")
     [hit] = (await search("payment rate"))["items"]
     assert list_highlights(hit["snippetSegments"]) == ["payment", "rate"]
+
+
+async def test_snippet_separates_a_heading_from_its_paragraph(owner, search):
+    await owner.create_document("Notes", "<h2>Terms</h2><p>Pay in time.</p><p>Or sooner</p>")
+    [hit] = (await search("pay"))["items"]
+    assert hit["snippet"] == "Terms. Pay in time. Or sooner"

@@ -1,5 +1,6 @@
 """Builds the response rows of one page of matches."""
 
+import re
 from functools import cache
 from typing import Any
 
@@ -28,6 +29,8 @@ from sheaf.services.search.snippets import PassageRow, load_best_passages
 
 ItemRow = Row[*tuple[Any, ...]]
 
+# On a snippet's one line, a heading or a list item would run into the next block.
+UNPUNCTUATED_BLOCK_END_PATTERN = re.compile(r"\n(?<=\w\n)")
 GROUP_BY_TIER: dict[int, HitGroup] = {
     OWN_TIER: "yours",
     COMPLETE_TIER: "other",
@@ -112,13 +115,16 @@ class HitBuilder:
         if passage is None:
             return [], MatchLocation(source="title")
         text = passage.text
+        if row.Document.type == "richtext":
+            text = UNPUNCTUATED_BLOCK_END_PATTERN.sub(". ", text)
+        preview_text = text
         ranges = self._highlighter.find_ranges(text)
         if not ranges and passage.next_text:
             text = f"{text} {passage.next_text}"
             ranges = self._highlighter.find_ranges(text)
         if not ranges:
             # The start of the text serves as a preview.
-            preview = build_snippet(passage.text, []) if passage.source == "text" else []
+            preview = build_snippet(preview_text, []) if passage.source == "text" else []
             return preview, MatchLocation(source="title" if has_title_match else "text")
         author = None
         if passage.author_id:

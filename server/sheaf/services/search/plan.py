@@ -103,7 +103,7 @@ def list_requirements(query: ParsedQuery) -> list[Requirement]:
 def list_term_ranges(requirements: list[Requirement]) -> set[TermRange]:
     """Returns the ranges whose counts `build_plan` needs."""
     ranges = {branch.terms for requirement in requirements for branch in requirement.branches}
-    return ranges | {ITEM_COUNT_RANGE}
+    return ranges | {ITEM_COUNT_RANGE} if ranges else set()
 
 
 def exceeds_limit(branch: Branch, counts: TermCounts) -> bool:

@@ -132,4 +132,6 @@ def apply_changes(packed_lists: Sequence[bytes], pending_lists: Sequence[bytes])
 def _compute_ids(postings: Postings, buffers: Sequence[bytes]) -> NDArray[np.int64]:
     """Combines each posting's key with the index of its term, which gives ascending numbers."""
     counts = [len(buffer) // POSTING_DTYPE.itemsize for buffer in buffers]
-    return np.repeat(np.arange(len(buffers), dtype=np.int64) << 32, counts) + postings["key"]
+    ids = np.repeat(np.arange(len(buffers), dtype=np.int64) << 32, counts)
+    ids += postings["key"]
+    return ids
