@@ -107,7 +107,7 @@ test('a selection becomes the quote of a comment', async ({ owner, openApp }) =>
 test('text in a PDF can be selected as a quote', async ({ owner, openApp }) => {
   const document = await owner.uploadDocument('terms.pdf', buildPdf(1));
   const page = await openApp(owner, `/documents/${document.id}`);
-  await page.waitForResponse(/\/pages\/1/);
+  await page.getByRole('img', { name: 'Page 1', exact: true }).waitFor();
 
   await chooseMenuAction(page, 'More actions', 'Select text to comment');
   await selectText(page, 'Terms');
@@ -147,6 +147,7 @@ test('any two versions are compared', async ({ owner, openApp }) => {
   const page = await openApp(owner, `/documents/${document.id}/versions`);
 
   await findButton(page, 'Compare two versions').click();
+  await page.getByRole('checkbox', { name: /^v3/ }).click();
   await page.getByRole('checkbox', { name: /^v1/ }).click();
   await findButton(page, 'Compare v1 → v3').click();
   await findButton(page, 'From v1').click();

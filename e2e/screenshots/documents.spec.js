@@ -162,7 +162,7 @@ test('file', async ({ owner, openApp }) => {
 test('text of a PDF', async ({ openApp }) => {
   const { people, documents } = loadDemo();
   const page = await openApp(people.maya, `/documents/${documents['Framework contract'].id}`);
-  await page.waitForResponse(/\/pages\/1/);
+  await page.getByRole('img', { name: 'Page 1', exact: true }).waitFor();
   await captureScreen(page, 'document-pdf');
   await chooseMenuAction(page, 'More actions', 'Select text to comment');
   await findReader(page).waitFor();

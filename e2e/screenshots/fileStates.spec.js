@@ -43,7 +43,7 @@ test('files without a preview', async ({ owner, openApp }) => {
 test('a page image that fails to load', async ({ owner, openApp }) => {
   const document = await uploadProcessedDocument(owner, 'Terms.pdf', buildPdf(2));
   const page = await openApp(owner, 'about:blank');
-  await page.route(/\/pages\/1\b/, (route) => route.abort());
+  await page.route(/\/(first-view|pages\/1)\b/, (route) => route.abort());
   await page.goto(`/documents/${document.id}`);
   await findText(page, 'Couldn’t load page 1').waitFor();
   await captureScreen(page, 'file-page-failed');
