@@ -14,7 +14,7 @@ from sheaf.services.search import item_statements
 from sheaf.services.search.filters import get_filter_values
 from sheaf.services.search.posting_lists import Keys
 
-FIRST_BATCH_SIZE = 200
+FIRST_BATCH_SIZE = 600
 # When fewer of a batch's keys are hits, reading the scope is cheaper than more lookups.
 SPARSE_HIT_SHARE = 0.06
 # For more documents than this, reading all of the member's is cheaper than looking each one up.
@@ -42,7 +42,6 @@ class ItemChecker:
             **filter_values,
             **get_member_parameters(member),
         }
-        self._has_read_scope = False
         self._scope_keys: Keys | None = None
 
     async def check_keys(self, keys: list[int], limit: int | None = None) -> list[int]:
@@ -59,25 +58,30 @@ class ItemChecker:
         """Like `check_keys`, but it avoids looking up many keys that the member cannot open."""
         hit_keys: list[int] = []
         batch_size = FIRST_BATCH_SIZE
-        is_sparse = bool(self._filter_names & item_statements.INDEXED_FILTERS)
+        if self._filter_names and len(keys) > batch_size:
+            has_index = bool(self._filter_names & item_statements.INDEXED_FILTERS)
+            keys = await self.narrow_keys(keys, may_read_company=has_index)
         while len(hit_keys) < limit and len(keys):
-            if is_sparse and len(keys) > MAX_LOOKUP_COUNT:
-                keys = await self.narrow_keys(keys)
             batch, keys = keys[:batch_size], keys[batch_size:]
             found_keys = await self.check_keys(batch.tolist(), limit - len(hit_keys))
             hit_keys += found_keys
             is_sparse = len(found_keys) < len(batch) * SPARSE_HIT_SHARE
+            if is_sparse and len(hit_keys) < limit and len(keys) > MAX_LOOKUP_COUNT:
+                keys = await self.narrow_keys(keys, may_read_company=bool(self._filter_names))
             batch_size *= 2
         return hit_keys
 
-    async def narrow_keys(self, keys: Keys) -> Keys:
-        """Drops documents that cannot be hits. The remaining keys are still unchecked."""
-        if not self._has_read_scope:
-            scope = await self._fetch_value(item_statements.select_scope_keys(self._filter_names))
-            self._scope_keys = None if scope is None else np.array(scope, np.int32)
-            self._has_read_scope = True
+    async def narrow_keys(self, keys: Keys, *, may_read_company: bool = False) -> Keys:
+        """Drops documents that cannot be hits. The remaining keys are still unchecked.
+
+        For a member with a role on the root folder it drops none, unless `may_read_company`.
+        """
         if self._scope_keys is None:
-            return keys
+            statement = item_statements.select_scope_keys(self._filter_names)
+            scope = await self._fetch_value(statement, may_read_company=may_read_company)
+            if scope is None:
+                return keys
+            self._scope_keys = np.array(scope, np.int32)
         return keys[(keys < 0) | np.isin(keys, self._scope_keys)]
 
     async def load_own_keys(self, keys: Keys) -> Keys:

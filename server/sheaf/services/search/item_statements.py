@@ -8,6 +8,7 @@ from typing import Any
 
 from sqlalchemy import (
     BigInteger,
+    Boolean,
     ColumnElement,
     CompoundSelect,
     Integer,
@@ -129,10 +130,10 @@ def _select_scope(filter_names: frozenset[str], *columns: Any) -> AnySelect:
 
 @lru_cache(STATEMENT_CACHE_SIZE)
 def select_scope_keys(filter_names: frozenset[str]) -> Select[Any]:
-    """The keys of `_select_scope`, or no row when the scope is the whole company."""
+    """The keys of `_select_scope`, or no row for a root role without `may_read_company`."""
     statement = select(func.array(_select_scope(filter_names).scalar_subquery()))
     root_role = select_folder_role(BOUND_MEMBER, BOUND_MEMBER.company.root_folder_id)
-    return statement if filter_names else statement.where(root_role.is_(None))
+    return statement.where(or_(bindparam("may_read_company", type_=Boolean), root_role.is_(None)))
 
 
 @cache
