@@ -14,13 +14,14 @@ from sheaf.runtime import Runtime
 from sheaf.schemas.common import ErrorResponse
 from sheaf.services.realtime.listener import open_listener
 
-GC_ALLOCATION_THRESHOLD = 50_000
+# Young collections stay near 1 ms, and a full one is rare.
+GC_THRESHOLDS = (2_000, 20, 100)
 
 
 def tune_garbage_collector() -> None:
     """With the defaults, one fan-out causes a full collection that walks every imported module."""
     gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    gc.set_threshold(*GC_THRESHOLDS)
 
 
 @asynccontextmanager
