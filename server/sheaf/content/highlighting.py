@@ -48,7 +48,7 @@ class Highlighter:
         # A stem is the start of its word, except for up to two letters ("dying", "die").
         starts = {term[: max(len(term) - 2, 1)] for term in self._terms}.union(self._text_prefixes)
         # A phrase needs every token.
-        self._word_starts = () if query.phrases else tuple(sorted(starts))
+        self._word_starts = () if query.phrases else tuple(starts)
 
     def find_ranges(self, text: str, *, is_title: bool = False) -> list[MatchRange]:
         """Returns the matches in `text` in order, with overlapping ones merged."""

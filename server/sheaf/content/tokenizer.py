@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections.abc import Iterator
 from functools import lru_cache
 from typing import NamedTuple
 
@@ -27,6 +28,7 @@ TOKEN_PATTERN = regex.compile(
     rf"(?V1){WORD_CHARACTER}[{WORD_CHARACTER}{WORD_EXTENDER}]*"
     rf"|(?P<run>(?:{UNSPACED_CHARACTER}{WORD_EXTENDER}*(?:\r?\n(?={UNSPACED_CHARACTER}))?)+)"
 )
+ASCII_WORD_PATTERN = re.compile(r"[a-z0-9]+")
 GRAPHEME_PATTERN = regex.compile(r"(?![\r\n])\X")
 UNSPACED_PATTERN = regex.compile(rf"(?V1){UNSPACED_CHARACTER}")
 # Accents and the optional vowel marks of Hebrew and Arabic. Other marks distinguish words.
@@ -75,7 +77,7 @@ def is_unspaced(word: str) -> bool:
 def tokenize_text(text: str, prefixes: tuple[str, ...] = ()) -> list[Token]:
     """With `prefixes`, the words that start with none of them may be left out."""
     if text.isascii():
-        matches = _get_ascii_pattern(prefixes).finditer(text.lower())
+        matches = _find_ascii_words(text.lower(), prefixes)
         return [
             Token._make(_analyze_word(match[0][:MAX_WORD_LENGTH]) + match.span())
             for match in matches
@@ -92,11 +94,17 @@ def tokenize_text(text: str, prefixes: tuple[str, ...] = ()) -> list[Token]:
     return tokens
 
 
-@lru_cache
-def _get_ascii_pattern(prefixes: tuple[str, ...]) -> re.Pattern[str]:
-    """Matches a word of lowercase text. A literal start lets `re` skip ahead to each candidate."""
-    starts = [rf"{re.escape(prefix)}(?<![a-z0-9].{{{len(prefix)}}})" for prefix in prefixes]
-    return re.compile(f"(?:{'|'.join(starts) or '[a-z0-9]'})[a-z0-9]*")
+def _find_ascii_words(text: str, prefixes: tuple[str, ...]) -> Iterator[re.Match[str]]:
+    """`text` is lowercase. Compiling a pattern of the prefixes would take longer than this."""
+    if not prefixes:
+        return ASCII_WORD_PATTERN.finditer(text)
+    starts = set()
+    for prefix in prefixes:
+        index = -1
+        while (index := text.find(prefix, index + 1)) >= 0:
+            if index == 0 or not text[index - 1].isalnum():
+                starts.add(index)
+    return filter(None, (ASCII_WORD_PATTERN.match(text, start) for start in sorted(starts)))
 
 
 @lru_cache(maxsize=CACHE_SIZE)

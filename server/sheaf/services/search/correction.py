@@ -119,10 +119,13 @@ async def _count_visible_items(
         visible_keys = set(await checker.check_keys(list(set().union(*batches.values()))))
         for name, batch in batches.items():
             counts[name] += len(visible_keys.intersection(batch))
-        unchecked = {
-            name: await checker.narrow_keys(keys[batch_size:])
+        remaining = {
+            name: keys[batch_size:]
             for name, keys in unchecked.items()
             if counts[name] < max_count and len(keys) > batch_size
+        }
+        unchecked = {
+            name: keys[await checker.is_in_scope(keys)] for name, keys in remaining.items()
         }
         batch_size *= 2
     return {name: min(count, max_count) for name, count in counts.items() if count}

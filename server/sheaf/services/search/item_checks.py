@@ -14,6 +14,8 @@ from sheaf.services.search import item_statements
 from sheaf.services.search.filters import get_filter_values
 from sheaf.services.search.posting_lists import Keys
 
+Ranks = NDArray[np.int64]
+
 FIRST_BATCH_SIZE = 600
 # When fewer of a batch's keys are hits, reading the scope is cheaper than more lookups.
 SPARSE_HIT_SHARE = 0.06
@@ -21,9 +23,9 @@ SPARSE_HIT_SHARE = 0.06
 MAX_LOOKUP_COUNT = 300
 
 
-def get_phrase_pattern(phrase: Phrase) -> str:
-    """Normalized words hold only letters and digits, so none needs escaping for LIKE."""
-    return f"% {' '.join(phrase.words)}{'' if phrase.is_prefix else ' '}%"
+def get_phrase_text(phrase: Phrase) -> str:
+    """The phrase as it occurs in a passage's `words`. It holds no character special to LIKE."""
+    return f" {' '.join(phrase.words)}{'' if phrase.is_prefix else ' '}"
 
 
 class ItemChecker:
@@ -37,8 +39,10 @@ class ItemChecker:
         self._filter_names = frozenset(filter_values)
         self._has_phrases = bool(query.phrases or query.excluded_phrases)
         self._parameters = {
-            "phrases": [get_phrase_pattern(phrase) for phrase in query.phrases],
-            "excluded_phrases": [get_phrase_pattern(phrase) for phrase in query.excluded_phrases],
+            "phrases": [f"%{text}%" for text in map(get_phrase_text, query.phrases)],
+            "excluded_phrases": [
+                f"%{text}%" for text in map(get_phrase_text, query.excluded_phrases)
+            ],
             **filter_values,
             **get_member_parameters(member),
         }
@@ -54,35 +58,38 @@ class ItemChecker:
         hit_keys: list[int] = await self._fetch_value(statement, keys=keys, limit=limit)
         return hit_keys
 
-    async def find_hits(self, keys: Keys, limit: int) -> list[int]:
-        """Like `check_keys`, but it avoids looking up many keys that the member cannot open."""
+    async def find_hits(self, keys: Keys, ranks: Ranks, limit: int) -> list[int]:
+        """Returns the `limit` hits of highest rank. It sorts and looks up as few keys as it can."""
         hit_keys: list[int] = []
         batch_size = FIRST_BATCH_SIZE
+        unchecked = np.arange(len(keys))
         if self._filter_names and len(keys) > batch_size:
             has_index = bool(self._filter_names & item_statements.INDEXED_FILTERS)
-            keys = await self.narrow_keys(keys, may_read_company=has_index)
-        while len(hit_keys) < limit and len(keys):
-            batch, keys = keys[:batch_size], keys[batch_size:]
-            found_keys = await self.check_keys(batch.tolist(), limit - len(hit_keys))
+            unchecked = unchecked[await self.is_in_scope(keys, may_read_company=has_index)]
+        while len(hit_keys) < limit and len(unchecked):
+            batch, unchecked = _split_best(unchecked, ranks, batch_size)
+            found_keys = await self.check_keys(keys[batch].tolist(), limit - len(hit_keys))
             hit_keys += found_keys
             is_sparse = len(found_keys) < len(batch) * SPARSE_HIT_SHARE
-            if is_sparse and len(hit_keys) < limit and len(keys) > MAX_LOOKUP_COUNT:
-                keys = await self.narrow_keys(keys, may_read_company=bool(self._filter_names))
+            if is_sparse and len(hit_keys) < limit and len(unchecked) > MAX_LOOKUP_COUNT:
+                has_filters = bool(self._filter_names)
+                is_kept = await self.is_in_scope(keys[unchecked], may_read_company=has_filters)
+                unchecked = unchecked[is_kept]
             batch_size *= 2
         return hit_keys
 
-    async def narrow_keys(self, keys: Keys, *, may_read_company: bool = False) -> Keys:
-        """Drops documents that cannot be hits. The remaining keys are still unchecked.
+    async def is_in_scope(self, keys: Keys, *, may_read_company: bool = False) -> NDArray[np.bool_]:
+        """False for documents that cannot be hits. The other keys still need their check.
 
-        For a member with a role on the root folder it drops none, unless `may_read_company`.
+        For a member with a role on the root folder it is all true, unless `may_read_company`.
         """
         if self._scope_keys is None:
             statement = item_statements.select_scope_keys(self._filter_names)
             scope = await self._fetch_value(statement, may_read_company=may_read_company)
             if scope is None:
-                return keys
+                return np.ones(len(keys), np.bool_)
             self._scope_keys = np.array(scope, np.int32)
-        return keys[(keys < 0) | np.isin(keys, self._scope_keys)]
+        return (keys < 0) | np.isin(keys, self._scope_keys)
 
     async def load_own_keys(self, keys: Keys) -> Keys:
         """Returns at least those of `keys` that the member created or follows."""
@@ -107,6 +114,15 @@ class ItemChecker:
 
     async def _fetch_value(self, statement: Any, **parameters: Any) -> Any:
         return await self._session.scalar(statement, self._parameters | parameters)
+
+
+def _split_best(
+    indexes: NDArray[np.intp], ranks: Ranks, count: int
+) -> tuple[NDArray[np.intp], NDArray[np.intp]]:
+    """Returns the `count` of `indexes` with the highest ranks, best first, and the others."""
+    other_count = max(len(indexes) - count, 0)
+    others, best = np.split(indexes[ranks[indexes].argpartition(other_count)], [other_count])
+    return best[ranks[best].argsort()[::-1]], others
 
 
 def _split_keys(keys: Keys) -> tuple[bool, dict[str, list[int]]]:

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+import numpy as np
 from sqlalchemy import ARRAY, Integer, delete, exists, false, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -152,7 +153,8 @@ async def _find_matching_keys(
         is_visible = literal(filters.folder_id).in_(select_visible_folder_ids(member))
         if not await session.scalar(select(is_visible)):
             return []
-    return await ItemChecker(session, member, filters, query).find_hits(keys, limit=len(keys))
+    checker = ItemChecker(session, member, filters, query)
+    return await checker.find_hits(keys, ranks=keys.astype(np.int64), limit=len(keys))
 
 
 async def _get_last_actor_id(session: AsyncSession, document: Document) -> UUID:

@@ -6,14 +6,13 @@ from dataclasses import dataclass
 from typing import NamedTuple
 
 import numpy as np
-from numpy.typing import NDArray
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.query_parser import ParsedQuery
 from sheaf.models.companies import Member
 from sheaf.schemas.search import SearchFilters, SearchSort
 from sheaf.services.search.filters import allows_folders, list_document_types
-from sheaf.services.search.item_checks import ItemChecker
+from sheaf.services.search.item_checks import ItemChecker, Ranks
 from sheaf.services.search.plan import (
     QueryPlan,
     Requirement,
@@ -100,7 +99,7 @@ async def find_matches(
         keys, ranks = await _rank_by_score(checker, candidates)
 
     max_count = max(MAX_COUNT, limit)
-    hit_keys = await checker.find_hits(keys[ranks.argsort()[::-1]], max_count + 1)
+    hit_keys = await checker.find_hits(keys, ranks, max_count + 1)
     tiers = ranks[keys.searchsorted(np.array(hit_keys[:limit], keys.dtype))] >> TIER_SHIFT
     matches = list(map(Match, hit_keys, tiers.tolist()))
     return MatchList(matches, min(len(hit_keys), max_count), len(hit_keys) > max_count)
@@ -129,19 +128,15 @@ async def _list_candidates(
     return Candidates(candidates.keys[kept], candidates.scores[kept], candidates.is_complete[kept])
 
 
-async def _rank_by_score(
-    checker: ItemChecker, candidates: Candidates
-) -> tuple[Keys, NDArray[np.int64]]:
+async def _rank_by_score(checker: ItemChecker, candidates: Candidates) -> tuple[Keys, Ranks]:
     keys, scores, is_complete = candidates
-    is_own = is_complete & np.isin(keys, await checker.load_own_keys(keys[is_complete]))
+    is_own = is_complete & np.isin(keys, await checker.load_own_keys(keys.compress(is_complete)))
     tiers = is_complete.astype(np.int64) + is_own
     # Of equal scores, the newer document comes first.
     return keys, tiers << TIER_SHIFT | scores.astype(np.int64) << SCORE_SHIFT | np.arange(len(keys))
 
 
-async def _rank_by_date(
-    checker: ItemChecker, candidates: Candidates
-) -> tuple[Keys, NDArray[np.int64]]:
+async def _rank_by_date(checker: ItemChecker, candidates: Candidates) -> tuple[Keys, Ranks]:
     times = await checker.load_update_times(candidates.keys)
     ranks = candidates.is_complete.astype(np.int64) << TIER_SHIFT | times
     return candidates.keys[times > 0], ranks[times > 0]

@@ -17,9 +17,7 @@ from sheaf.services.search.plan import TermRange
 
 # The layout that ENCODE_POSTINGS_SQL produces.
 POSTING_DTYPE = np.dtype([("key", ">i4"), ("weight", ">i2"), ("neighbors", ">i4")])
-ENCODE_POSTINGS_SQL = (
-    "string_agg(int4send(key) || int2send(weight) || int4send(neighbors), '' ORDER BY key)"
-)
+ENCODE_POSTINGS_SQL = "string_agg(int4send(key) || int2send(weight) || int4send(neighbors), '')"
 
 # One statement reads both tables, so it sees a posting that is being packed exactly once.
 LOAD_STATEMENT = text(f"""

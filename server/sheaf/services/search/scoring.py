@@ -7,7 +7,10 @@ import numpy as np
 from numpy.typing import NDArray
 
 from sheaf.services.search.plan import Branch, QueryPlan
-from sheaf.services.search.posting_lists import Keys, PostingLists
+from sheaf.services.search.posting_lists import Keys, PostingLists, Postings
+
+# Keys this close together are numbered by subtraction, which is faster than sorting them.
+MAX_DENSE_RANGE_FACTOR = 10
 
 
 class Candidates(NamedTuple):
@@ -22,34 +25,38 @@ def score_items(
     plan: QueryPlan, lists: PostingLists, skipped_keys: Sequence[int] = ()
 ) -> Candidates:
     """Returns the items with a required term and no excluded one, apart from `skipped_keys`."""
-    columns = zip(*(_read_branch(branch, lists) for branch in plan.branches), strict=True)
-    keys, exact_scores, approximate_scores, bits = map(np.concatenate, columns)
-    # The stable sort merges the lists, which are already ordered by key.
-    order = keys.argsort(kind="stable")
-    keys = keys[order]
-    starts = np.flatnonzero(np.diff(keys, prepend=0))
-    keys = keys[starts]
-    scores = np.add.reduceat(exact_scores[order], starts, dtype=np.int32)
-    scores += np.maximum.reduceat(approximate_scores[order], starts)
-    masks = np.bitwise_or.reduceat(bits[order], starts)
+    branch_postings = [_filter_postings(branch, lists) for branch in plan.branches]
+    keys, indexes = _index_keys(np.concatenate([postings["key"] for postings in branch_postings]))
+    scores, approximate_scores, masks = np.zeros((3, len(keys)), np.int32)
+    for branch, postings in zip(plan.branches, branch_postings, strict=True):
+        branch_indexes, indexes = indexes[: len(postings)], indexes[len(postings) :]
+        branch_scores = postings["weight"].astype(np.int32) * branch.factor
+        if branch.is_approximate:
+            np.maximum.at(approximate_scores, branch_indexes, branch_scores)
+        else:
+            np.add.at(scores, branch_indexes, branch_scores)
+        masks[branch_indexes] |= branch.requirement_bit
+    scores += approximate_scores
 
     is_kept = (masks != 0) & (masks & plan.phrase_mask == plan.phrase_mask)
     if skipped_keys:
         is_kept &= ~np.isin(keys, skipped_keys)
     for terms in plan.excluded_ranges:
         is_kept &= ~np.isin(keys, lists[terms].keys)
-    return Candidates(keys[is_kept], scores[is_kept], masks[is_kept] == plan.complete_mask)
+    kept = np.flatnonzero(is_kept)
+    return Candidates(keys[kept], scores[kept], masks[kept] == plan.complete_mask)
 
 
-def _read_branch(branch: Branch, lists: PostingLists) -> tuple[NDArray[np.int32], ...]:
-    """Returns the key, exact score, approximate score and requirement bit of each posting."""
+def _filter_postings(branch: Branch, lists: PostingLists) -> Postings:
     postings = lists[branch.terms].postings
-    if branch.neighbors:
-        postings = postings.compress(postings["neighbors"] & branch.neighbors == branch.neighbors)
-    scores = postings["weight"].astype(np.int32) * branch.factor
-    zeros = np.zeros_like(scores)
-    return (
-        postings["key"].astype(np.int32),
-        *((zeros, scores) if branch.is_approximate else (scores, zeros)),
-        np.full_like(scores, branch.requirement_bit),
-    )
+    if not branch.neighbors:
+        return postings
+    return postings.compress(postings["neighbors"] & branch.neighbors == branch.neighbors)
+
+
+def _index_keys(keys: Keys) -> tuple[Keys, NDArray[np.intp]]:
+    """Returns ascending keys that include all of `keys`, and the index of each of those in them."""
+    if len(keys) == 0 or np.ptp(keys) > len(keys) * MAX_DENSE_RANGE_FACTOR:
+        return np.unique(keys, return_inverse=True)
+    first_key = keys.min()
+    return np.arange(first_key, keys.max() + 1, dtype=np.int32), (keys - first_key).astype(np.intp)

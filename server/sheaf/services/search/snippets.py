@@ -7,7 +7,7 @@ from sqlalchemy import Row, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.query_parser import ParsedQuery
-from sheaf.services.search.item_checks import get_phrase_pattern
+from sheaf.services.search.item_checks import get_phrase_text
 
 PassageRow = Row[*tuple[Any, ...]]
 
@@ -19,8 +19,8 @@ MAX_NEEDLES = 40
 # Of equally good passages the first wins, so the text comes before the comments.
 BEST_PASSAGE_STATEMENT = text("""
     SELECT
-        hit.key, passage.*, member.id AS author_id, member.display_name AS author_name,
-        member.kind AS author_kind,
+        hit.key, passage.*, author.id AS author_id, author.display_name AS author_name,
+        author.kind AS author_kind,
         (
             SELECT text FROM document_passage
             WHERE :has_phrases AND key = hit.key AND position = passage.position + 1
@@ -33,27 +33,30 @@ BEST_PASSAGE_STATEMENT = text("""
         ORDER BY (
             SELECT coalesce(sum(weight), 0)
             FROM unnest(
-                CAST(:patterns AS text[]), CAST(:weights AS integer[]), CAST(:fields AS text[])
-            ) AS needle(pattern, weight, field)
-            WHERE CASE field
+                CAST(:texts AS text[]), CAST(:weights AS integer[]), CAST(:fields AS text[])
+            ) AS needle(text, weight, field)
+            WHERE strpos(CASE field
                 WHEN 'terms' THEN terms
                 WHEN 'words' THEN words || ' '
                 ELSE words || (
                     SELECT words FROM document_passage
                     WHERE key = hit.key AND position = candidate.position + 1
                 ) || ' '
-            END LIKE pattern
+            END, needle.text) > 0
         ) DESC, position
         LIMIT 1
     ) AS passage ON true
-    LEFT JOIN member ON member.id = (SELECT author_id FROM comment WHERE id = passage.comment_id)
+    LEFT JOIN LATERAL (
+        SELECT member.id, display_name, kind FROM comment JOIN member ON member.id = author_id
+        WHERE passage.comment_id IS NOT NULL AND comment.id = passage.comment_id LIMIT 1
+    ) AS author ON true
 """)
 
 
 class Needle(NamedTuple):
-    """A LIKE pattern that adds `weight` to a passage. A phrase can end in the next passage."""
+    """A text that adds `weight` to a passage with it. A phrase can end in the next passage."""
 
-    pattern: str
+    text: str
     weight: int
     field: Literal["terms", "words", "words_with_next"]
 
@@ -64,7 +67,7 @@ async def load_best_passages(
     needles = _list_needles(query)[:MAX_NEEDLES]
     parameters = {
         "keys": list(document_keys),
-        "patterns": [needle.pattern for needle in needles],
+        "texts": [needle.text for needle in needles],
         "weights": [needle.weight for needle in needles],
         "fields": [needle.field for needle in needles],
         "has_phrases": bool(query.phrases),
@@ -74,17 +77,17 @@ async def load_best_passages(
 
 def _list_needles(query: ParsedQuery) -> list[Needle]:
     needles = []
-    for pattern in map(get_phrase_pattern, query.phrases):
-        needles.append(Needle(pattern, PHRASE_WEIGHT, "words"))
-        needles.append(Needle(pattern, PHRASE_WEIGHT // 2, "words_with_next"))
+    for phrase_text in map(get_phrase_text, query.phrases):
+        needles.append(Needle(phrase_text, PHRASE_WEIGHT, "words"))
+        needles.append(Needle(phrase_text, PHRASE_WEIGHT // 2, "words_with_next"))
     for word in query.words:
         if word.is_optional:
             continue
         terms = (word.term, *word.corrected_terms)
-        needles += [Needle(f"% {term} %", TERM_WEIGHT, "terms") for term in terms]
+        needles += [Needle(f" {term} ", TERM_WEIGHT, "terms") for term in terms]
         if word.is_text_prefix:
-            needles.append(Needle(f"% {word.word}%", PREFIX_WEIGHT, "words"))
+            needles.append(Needle(f" {word.word}", PREFIX_WEIGHT, "words"))
             needles += [
-                Needle(f"% {stem} %", PREFIX_WEIGHT, "terms") for stem in word.completion_stems
+                Needle(f" {stem} ", PREFIX_WEIGHT, "terms") for stem in word.completion_stems
             ]
     return needles
