@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
@@ -101,3 +101,11 @@ async def test_date_sort_puts_the_newest_first(runtime, owner, search_titles):
     older = await owner.create_document("Budget", "<p>budget</p>")
     await update_document(runtime, older, updated_at=get_current_time() - timedelta(days=1))
     assert await search_titles("budget", sort="date") == ["Notes", "Budget"]
+
+
+async def test_date_sort_orders_dates_of_any_century(runtime, owner, search_titles):
+    years = [9000, 2000, 1970, 1601]
+    for year in years:
+        document = await owner.create_document(str(year), "<p>budget</p>")
+        await update_document(runtime, document, updated_at=datetime(year, 1, 1, tzinfo=UTC))
+    assert await search_titles("budget", sort="date") == list(map(str, years))

@@ -99,18 +99,15 @@ class ItemChecker:
         statement = item_statements.select_own_keys(reads_all_documents=reads_all_documents)
         return np.array(await self._fetch_value(statement, **parameters), np.int32)
 
-    async def load_update_times(self, keys: Keys) -> NDArray[np.int64]:
-        """Returns the microseconds for each of the sorted `keys`, or 0 where it is no hit."""
+    async def load_update_times(self, keys: Keys) -> NDArray[np.void]:
+        """Returns an `UPDATE_TIME_DTYPE` record for at least each of `keys` that is a hit."""
         reads_all_documents, parameters = _split_keys(keys)
         statement = item_statements.select_update_times(
             self._filter_names, reads_all_documents=reads_all_documents
         )
-        rows = await self._session.execute(statement, self._parameters | parameters)
-        found_keys, found_times = (np.array(column or [], np.int64) for column in rows.one())
-        is_candidate = np.isin(found_keys, keys)
-        times = np.zeros(len(keys), np.int64)
-        times[keys.searchsorted(found_keys[is_candidate])] = found_times[is_candidate]
-        return times
+        buffer = await self._fetch_value(statement, **parameters)
+        records = np.frombuffer(buffer or b"", item_statements.UPDATE_TIME_DTYPE)
+        return records.compress(np.isin(records["key"], keys))
 
     async def _fetch_value(self, statement: Any, **parameters: Any) -> Any:
         return await self._session.scalar(statement, self._parameters | parameters)

@@ -6,10 +6,9 @@ Each is built once, for `BOUND_MEMBER`. Only `select_hit_keys` decides what a me
 from functools import cache, lru_cache
 from typing import Any
 
+import numpy as np
 from sqlalchemy import (
-    BigInteger,
     Boolean,
-    ColumnElement,
     CompoundSelect,
     Integer,
     Select,
@@ -18,7 +17,6 @@ from sqlalchemy import (
     and_,
     any_,
     bindparam,
-    cast,
     func,
     literal,
     or_,
@@ -49,6 +47,8 @@ from sheaf.services.search.follows import (
 
 AnySelect = Select[*tuple[Any, ...]] | CompoundSelect[*tuple[Any, ...]]
 
+# PostgreSQL sends a time as microseconds since the year 2000.
+UPDATE_TIME_DTYPE = np.dtype([("key", ">i4"), ("time", ">i8")])
 AUTHOR_FILTERS = frozenset({"mine", "author_id"})
 # With one of these, `select_scope_keys` reads only the documents that pass it.
 INDEXED_FILTERS = AUTHOR_FILTERS | {"ancestor_id"}
@@ -154,19 +154,16 @@ def select_own_keys(*, reads_all_documents: bool) -> Select[Any]:
 
 @lru_cache(STATEMENT_CACHE_SIZE)
 def select_update_times(filter_names: frozenset[str], *, reads_all_documents: bool) -> AnySelect:
-    """The keys and update times of `folder_keys`, and of `document_keys` or the whole scope."""
-    document_time = _to_microseconds(Document.updated_at)
-    documents: AnySelect = select(Document.search_key, document_time).where(
+    """`UPDATE_TIME_DTYPE` records for `folder_keys`, and for `document_keys` or the whole scope."""
+    documents: AnySelect = select(Document.search_key, Document.updated_at).where(
         Document.search_key == any_(_document_keys)
     )
     if reads_all_documents:
-        documents = _select_scope(filter_names, document_time)
-    folders = select(Folder.search_key, _to_microseconds(Folder.updated_at)).where(
+        documents = _select_scope(filter_names, Document.updated_at)
+    folders = select(Folder.search_key, Folder.updated_at).where(
         Folder.search_key == any_(_folder_keys)
     )
-    key, time = union_all(documents, folders).subquery().c
-    return select(func.array_agg(key), func.array_agg(time))
-
-
-def _to_microseconds(timestamp: Any) -> ColumnElement[int]:
-    return cast(func.date_part("epoch", timestamp) * 1_000_000, BigInteger).label("time")
+    key, updated_at = union_all(documents, folders).subquery().c
+    record = func.int4send(key).op("||")(func.timestamptz_send(updated_at))
+    # As an array, each of up to all the company's values would become a Python object.
+    return select(func.string_agg(record, b""))

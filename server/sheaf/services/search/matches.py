@@ -34,6 +34,7 @@ PARTIAL_TIER, COMPLETE_TIER, OWN_TIER = range(3)
 # A rank is its tier, then 56 bits for the update time or for the score and the position.
 TIER_SHIFT = 56
 SCORE_SHIFT = 28
+MAX_RANK_VALUE = 2**TIER_SHIFT - 1
 
 
 class Match(NamedTuple):
@@ -137,6 +138,10 @@ async def _rank_by_score(checker: ItemChecker, candidates: Candidates) -> tuple[
 
 
 async def _rank_by_date(checker: ItemChecker, candidates: Candidates) -> tuple[Keys, Ranks]:
-    times = await checker.load_update_times(candidates.keys)
-    ranks = candidates.is_complete.astype(np.int64) << TIER_SHIFT | times
-    return candidates.keys[times > 0], ranks[times > 0]
+    records = await checker.load_update_times(candidates.keys)
+    records = records.take(records["key"].argsort())
+    keys = records["key"].astype(np.int32)
+    tiers = candidates.is_complete[candidates.keys.searchsorted(keys)].astype(np.int64)
+    # An imported file can have any date. These bounds are over 1,000 years either side of 2000.
+    times = np.clip(records["time"] + MAX_RANK_VALUE // 2, 0, MAX_RANK_VALUE)
+    return keys, tiers << TIER_SHIFT | times
