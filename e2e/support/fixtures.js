@@ -5,7 +5,7 @@ import { getApiUrl } from './server';
 
 export { expect };
 
-export const PHONE = {
+const PHONE = {
   viewport: { width: 393, height: 852 },
   hasTouch: true,
   locale: 'en-GB',

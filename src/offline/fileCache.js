@@ -6,7 +6,7 @@ import { getOriginalFilePath, getPageImagePath } from '../api/previews';
 import { useConnection } from '../stores/connection';
 import { useResources } from '../stores/resources';
 
-export const PAGE_WIDTH = 1400;
+const PAGE_WIDTH = 1400;
 export const ZOOMED_PAGE_WIDTH = 2400;
 
 // By local path, so that the viewer and a background save share one download.

@@ -23,7 +23,7 @@ function updateUpload(id, changes) {
 }
 
 /** The file name without its extension, which the file's badge shows. */
-export function getTitleFromFileName(name) {
+function getTitleFromFileName(name) {
   const title = name.replace(/\.\w{1,8}$/, '').trim() || name;
   return [...title].slice(0, MAX_TITLE_LENGTH).join('');
 }

@@ -93,7 +93,7 @@ export async function searchCache(membership, search, limit = PAGE_SIZE) {
   };
 }
 
-export async function countCachedItems(scope) {
+async function countCachedItems(scope) {
   const [{ count }] = await adapters.database.selectRows(
     'SELECT count(*) AS count FROM cached_item WHERE scope = ?',
     [scope],
