@@ -52,11 +52,12 @@ const replaceInTags = (tags, pattern, replacement) =>
 export function createPatch(baseHtml, html) {
   const { text, tags } = splitHtml(html);
   const baseLinks = baseHtml.match(LINK_PATTERN) ?? [];
+  const linkIndexes = new Map(baseLinks.map((link, index) => [link, index]));
   return {
     baseLength: baseHtml.length,
     parts: createTextPatch(splitHtml(baseHtml).text, text),
     tags: replaceInTags(tags, LINK_PATTERN, (link) =>
-      baseLinks.includes(link) ? ` data-base-link="${baseLinks.indexOf(link)}"` : link,
+      linkIndexes.has(link) ? ` data-base-link="${linkIndexes.get(link)}"` : link,
     ),
   };
 }

@@ -54,6 +54,17 @@ it('holds no base text of a paragraph that is too long to align', () => {
   expect(JSON.stringify(patch)).not.toContain('secret');
 });
 
+describe('the patch of more moved paragraphs than can be aligned', () => {
+  const paragraphs = Array.from({ length: 8000 }, (value, index) => `<p>secret${index} fee</p>`);
+  const baseHtml = paragraphs.join('');
+  const html = paragraphs.reverse().join('').replace('fee', 'price');
+  const patch = createPatch(baseHtml, html);
+
+  it('rebuilds the edited HTML', () => expect(applyPatch(baseHtml, patch)).toBe(html));
+
+  it('holds only the typed text', () => expect(renderTypedHtml(patch)).toBe('<p>… price</p>'));
+});
+
 it('rebuilds every splice of a document', () => {
   const tokens = BASE_HTML.match(/<[^>]*>|&\w+;|[^]/g);
   for (let start = 0; start < tokens.length; start += 3) {

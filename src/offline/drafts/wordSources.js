@@ -8,8 +8,10 @@ const WORD_PATTERN =
 const COMMON_WORD_PATTERN = /^(?:\p{Ll}{1,3}|[,.])$/u;
 // A run of this many words that the base has anywhere was moved or copied, not typed.
 const PASSAGE_WORD_COUNT = 5;
-// Alignment takes quadratic time in the number of differences.
-const MAX_ALIGNED_WORD_COUNT = 4000;
+// Alignment takes quadratic time in the number of differences. This limit is for the whole text.
+const MAX_COMPARISON_COUNT = 20_000_000;
+
+class ComparisonLimitError extends Error {}
 
 /** @typedef {{ text: string, offset: number, sourceOffset?: number }} Word */
 
@@ -40,15 +42,15 @@ function listSharedIndexes(items, otherItems) {
   return [...items.keys()].filter((index) => otherTexts.has(items[index].text));
 }
 
-/** Returns the `[baseIndex, index]` pairs of a longest common subsequence, by `text`. */
-function alignItems(baseItems, items) {
+/** Returns the `[baseIndex, index]` pairs of a longest common subsequence. */
+function alignItems(baseItems, items, areEqual) {
   const baseIndexes = listSharedIndexes(baseItems, items);
   const indexes = listSharedIndexes(items, baseItems);
   const pairs = [];
   diffSequences(
     baseIndexes.length,
     indexes.length,
-    (first, second) => baseItems[baseIndexes[first]].text === items[indexes[second]].text,
+    (first, second) => areEqual(baseItems[baseIndexes[first]], items[indexes[second]]),
     (count, first, second) => {
       for (let step = 0; step < count; step++) {
         pairs.push([baseIndexes[first + step], indexes[second + step]]);
@@ -58,16 +60,18 @@ function alignItems(baseItems, items) {
   return pairs;
 }
 
-/** Matches the words of lines that replaced other lines. Very long ones match in any order. */
-function matchReplacedWords(baseWords, words) {
-  if (baseWords.length + words.length > MAX_ALIGNED_WORD_COUNT) {
-    const offsets = new Map(baseWords.map((word) => [word.text, word.offset]));
-    for (const word of words) word.sourceOffset ??= offsets.get(word.text);
-    return;
-  }
-  for (const [baseIndex, index] of alignItems(baseWords, words)) {
-    words[index].sourceOffset ??= baseWords[baseIndex].offset;
-  }
+/** Returns a function that compares by `text`, and throws after `MAX_COMPARISON_COUNT` calls. */
+function createComparator() {
+  let comparisonCount = 0;
+  return (first, second) => {
+    if (++comparisonCount > MAX_COMPARISON_COUNT) throw new ComparisonLimitError();
+    return first.text === second.text;
+  };
+}
+
+function matchInAnyOrder(baseWords, words) {
+  const offsets = new Map(baseWords.map((word) => [word.text, word.offset]));
+  for (const word of words) word.sourceOffset ??= offsets.get(word.text);
 }
 
 function matchEqualLines(baseLines, lines) {
@@ -77,12 +81,17 @@ function matchEqualLines(baseLines, lines) {
   }
 }
 
+/** Matches the words of lines that replaced other lines. */
 function matchEditedLines(baseLines, lines) {
+  const areEqual = createComparator();
   const endPair = [baseLines.length, lines.length];
   let [baseStart, start] = [0, 0];
-  for (const [baseEnd, end] of [...alignItems(baseLines, lines), endPair]) {
+  for (const [baseEnd, end] of [...alignItems(baseLines, lines, areEqual), endPair]) {
     const words = listWords(lines.slice(start, end)).filter(isTyped);
-    matchReplacedWords(listWords(baseLines.slice(baseStart, baseEnd)), words);
+    const baseWords = listWords(baseLines.slice(baseStart, baseEnd));
+    for (const [baseIndex, index] of alignItems(baseWords, words, areEqual)) {
+      words[index].sourceOffset = baseWords[baseIndex].offset;
+    }
     [baseStart, start] = [baseEnd + 1, end + 1];
   }
 }
@@ -103,14 +112,17 @@ function unmatchCommonWords({ words }) {
 function matchMovedPassages(baseWords, words) {
   const getPassage = (list, start) => list.slice(start, start + PASSAGE_WORD_COUNT);
   const passagesByText = new Map();
+  const firstWords = new Set();
   for (let start = 0; start + PASSAGE_WORD_COUNT <= words.length; start++) {
     const passage = getPassage(words, start);
     if (!passage.some(isTyped)) continue;
     const text = joinWords(passage);
     if (!passagesByText.has(text)) passagesByText.set(text, []);
     passagesByText.get(text).push(passage);
+    firstWords.add(passage[0].text);
   }
   for (let start = 0; start < baseWords.length && passagesByText.size > 0; start++) {
+    if (!firstWords.has(baseWords[start].text)) continue;
     const basePassage = getPassage(baseWords, start);
     const text = joinWords(basePassage);
     passagesByText.get(text)?.forEach((passage) => assignSources(basePassage, passage));
@@ -126,7 +138,12 @@ export function findWordSources(baseText, text) {
   const baseLines = splitLines(baseText);
   const lines = splitLines(text);
   matchEqualLines(baseLines, lines);
-  matchEditedLines(baseLines, lines);
+  try {
+    matchEditedLines(baseLines, lines);
+  } catch (error) {
+    if (!(error instanceof ComparisonLimitError)) throw error;
+    matchInAnyOrder(listWords(baseLines), listWords(lines));
+  }
   lines.forEach(unmatchCommonWords);
   matchMovedPassages(listWords(baseLines), listWords(lines));
   return listWords(lines);
