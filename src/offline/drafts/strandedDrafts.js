@@ -52,21 +52,33 @@ export async function listDraftedItemIds(scope) {
 }
 
 /** Writes both forms of a draft in one transaction, so that a crash loses neither. */
-async function writeDraft(scope, name, { draft, redactedDrafts }) {
-  await writeLocalValues(scope, {
+const writeDraft = (scope, name, { draft, redactedDrafts }) =>
+  writeLocalValues(scope, {
     [DRAFT_PREFIX + name]: draft,
     [STRANDED_PREFIX + name]: redactedDrafts,
   });
+
+function publishDraft(scope, name, draft) {
   replaceOpenDrafts(scope, DRAFT_PREFIX + name, draft);
   incrementRevision();
 }
 
+async function readLatestDraft(scope, name) {
+  await flushOpenDrafts(scope);
+  return readLocalValue(scope, DRAFT_PREFIX + name);
+}
+
 async function strandDraft(scope, { name, kind }) {
-  const draft = await readLocalValue(scope, DRAFT_PREFIX + name);
-  if (!draft) return;
   const earlierDrafts = (await readLocalValue(scope, STRANDED_PREFIX + name)) ?? [];
-  const redactedDrafts = [...earlierDrafts, kind.redactDraft(draft)];
-  await writeDraft(scope, name, { draft: null, redactedDrafts });
+  let draft = await readLatestDraft(scope, name);
+  if (!draft) return;
+  // Keystrokes that were made while a long document was being redacted arrive during the write.
+  while (draft) {
+    const redactedDrafts = [...earlierDrafts, kind.redactDraft(draft)];
+    await writeDraft(scope, name, { draft: null, redactedDrafts });
+    draft = await readLatestDraft(scope, name);
+  }
+  publishDraft(scope, name, null);
 }
 
 /** Removes the document's text from each draft for one of `revokedIds` (a Set). */
@@ -85,10 +97,10 @@ async function restoreDraft(scope, { name, kind, itemId }) {
   );
   // A sign-out during the requests erases the draft, which must not be written again.
   if (!(await readLocalValue(scope, STRANDED_PREFIX + name))) return;
-  await flushOpenDrafts(scope);
-  const newerDraft = await readLocalValue(scope, DRAFT_PREFIX + name);
+  const newerDraft = await readLatestDraft(scope, name);
   const draft = [...restoredDrafts, newerDraft].filter(Boolean).reduce(kind.mergeDrafts);
   await writeDraft(scope, name, { draft, redactedDrafts: null });
+  publishDraft(scope, name, draft);
 }
 
 /** Restores each stranded draft for one of `openIds` (a Set). One that fails stays stranded. */

@@ -9,6 +9,7 @@ import {
   useCommentQueue,
 } from '../commentQueue';
 import { eraseLocalValues, hasUnsentWork, readLocalValue, writeLocalValue } from '../localValues';
+import { registerOpenDraft } from './openDrafts';
 import { discardStrandedDraft, listStrandedDrafts } from './strandedDrafts';
 
 const BASE_HTML = '<h2>Valuation</h2><p>Zeppelin costs nine million</p><p>Sign &amp; seal</p>';
@@ -46,6 +47,28 @@ describe('the draft of a document', () => {
     await restoreAccess();
     expect(await readLocalValue(SCOPE, KEY)).toEqual(DRAFT);
     expect(await listStrandedHtml()).toEqual([]);
+  });
+
+  it('includes text that is typed while it is being stranded', async () => {
+    const laterDraft = { ...DRAFT, working: createEdit('c', '<p>Typed last</p>') };
+    let isPending = true;
+    async function flushDraft() {
+      if (!isPending || (await readLocalValue(SCOPE, KEY))) return;
+      isPending = false;
+      await writeLocalValue(SCOPE, KEY, laterDraft);
+    }
+    const unregisterDraft = registerOpenDraft({
+      scope: SCOPE,
+      key: KEY,
+      flushDraft,
+      replaceDraft: () => (isPending = false),
+    });
+
+    await revokeAccess('Merger');
+    unregisterDraft();
+    await restoreAccess();
+
+    expect(await readLocalValue(SCOPE, KEY)).toEqual(laterDraft);
   });
 
   it('comes back when it only deletes text', async () => {
