@@ -5,6 +5,7 @@ import { ApiError } from '../api/errors';
 import { getOriginalFilePath, getPageImagePath } from '../api/previews';
 import { useConnection } from '../stores/connection';
 import { useResources } from '../stores/resources';
+import { useSession } from '../stores/session';
 
 const PAGE_WIDTH = 1400;
 export const ZOOMED_PAGE_WIDTH = 2400;
@@ -60,8 +61,9 @@ export async function deleteCachedFiles(scope, ref) {
 }
 
 async function recordNewFile(scope, entry, file) {
-  // After a sign-out, the file would otherwise outlive the erased cache.
-  if (getScope() === null) {
+  // After a sign-out or a removal from the company, the file would outlive the erased cache.
+  const memberships = useSession.getState().account?.memberships ?? [];
+  if (getScope() === null || !memberships.some(({ memberId }) => memberId === scope)) {
     await deleteCachedFiles(scope, entry.ref);
     throw new ApiError('cancelled', 'Cancelled');
   }

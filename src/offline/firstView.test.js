@@ -1,5 +1,6 @@
 import { adapters } from '../adapters/registry';
 import { resetResources } from '../stores/resources';
+import { useSession } from '../stores/session';
 import { findRequests, mockRequest } from '../test/mockServer';
 import { cacheDocument, SCOPE, storeResponse } from '../test/offlineFixtures';
 import { getPageEntry, findCachedFile, loadCachedFile } from './fileCache';
@@ -27,6 +28,16 @@ it('downloads the page when the first view fails', async () => {
 it('keeps no page that arrives after a sign-out', async () => {
   mockRequest(GET_FIRST_VIEW, () => {
     resetResources(null);
+    return FIRST_VIEW;
+  });
+  await expect(loadFirstView(SCOPE, 'Manual', {})).rejects.toMatchObject({ code: 'cancelled' });
+  expect(await findCachedFile(FIRST_PAGE, SCOPE)).toBeNull();
+});
+
+it('keeps no page that arrives after a removal from one of two companies', async () => {
+  mockRequest(GET_FIRST_VIEW, () => {
+    useSession.setState({ account: { memberships: [{ memberId: 'other' }] } });
+    resetResources('other');
     return FIRST_VIEW;
   });
   await expect(loadFirstView(SCOPE, 'Manual', {})).rejects.toMatchObject({ code: 'cancelled' });
