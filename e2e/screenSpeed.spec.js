@@ -1,4 +1,5 @@
 import { findReader } from './support/documents';
+import { uploadProcessedDocument } from './support/files';
 import { expect, findButton, findText, test } from './support/fixtures';
 import {
   createScreenData,
@@ -6,12 +7,14 @@ import {
   MAIN_SCREENS,
   openStartScreen,
 } from './support/mainScreens';
-import { buildPdf, findPageImage } from './support/search';
+import { buildPdf, findHit, findPageImage, getSearchField } from './support/search';
 import { getApiUrl } from './support/server';
 
 // Together under the client's 15 s timeout, so a screen that waits for its request fails.
 const BEFORE_REQUEST_TIMEOUT = { timeout: 7000 };
 const MAX_ROUND_TRIP_COUNT = 3;
+// A request can follow a read of the phone's storage, during which the page is idle.
+const LOCAL_READ_DELAY_MS = 500;
 
 /** From now on, an API request gets no answer until the test continues its route. */
 async function holdRequests(page) {
@@ -29,6 +32,7 @@ async function countRoundTrips(page, startOpening, content) {
   await startOpening();
   await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
   for (let count = 1; count <= MAX_ROUND_TRIP_COUNT; count++) {
+    await page.waitForTimeout(LOCAL_READ_DELAY_MS);
     await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
     await Promise.all(heldRoutes.splice(0).map((route) => route.continue()));
     const isVisible = await content.waitFor(BEFORE_REQUEST_TIMEOUT).then(
@@ -78,23 +82,19 @@ for (const screen of MAIN_SCREENS) {
   });
 }
 
-async function uploadProcessedFile(owner, name, content) {
-  const document = await owner.uploadDocument(name, content);
-  const getStatus = async () => (await owner.get(`/documents/${document.id}`)).processingStatus;
-  await expect.poll(getStatus).toBe('done');
-  return document;
-}
+const createPdf = (owner) =>
+  uploadProcessedDocument(owner, 'Terms.pdf', buildPdf('A', 'B', 'C', 'D'));
 
-const createPdf = (owner) => uploadProcessedFile(owner, 'Terms.pdf', buildPdf('A', 'B', 'C', 'D'));
-
-for (const [name, createFile, findContent] of [
+const FILES = [
   ['Terms.pdf', createPdf, (page) => findPageImage(page, 1)],
   [
     'Notes.txt',
-    (owner) => uploadProcessedFile(owner, 'Notes.txt', 'Dock four is closed'),
+    (owner) => uploadProcessedDocument(owner, 'Notes.txt', 'Dock four is closed'),
     (page) => findReader(page).getByText('Dock four is closed'),
   ],
-]) {
+];
+
+for (const [name, createFile, findContent] of FILES) {
   test(`the content of ${name} appears after one round trip`, async ({ owner, openApp }) => {
     await createFile(owner);
     const page = await openApp(owner, '/folders');
@@ -105,6 +105,65 @@ for (const [name, createFile, findContent] of [
     expect(await countRoundTrips(page, clickRow, findContent(page))).toBe(1);
   });
 }
+
+const RICH_TEXT = [
+  'rich text',
+  (owner) => owner.createDocument('Terms', '<p>Net 30</p>'),
+  (page) => findReader(page).getByText('Net 30'),
+];
+
+for (const [name, createDocument, findContent] of [RICH_TEXT, ...FILES]) {
+  test(`the fixed address of ${name} takes one round trip`, async ({ owner, openApp }) => {
+    const { slug } = await createDocument(owner);
+
+    expect(await countRoundTripsToHref({ owner, openApp }, `/d/${slug}`, findContent)).toBe(1);
+  });
+}
+
+// Longer than the text of a first view without a query.
+const LONG_TEXT = `${'Filler line\n'.repeat(2000)}Demurrage`;
+
+for (const [name, createDocument] of [
+  ['rich text', (owner) => owner.createDocument('Terms', '<p>Demurrage</p>')],
+  [
+    'a PDF',
+    (owner) => uploadProcessedDocument(owner, 'Terms.pdf', buildPdf('A', 'B', 'Demurrage')),
+  ],
+  ['a text file', (owner) => uploadProcessedDocument(owner, 'Terms.txt', LONG_TEXT)],
+]) {
+  test(`a search hit in ${name} shows its match after one round trip`, async ({
+    owner,
+    openApp,
+  }) => {
+    const { title } = await createDocument(owner);
+    const page = await openApp(owner, '/search');
+    await getSearchField(page).fill('demurrage');
+    await expect(findHit(page, title)).toBeVisible();
+
+    const clickHit = () => findHit(page, title).click();
+
+    expect(await countRoundTrips(page, clickHit, findText(page, 'Match 1 of 1'))).toBe(1);
+  });
+}
+
+// The browser's player sends no headers, so only its request can be observed here, not its playback.
+test('a listed video requests its stream before any response', async ({ owner, openApp }) => {
+  const { id, file } = await uploadProcessedDocument(owner, 'Tour.mp4', Buffer.from([0, 1]));
+  const page = await openApp(owner, 'about:blank');
+  await Promise.all([page.waitForResponse(`**/documents/${id}`), page.goto('/folders')]);
+  const heldRoutes = await holdRequests(page);
+  const listStreamUrls = () =>
+    heldRoutes
+      .map((route) => route.request())
+      .filter((request) => request.resourceType() === 'media')
+      .map((request) => request.url());
+
+  await findText(page, 'Tour.mp4').click();
+
+  await expect
+    .poll(listStreamUrls, BEFORE_REQUEST_TIMEOUT)
+    .toContain(`${getApiUrl()}/files/${file.ref}`);
+});
 
 test("a later page of a file's older version takes one round trip", async ({ owner, openApp }) => {
   const path = `/documents/${(await createPdf(owner)).id}`;

@@ -14,4 +14,8 @@ export const setReadMark = (id, versionNumber) =>
 
 export const getAddressResource = (slug) => ({ path: `/addresses/${encodeURIComponent(slug)}` });
 
+/** @returns {Promise<components['schemas']['AddressContent']>} */
+export const fetchAddressContent = (slug, signal) =>
+  api.get(`${getAddressResource(slug).path}/content`, { signal });
+
 export const requestAccess = (slug) => api.post(`${getAddressResource(slug).path}/access-requests`);

@@ -16,9 +16,14 @@ export const getPageImagePath = (ref, pageNumber, width) =>
 
 export const getOriginalFilePath = (ref) => `/files/${ref}`;
 
+export const getFirstViewResource = (documentId) => ({
+  path: `/documents/${documentId}/first-view`,
+  isPersisted: false,
+});
+
 /**
- * @param {{ version?: number, page?: number }} params
+ * @param {{ version?: number, page?: number, q?: string }} params
  * @returns {Promise<components['schemas']['FirstView']>}
  */
 export const fetchFirstView = (documentId, params, signal) =>
-  api.get(`/documents/${documentId}/first-view`, { params, signal });
+  api.get(getFirstViewResource(documentId).path, { params, signal });

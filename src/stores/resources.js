@@ -73,6 +73,11 @@ export function updateResourceData(resource, update) {
   if (data !== undefined) storeData(resource, update(data), { requestId: null });
 }
 
+/** Caches a response that was obtained before any screen asked for it, unless `scope` has ended. */
+export function seedResource(scope, resource, data) {
+  if (scope === useResources.getState().scope) storeData(resource, data);
+}
+
 async function restoreResource(resource) {
   const key = getResourceKey(resource);
   const { scope } = useResources.getState();

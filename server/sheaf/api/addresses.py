@@ -2,9 +2,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path
 
-from sheaf.api.dependencies import CurrentIdentity, Session
-from sheaf.schemas.addresses import AddressTarget
-from sheaf.services import addresses
+from sheaf.api.dependencies import CurrentIdentity, CurrentMember, RuntimeDependency, Session
+from sheaf.schemas.addresses import AddressContent, AddressTarget
+from sheaf.services import addresses, document_details, first_view
 
 router = APIRouter(prefix="/addresses/{slug}", tags=["addresses"])
 
@@ -15,6 +15,24 @@ Slug = Annotated[str, Path(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
 async def resolve_address(slug: Slug, session: Session, identity: CurrentIdentity) -> AddressTarget:
     """Find the document in any of the user's companies."""
     return await addresses.resolve_address(session, identity, slug)
+
+
+@router.get("/content")
+async def get_address_content(
+    slug: Slug,
+    runtime: RuntimeDependency,
+    session: Session,
+    identity: CurrentIdentity,
+    member: CurrentMember,
+) -> AddressContent:
+    """What the document's screen shows first. A document of another company is refused."""
+    document_id = (await addresses.resolve_address(session, identity, slug)).document_id
+    return AddressContent(
+        document=await document_details.get_document(
+            session, runtime.settings, member, document_id
+        ),
+        first_view=await first_view.get_first_view(session, runtime.storage, member, document_id),
+    )
 
 
 @router.post("/access-requests", status_code=204)

@@ -1,8 +1,10 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from sheaf.api.dependencies import CurrentMember, RuntimeDependency, Session
+from sheaf.content.query_parser import MAX_QUERY_LENGTH
 from sheaf.schemas.common import PositiveInteger
 from sheaf.schemas.documents import DocumentCreate, DocumentDetail, DocumentUpdate, ReadMarkUpdate
 from sheaf.schemas.previews import FirstView
@@ -34,6 +36,7 @@ async def get_first_view(
     member: CurrentMember,
     version: PositiveInteger | None = None,
     page: PositiveInteger = 1,
+    q: Annotated[str, Query(max_length=MAX_QUERY_LENGTH)] = "",
 ) -> FirstView:
     """Needs no file ref, so a client can request it in parallel with the document."""
     return await first_view.get_first_view(
@@ -43,6 +46,7 @@ async def get_first_view(
         document_id,
         version_number=version,
         first_page_number=page,
+        query=q,
     )
 
 

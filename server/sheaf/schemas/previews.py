@@ -37,15 +37,6 @@ class PageImage(Schema):
     jpeg_base64: str
 
 
-class FirstView(Schema):
-    """Enough of a version's file to fill a screen. It is empty for rich text."""
-
-    file_ref: UUID | None
-    pages: list[PageImage]
-    text_start: str | None = Field(description="The beginning of the file's text")
-    is_text_complete: bool = Field(description="Whether `textStart` is all of it")
-
-
 class Rectangle(Schema):
     """Fractions of the page's width and height, from its top left corner."""
 
@@ -74,3 +65,13 @@ class FileMatches(Schema):
     page_matches: list[PageMatch]
     text_matches: list[TextMatch]
     is_truncated: bool
+
+
+class FirstView(Schema):
+    """Enough of a version's file to fill a screen. It is empty for rich text."""
+
+    file_ref: UUID | None
+    pages: list[PageImage]
+    text_start: str | None = Field(description="The beginning of the file's text")
+    is_text_complete: bool = Field(description="Whether `textStart` is all of it")
+    matches: FileMatches | None = Field(description="The matches of `q` in a file with pages")

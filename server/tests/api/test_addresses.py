@@ -40,9 +40,22 @@ async def test_address_resolves_into_another_of_the_users_companies(owner, docum
     assert target["companyId"] == first_company_id
 
 
-async def test_hidden_and_unknown_addresses_get_the_same_answer(liam, document):
-    hidden = await liam.get(f"/addresses/{document['slug']}")
-    unknown = await liam.get("/addresses/unknownslug2")
+async def test_content_equals_the_document(owner, document):
+    content = await owner.get_json(f"/addresses/{document['slug']}/content")
+
+    assert content["document"] == await owner.get_json(f"/documents/{document['id']}")
+
+
+async def test_content_of_another_of_the_users_companies_is_refused(owner, document):
+    await owner.create_company("Second Company", "Maya Chen")
+
+    assert (await owner.get(f"/addresses/{document['slug']}/content")).status_code == 403
+
+
+@pytest.mark.parametrize("suffix", ["", "/content"])
+async def test_hidden_and_unknown_addresses_get_the_same_answer(liam, document, suffix):
+    hidden = await liam.get(f"/addresses/{document['slug']}{suffix}")
+    unknown = await liam.get(f"/addresses/unknownslug2{suffix}")
 
     assert (hidden.status_code, hidden.json()) == (403, unknown.json())
 

@@ -40,6 +40,19 @@ async def test_long_text_is_cut(owner, run_jobs):
     assert (view["textStart"], view["isTextComplete"]) == (text[:MAX_TEXT_LENGTH], False)
 
 
+async def test_query_returns_a_long_text_whole(owner, run_jobs):
+    text = "word " * MAX_TEXT_LENGTH + "end"
+    document = await owner.upload_document("a.txt", text.encode())
+    await run_jobs()
+    view = await get_first_view(owner, document, q="end")
+    assert (view["textStart"], view["isTextComplete"]) == (text, True)
+
+
+async def test_query_returns_the_matches_on_pages(owner, pdf_document):
+    view = await get_first_view(owner, pdf_document, q="three")
+    assert [match["page"] for match in view["matches"]["pageMatches"]] == [3]
+
+
 async def test_version_selects_an_older_file(owner, pdf_document):
     ref = await owner.upload_file("b.txt", b"Newer")
     await owner.post_json(f"/documents/{pdf_document['id']}/versions", baseVersion=1, fileRef=ref)
@@ -52,7 +65,13 @@ async def test_version_selects_an_older_file(owner, pdf_document):
 
 async def test_rich_text_has_an_empty_first_view(owner):
     view = await get_first_view(owner, await owner.create_document())
-    assert view == {"fileRef": None, "pages": [], "textStart": None, "isTextComplete": False}
+    assert view == {
+        "fileRef": None,
+        "pages": [],
+        "textStart": None,
+        "isTextComplete": False,
+        "matches": None,
+    }
 
 
 async def test_member_without_access_is_refused(liam, pdf_document):

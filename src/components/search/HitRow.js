@@ -3,6 +3,7 @@ import { isToday, isYesterday } from 'date-fns';
 import { formatShortMoment } from '../../formatting/dates';
 import { APPROVAL_STATUSES, formatPath, joinDetails } from '../../formatting/text';
 import { createStyles, radii } from '../../theme';
+import { useVideoPrefetch } from '../files/useVideoPrefetch';
 import { playSelectionHaptic } from '../ui/haptics';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -47,6 +48,7 @@ function listPills(hit, isOffline) {
 
 export function HitRow({ hit, isOffline, onPress, onShowMenu }) {
   const styles = useStyles();
+  useVideoPrefetch(hit);
   const pills = listPills(hit, isOffline);
   const commentAuthor = hit.match?.commentAuthor?.displayName.split(' ')[0];
   return (

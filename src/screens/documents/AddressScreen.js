@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { getAddressResource, requestAccess } from '../../api/documents';
+import { ReceivedInvites } from '../../components/account/ReceivedInvites';
 import { DetailHeader } from '../../components/layout/Headers';
 import { ResourceView } from '../../components/layout/ResourceView';
 import { Screen } from '../../components/layout/Screen';
@@ -11,9 +12,9 @@ import { TextSkeleton } from '../../components/ui/Skeleton';
 import { showError, useAction } from '../../hooks/useAction';
 import { openCompany } from '../../navigation/openCompany';
 import { goBack, routes } from '../../navigation/routes';
+import { loadAddressContent } from '../../offline/firstView';
 import { refreshAccount, useSession } from '../../stores/session';
 import { useResource } from '../../stores/useResource';
-import { ReceivedInvites } from '../../components/account/ReceivedInvites';
 
 function NoAccess({ slug, account }) {
   const isStaff = account.memberships.some(({ kind }) => kind === 'staff');
@@ -52,6 +53,21 @@ async function openInCompany(companyId, href) {
   await openCompany(findMembership(), href);
 }
 
+/** Loads the document in parallel with its address. Returns whether that request has settled. */
+function useAddressContent(memberId, slug) {
+  const [settledSlug, setSettledSlug] = useState(null);
+  useEffect(() => {
+    if (!memberId) return undefined;
+    const controller = new AbortController();
+    loadAddressContent(memberId, slug, controller.signal)
+      // After a failure, the document's screen makes its own requests.
+      .catch(() => {})
+      .then(() => controller.signal.aborted || setSettledSlug(slug));
+    return () => controller.abort();
+  }, [memberId, slug]);
+  return settledSlug === slug;
+}
+
 /** A fixed address. It opens its document, in whichever of the user's companies holds it. */
 export function AddressScreen() {
   const { slug } = useLocalSearchParams();
@@ -59,13 +75,14 @@ export function AddressScreen() {
   const currentCompanyId = membership?.companyId;
   const resource = useResource(getAddressResource(slug));
   const { documentId, companyId } = resource.data ?? {};
+  const isContentSettled = useAddressContent(membership?.memberId, slug);
 
   useEffect(() => {
-    if (!documentId) return;
+    if (!documentId || !isContentSettled) return;
     const href = routes.document(documentId);
     if (companyId === currentCompanyId) router.replace(href);
     else openInCompany(companyId, href).catch(showError);
-  }, [documentId, companyId, currentCompanyId]);
+  }, [documentId, companyId, currentCompanyId, isContentSettled]);
 
   // The session ends while this screen is still mounted.
   if (!membership) return null;

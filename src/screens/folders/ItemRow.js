@@ -1,3 +1,4 @@
+import { useVideoPrefetch } from '../../components/files/useVideoPrefetch';
 import { Checkmark } from '../../components/ui/Checkmark';
 import { playSelectionHaptic } from '../../components/ui/haptics';
 import { Icon } from '../../components/ui/Icon';
@@ -52,6 +53,7 @@ function DocumentDetails({ document }) {
 
 /** `isSelected` is undefined outside selection mode. */
 export function ItemRow({ item, isSelected, onPress, onShowMenu }) {
+  useVideoPrefetch(item);
   const isSelecting = isSelected !== undefined;
   const subtitle = (
     <>
