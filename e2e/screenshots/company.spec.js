@@ -142,3 +142,23 @@ test('a removed member', async ({ openApp, owner }) => {
   await findButton(page, 'Go back').waitFor();
   await captureScreen(page, 'member-removed');
 });
+
+test('choosing a successor while deleting an account', async ({ openApp, owner }) => {
+  const page = await openApp(owner, '/profile');
+  async function openSuccessorPicker() {
+    await findButton(page, 'Delete account').click();
+    await findButton(page, 'Choose someone').click();
+  }
+  await openSuccessorPicker();
+  await findText(page, 'Invite a colleague from Company').waitFor();
+  await captureScreen(page, 'profile-successor-empty');
+
+  await owner.addMember('Liam Okafor');
+  await owner.addMember(LONG_NAME);
+  await page.reload();
+  await openSuccessorPicker();
+  await findText(page, 'Liam Okafor').waitFor();
+  await captureScreen(page, 'profile-successor');
+  await findText(page, 'Liam Okafor').click();
+  await captureScreen(page, 'profile-successor-confirm');
+});

@@ -3,7 +3,7 @@ import {
   uploadPendingDocument,
   uploadProcessedDocument,
 } from '../support/files';
-import { expect, findText, test } from '../support/fixtures';
+import { expect, findButton, findText, test } from '../support/fixtures';
 import { captureScreen } from '../support/gallery';
 import { buildPdf, recordVideo } from '../support/shares';
 
@@ -47,4 +47,13 @@ test('a page image that fails to load', async ({ owner, openApp }) => {
   await page.goto(`/documents/${document.id}`);
   await findText(page, 'Couldn’t load page 1').waitFor();
   await captureScreen(page, 'file-page-failed');
+});
+
+test('a video that fails to load', async ({ owner, openApp, page: blankPage }) => {
+  const document = await owner.uploadDocument('Warehouse tour.webm', await recordVideo(blankPage));
+  const page = await openApp(owner, 'about:blank');
+  await page.route(`**/files/${document.file.ref}`, (route) => route.abort());
+  await page.goto(`/documents/${document.id}`);
+  await findButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'file-video-failed');
 });

@@ -119,3 +119,16 @@ test('sign-in and invites', async ({ openApp, owner }) => {
   await expect(findText(welcomePage, 'Join your team')).toBeVisible();
   await captureScreen(welcomePage, 'welcome');
 });
+
+test('access requests in Permissions', async ({ openApp, owner }) => {
+  const document = await owner.createDocument('Warehouse lease');
+  for (const name of ['Liam Okafor', 'Maximiliane Wolfeschlegelsteinhausen']) {
+    const member = await owner.addMember(name);
+    await member.post(`/addresses/${document.slug}/access-requests`);
+  }
+  const page = await openApp(owner, `/permissions/document/${document.id}`);
+  await findButton(page, 'Give access to Liam Okafor').waitFor();
+  await captureScreen(page, 'permissions-requests');
+  await findButton(page, 'Give access to Liam Okafor').click();
+  await captureScreen(page, 'permissions-request-role');
+});
