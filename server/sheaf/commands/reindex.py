@@ -14,6 +14,9 @@ from sheaf.services.search.indexing import index_folder, write_document_index
 from sheaf.services.search.packing import pack_postings
 from sheaf.settings import DatabaseSettings, load_settings
 
+# Until it is packed, a rewritten posting is read twice and counts twice towards a prefix's limit.
+DOCUMENTS_PER_PACKING = 5000
+
 
 async def rebuild_index(sessions: async_sessionmaker[AsyncSession]) -> tuple[int, int]:
     """Returns the numbers of folders and documents.
@@ -27,7 +30,9 @@ async def rebuild_index(sessions: async_sessionmaker[AsyncSession]) -> tuple[int
     for folder in tqdm(folders, desc="Folders", disable=None):
         async with sessions.begin() as session:
             await index_folder(session, folder, is_rebuild=True)
-    for document_id in tqdm(document_ids, desc="Documents", disable=None):
+    for number, document_id in enumerate(tqdm(document_ids, desc="Documents", disable=None), 1):
+        if number % DOCUMENTS_PER_PACKING == 0:
+            await pack_postings(sessions)
         async with sessions.begin() as session:
             await write_document_index(session, document_id, is_rebuild=True)
     await pack_postings(sessions)

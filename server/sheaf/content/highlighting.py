@@ -16,8 +16,8 @@ SNIPPET_LENGTH = 160
 SNIPPET_LEAD_LENGTH = 24
 ELLIPSIS = "…"
 WHITESPACE_PATTERN = re.compile(r"\s+")
-# Any whitespace but a single space.
-EXTRA_WHITESPACE_PATTERN = re.compile(r"\s(?:\s+|(?<! ))")
+# Any whitespace but a single space, which needs no replacement.
+EXTRA_WHITESPACE_PATTERN = re.compile(r"\s\s+|[^\S ]")
 
 
 class MatchRange(NamedTuple):
@@ -112,9 +112,7 @@ def _choose_window(text: str, ranges: list[MatchRange]) -> tuple[int, int]:
         limit = first.start + SNIPPET_LENGTH // 2
         return len({match.label for match in ranges if first.start <= match.start < limit})
 
-    has_several_labels = any(match.label != ranges[0].label for match in ranges)
-    anchors = [max(ranges, key=count_labels)] if has_several_labels else ranges
-    anchor = anchors[0].start if anchors else 0
+    anchor = max(ranges, key=count_labels).start if ranges else 0
     start = max(0, anchor - SNIPPET_LEAD_LENGTH)
     if start > 0 and (space := WHITESPACE_PATTERN.search(text, start - 1, anchor)):
         start = space.end()

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -32,6 +32,10 @@ class Comment(Base):
     author_id: Mapped[MemberId]
     body: Mapped[str]
     mentioned_member_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    # Their names as `body` has them, in the same order. A member can be renamed since.
+    mentioned_names: Mapped[list[str]] = mapped_column(
+        ARRAY(Text), default=list, server_default="{}"
+    )
     # The approval decision that the comment explains.
     decision: Mapped[Decision | None]
 

@@ -1,6 +1,7 @@
 """The names of the people who worked on a document, as one viewer may see them."""
 
-from collections.abc import Iterable, Mapping
+import re
+from collections.abc import Mapping
 from typing import NamedTuple
 from uuid import UUID
 
@@ -30,21 +31,23 @@ def describe_participant(
 
 
 def mask_mentions(
-    viewer: Member | Viewer, text: str, mentioned: Iterable[Member], *, in_collect: bool
+    viewer: Member | Viewer, text: str, members_by_name: Mapping[str, Member], *, in_collect: bool
 ) -> str:
-    people = {
-        member.display_name: describe_participant(viewer, member, in_collect=in_collect)
-        for member in mentioned
+    """Replaces each mentioned name with the member's name as `viewer` may see it now."""
+    replacements = {
+        name: describe_participant(viewer, member, in_collect=in_collect).display_name
+        for name, member in members_by_name.items()
     }
-    return replace_mentions(text, {name: person.display_name for name, person in people.items()})
+    return replace_mentions(text, replacements)
 
 
 def replace_mentions(text: str, replacements: Mapping[str, str]) -> str:
     """The app writes a mention into a comment as "@" and the member's display name."""
+    if not replacements:
+        return text
     # The longest name is first, since another can be the start of it.
-    for name in sorted(replacements, key=len, reverse=True):
-        text = text.replace(f"@{name}", f"@{replacements[name]}")
-    return text
+    names = "|".join(map(re.escape, sorted(replacements, key=len, reverse=True)))
+    return re.sub(f"(?<=@)(?:{names})", lambda match: replacements[match[0]], text)
 
 
 def mask_version_note(viewer: Member | Viewer, note: str, *, in_collect: bool) -> str:

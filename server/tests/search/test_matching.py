@@ -170,3 +170,17 @@ async def test_snippet_separates_a_heading_from_its_paragraph(owner, search):
     await owner.create_document("Notes", "<h2>Terms</h2><p>Pay in time.</p><p>Or sooner</p>")
     [hit] = (await search("pay"))["items"]
     assert hit["snippet"] == "Terms. Pay in time. Or sooner"
+
+
+async def test_snippet_adds_no_punctuation_to_a_comment(owner, search):
+    document = await owner.create_document("Notes")
+    await owner.post_json(f"/documents/{document['id']}/comments", body="Check the\nindemnity")
+    [hit] = (await search("indemnity"))["items"]
+    assert hit["snippet"] == "Check the indemnity"
+
+
+async def test_phrase_of_many_lone_characters_is_checked_whole(owner, search_titles):
+    characters = " ".join("一二三四五六七八九十百")
+    await owner.create_document("Expected", f"<p>{characters} 千</p>")
+    await owner.create_document("Other", f"<p>{characters} 万</p>")
+    assert await search_titles(f'"{characters} 千"') == ["Expected"]

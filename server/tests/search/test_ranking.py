@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from sheaf.clock import get_current_time
+from sheaf.services.search import plan
 from tests.support.activity import follow_item, mute_item
 from tests.support.search import update_document
 
@@ -109,3 +110,25 @@ async def test_date_sort_orders_dates_of_any_century(runtime, owner, search_titl
         document = await owner.create_document(str(year), "<p>budget</p>")
         await update_document(runtime, document, updated_at=datetime(year, 1, 1, tzinfo=UTC))
     assert await search_titles("budget", sort="date") == list(map(str, years))
+
+
+async def test_hidden_word_does_not_change_the_group_in_a_long_query(owner, liam, folder, search):
+    words = " ".join(f"w{index}" for index in range(30))
+    for title in ("First", "Second"):
+        await liam.create_document(title, f"<p>{words}</p>", folder)
+
+    async def list_groups():
+        return [hit["group"] for hit in (await search(f"{words} zx90417 ", by=liam))["items"]]
+
+    expected_groups = await list_groups()
+    await owner.create_document("Hidden", "<p>ZX90417</p>")
+    assert await list_groups() == expected_groups
+
+
+async def test_own_item_is_first_for_a_quoted_prefix_past_its_limit(
+    owner, liam, folder, search_titles, monkeypatch
+):
+    monkeypatch.setattr(plan, "MAX_PREFIX_POSTINGS", 1)
+    await liam.create_document("Own", "<p>contract</p>", folder)
+    await owner.create_document("Newer", "<p>contract</p>", folder)
+    assert await search_titles('"con', by=liam) == ["Own", "Newer"]

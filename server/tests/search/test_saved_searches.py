@@ -1,5 +1,6 @@
 import pytest
 
+from sheaf.services.search import plan
 from tests.support.activity import decide_approval, put_rule, request_approval
 
 
@@ -189,3 +190,21 @@ async def test_folder_moved_into_the_searched_folder_is_reported(
     await count_matches()
     await owner.post_json(f"/folders/{archive['id']}/move", destinationId=folder["id"])
     assert await count_matches() == (1, 1)
+
+
+async def test_earlier_match_of_a_prefix_past_its_limit_is_not_new(
+    owner, liam, folder, run_jobs, monkeypatch
+):
+    monkeypatch.setattr(plan, "MAX_PREFIX_POSTINGS", 1)
+    document = await owner.create_document("Notes", "<p>contract control</p>", folder)
+    await liam.post_json("/saved-searches", query="con")
+    await owner.save_version(document, "<p>contract control again</p>")
+    await run_jobs()
+    assert (await liam.get_json("/saved-searches"))["items"][0]["newMatchCount"] == 0
+
+
+async def test_saved_search_for_folders_matches_no_document(owner, liam, folder, run_jobs):
+    await liam.post_json("/saved-searches", query="budget", filters={"type": ["folder"]})
+    await owner.create_document("Budget", folder=folder)
+    await run_jobs()
+    assert (await liam.get_json("/saved-searches"))["items"][0]["newMatchCount"] == 0

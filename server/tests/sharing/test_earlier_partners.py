@@ -122,3 +122,16 @@ async def test_search_finds_no_mention_of_the_earlier_partner(owner, folder, nor
     await owner.patch(f"/folders/{folder['id']}", collectMode=True)
     [hit] = (await nora.get_json("/search", q="jonas check"))["items"]
     assert (hit["group"], hit["snippet"]) == ("partial", "@… please check")
+
+
+@pytest.mark.parametrize("path", ["/documents/{document}/comments", "/search?q=check"])
+async def test_route_masks_a_mention_of_a_partner_who_was_renamed(owner, folder, nora, path):
+    jonas = await owner.add_partner("Jonas Meier", folder)
+    document = await nora.create_document(folder=folder)
+    comments_path = f"/documents/{document['id']}/comments"
+    await owner.post_json(comments_path, body="@Jonas Meier check", mentionedMemberIds=[jonas.id])
+    await owner.patch(f"/folders/{folder['id']}", collectMode=True)
+    assert (await jonas.patch("/me/membership", displayName="J. M.")).is_success
+    await owner.post_json(comments_path, body="Thanks")
+    text = (await nora.get(path.format(document=document["id"]))).text
+    assert ("Meier" in text, "check" in text) == (False, True)

@@ -86,7 +86,8 @@ def _build_quote(
     if row.type == "new_version":
         quote = mask_version_note(viewer, quote, in_collect=row.in_collect)
     elif row.mentioned_member_ids:
-        mentioned = [members_by_id[member_id] for member_id in row.mentioned_member_ids]
+        mentions = zip(row.mentioned_names, row.mentioned_member_ids, strict=True)
+        mentioned = {name: members_by_id[member_id] for name, member_id in mentions}
         quote = mask_mentions(viewer, quote, mentioned, in_collect=row.in_collect)
     if row.quote and len(quote) > MAX_QUOTE_LENGTH:
         return quote[:MAX_QUOTE_LENGTH] + "…"

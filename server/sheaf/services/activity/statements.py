@@ -114,6 +114,7 @@ def add_entry_columns(
             *word_counts.c,
             quote.label("quote"),
             Comment.mentioned_member_ids,
+            Comment.mentioned_names,
             Event.actor_id,
             Event.payload,
             Event.document_id,

@@ -48,6 +48,10 @@ async def insert_comment(
         author_id=author.id,
         body=body.body,
         mentioned_member_ids=mentioned_member_ids,
+        mentioned_names=[
+            (await session.get_one(Member, member_id)).display_name
+            for member_id in mentioned_member_ids
+        ],
         suggested_text=body.suggested_text,
     )
     if body.parent_id is not None:

@@ -70,7 +70,12 @@ async def describe_comments(
             body=mask_mentions(
                 viewer,
                 comment.body,
-                [members[member_id] for member_id in comment.mentioned_member_ids],
+                {
+                    name: members[member_id]
+                    for name, member_id in zip(
+                        comment.mentioned_names, comment.mentioned_member_ids, strict=True
+                    )
+                },
                 in_collect=in_collect,
             ),
             mentions=[people[member_id] for member_id in comment.mentioned_member_ids],

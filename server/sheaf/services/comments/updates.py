@@ -50,6 +50,7 @@ async def delete_comment(session: AsyncSession, member: Member, comment_id: UUID
     comment.body = comment.anchor_prefix = comment.anchor_suffix = ""
     comment.anchor_text = comment.suggested_text = None
     comment.mentioned_member_ids = []
+    comment.mentioned_names = []
     await _publish_text_change(session, comment)
 
 

@@ -115,7 +115,7 @@ class HitBuilder:
         if passage is None:
             return [], MatchLocation(source="title")
         text = passage.text
-        if row.Document.type == "richtext":
+        if row.Document.type == "richtext" and passage.source == "text":
             text = UNPUNCTUATED_BLOCK_END_PATTERN.sub(". ", text)
         preview_text = text
         ranges = self._highlighter.find_ranges(text)

@@ -39,9 +39,9 @@ CONTENT_STATEMENT = (
     .outerjoin(StoredFile, StoredFile.id == Version.file_ref)
     .where(Version.document_id == bindparam("document_id"), Version.number == bindparam("number"))
 )
-_mentioned_partner_names = select(Member.display_name).where(
-    Member.id == any_(Comment.mentioned_member_ids), Member.kind == "partner"
-)
+_mentioned_partner_names = select(
+    Comment.mentioned_names[func.array_position(Comment.mentioned_member_ids, Member.id)]
+).where(Member.id == any_(Comment.mentioned_member_ids), Member.kind == "partner")
 COMMENTS_STATEMENT = (
     select(
         Comment.id,

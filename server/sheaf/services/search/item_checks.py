@@ -65,7 +65,7 @@ class ItemChecker:
         unchecked = np.arange(len(keys))
         if self._filter_names and len(keys) > batch_size:
             has_index = bool(self._filter_names & item_statements.INDEXED_FILTERS)
-            unchecked = unchecked[await self.is_in_scope(keys, may_read_company=has_index)]
+            unchecked = unchecked[await self.is_in_scope(keys, scans_all_folders=has_index)]
         while len(hit_keys) < limit and len(unchecked):
             batch, unchecked = _split_best(unchecked, ranks, batch_size)
             found_keys = await self.check_keys(keys[batch].tolist(), limit - len(hit_keys))
@@ -73,19 +73,21 @@ class ItemChecker:
             is_sparse = len(found_keys) < len(batch) * SPARSE_HIT_SHARE
             if is_sparse and len(hit_keys) < limit and len(unchecked) > MAX_LOOKUP_COUNT:
                 has_filters = bool(self._filter_names)
-                is_kept = await self.is_in_scope(keys[unchecked], may_read_company=has_filters)
+                is_kept = await self.is_in_scope(keys[unchecked], scans_all_folders=has_filters)
                 unchecked = unchecked[is_kept]
             batch_size *= 2
         return hit_keys
 
-    async def is_in_scope(self, keys: Keys, *, may_read_company: bool = False) -> NDArray[np.bool_]:
+    async def is_in_scope(
+        self, keys: Keys, *, scans_all_folders: bool = False
+    ) -> NDArray[np.bool_]:
         """False for documents that cannot be hits. The other keys still need their check.
 
-        For a member with a role on the root folder it is all true, unless `may_read_company`.
+        For a member with a role on the root folder it is all true, unless `scans_all_folders`.
         """
         if self._scope_keys is None:
             statement = item_statements.select_scope_keys(self._filter_names)
-            scope = await self._fetch_value(statement, may_read_company=may_read_company)
+            scope = await self._fetch_value(statement, scans_all_folders=scans_all_folders)
             if scope is None:
                 return np.ones(len(keys), np.bool_)
             self._scope_keys = np.array(scope, np.int32)

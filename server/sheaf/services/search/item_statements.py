@@ -130,10 +130,10 @@ def _select_scope(filter_names: frozenset[str], *columns: Any) -> AnySelect:
 
 @lru_cache(STATEMENT_CACHE_SIZE)
 def select_scope_keys(filter_names: frozenset[str]) -> Select[Any]:
-    """The keys of `_select_scope`, or no row for a root role without `may_read_company`."""
+    """The keys of `_select_scope`, or no row for a root role without `scans_all_folders`."""
     statement = select(func.array(_select_scope(filter_names).scalar_subquery()))
     root_role = select_folder_role(BOUND_MEMBER, BOUND_MEMBER.company.root_folder_id)
-    return statement.where(or_(bindparam("may_read_company", type_=Boolean), root_role.is_(None)))
+    return statement.where(or_(bindparam("scans_all_folders", type_=Boolean), root_role.is_(None)))
 
 
 @cache

@@ -20,6 +20,7 @@ from sheaf.schemas.search import SearchFilters
 from sheaf.services.access import select_visible_folder_ids
 from sheaf.services.events import publish_event
 from sheaf.services.job_queue import enqueue_job
+from sheaf.services.search.filters import list_document_types
 from sheaf.services.search.indexing import load_item_postings
 from sheaf.services.search.item_checks import ItemChecker
 from sheaf.services.search.item_statements import PLANNER_SETTINGS_STATEMENT
@@ -53,7 +54,10 @@ async def record_existing_matches(
     await session.execute(delete(SearchMatch).where(SearchMatch.saved_search_id == saved_search.id))
     await session.execute(PLANNER_SETTINGS_STATEMENT)
     query, plan = _plan_search(saved_search)
-    lists = await load_posting_lists(session, member.company_id, plan.term_ranges)
+    # A later match is found without the limit on a prefix, so the earlier ones must be too.
+    unlimited = {terms: terms._replace(max_count=None) for terms in plan.term_ranges}
+    loaded = await load_posting_lists(session, member.company_id, set(unlimited.values()))
+    lists = {terms: loaded[unlimited[terms]] for terms in plan.term_ranges}
     keys = await _find_matching_keys(session, member, saved_search, query, plan, lists)
     rows = select(literal(saved_search.id), func.unnest(literal(keys, ARRAY(Integer))), false())
     columns = ["saved_search_id", "document_key", "is_new"]
@@ -149,6 +153,8 @@ async def _find_matching_keys(
     if len(keys) == 0:
         return []
     filters = SearchFilters.model_validate(saved_search.filters)
+    if not list_document_types(filters):
+        return []
     if filters.folder_id and filters.folder_id != member.company.root_folder_id:
         is_visible = literal(filters.folder_id).in_(select_visible_folder_ids(member))
         if not await session.scalar(select(is_visible)):

@@ -62,10 +62,13 @@ class PreparedQuery:
 
 
 async def prepare_query(
-    session: AsyncSession, member: Member, query: ParsedQuery, known: PostingLists | None = None
+    session: AsyncSession,
+    member: Member,
+    query: ParsedQuery,
+    loaded_lists: PostingLists | None = None,
 ) -> PreparedQuery:
-    """Reads the posting lists of `query` that are not in `known`."""
-    lists = dict(known or {})
+    """Reads the posting lists of `query` that are not in `loaded_lists`."""
+    lists = dict(loaded_lists or {})
 
     async def load_missing(ranges: set[TermRange]) -> None:
         lists.update(await load_posting_lists(session, member.company_id, ranges - lists.keys()))
@@ -94,7 +97,7 @@ async def find_matches(
     if len(candidates.keys) == 0:
         return MatchList([], 0, is_count_capped=False)
     checker = ItemChecker(session, member, filters, prepared.query)
-    if sort == "date" or prepared.plan.matches_all_items:
+    if sort == "date" or not prepared.query.has_search_terms:
         keys, ranks = await _rank_by_date(checker, candidates)
     else:
         keys, ranks = await _rank_by_score(checker, candidates)

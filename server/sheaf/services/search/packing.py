@@ -1,4 +1,4 @@
-"""Moves pending postings into their terms' packed lists. No search result depends on it."""
+"""Moves pending postings into their terms' packed lists."""
 
 from collections.abc import Sequence
 from uuid import UUID
@@ -8,15 +8,15 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from sheaf.models.search_index import PackedPostingList, PendingPosting
-from sheaf.services.search.posting_lists import ENCODE_POSTINGS_SQL, apply_changes
+from sheaf.services.search.posting_lists import ENCODE_POSTINGS_SQL, TermLists, apply_changes
 
 # Bounds the memory of one transaction, and how long a save can wait for it.
 TERMS_PER_TRANSACTION = 50
 
 LOCK_STATEMENT = text("SELECT pg_advisory_xact_lock(hashtextextended(:name, 0))")
 # SKIP LOCKED leaves the rows of a running save pending, so the two cannot deadlock.
-TAKE_STATEMENT = text(f"""
-    WITH taken AS (
+DELETE_PENDING_STATEMENT = text(f"""
+    WITH deleted AS (
         DELETE FROM pending_posting WHERE ctid = ANY(ARRAY(
             SELECT ctid FROM pending_posting WHERE company_id = :company_id AND term = ANY(:terms)
             FOR UPDATE SKIP LOCKED
@@ -27,10 +27,10 @@ TAKE_STATEMENT = text(f"""
         term,
         (
             SELECT postings FROM packed_posting_list
-            WHERE company_id = :company_id AND term = taken.term
+            WHERE company_id = :company_id AND term = deleted.term
         ),
         {ENCODE_POSTINGS_SQL}
-    FROM taken GROUP BY term
+    FROM deleted GROUP BY term
 """)
 _insert = insert(PackedPostingList)
 STORE_STATEMENT = _insert.on_conflict_do_update(
@@ -59,10 +59,15 @@ async def pack_postings(sessions: async_sessionmaker[AsyncSession], min_count: i
 async def _pack_terms(session: AsyncSession, company_id: UUID, terms: Sequence[str]) -> None:
     # Without the lock, two workers could each rewrite a list from the same old value.
     await session.execute(LOCK_STATEMENT, {"name": f"pack_postings/{company_id}"})
-    rows = await session.execute(TAKE_STATEMENT, {"company_id": company_id, "terms": terms})
+    rows = await session.execute(
+        DELETE_PENDING_STATEMENT, {"company_id": company_id, "terms": terms}
+    )
     lists, unused_terms = [], []
     for term, packed, pending in rows:
-        postings = apply_changes([packed or b""], [pending])
+        packed = packed or b""
+        postings = apply_changes(
+            TermLists(packed, [len(packed)]), TermLists(pending, [len(pending)])
+        )
         if len(postings):
             ordered = postings.take(postings["key"].argsort(kind="stable"))
             lists.append({"company_id": company_id, "term": term, "postings": ordered.tobytes()})

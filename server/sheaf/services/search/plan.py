@@ -21,8 +21,8 @@ from sheaf.content.word_forms import (
 
 # A prefix with more postings than this is matched in titles only.
 MAX_PREFIX_POSTINGS = 50_000
-# Each requirement is one bit of an integer. A longer query keeps its rarest words.
-MAX_REQUIREMENTS = 30
+# A lone character of an unspaced script has no such limit, so a query keeps only this many.
+MAX_CHARACTER_COUNT = 10
 # A phrase with this many other words is selective without the long lists of its stop words.
 SELECTIVE_PHRASE_WORD_COUNT = 3
 IDF_SCALE = 100
@@ -38,10 +38,8 @@ class TermRange(NamedTuple):
     # A range with more postings than this is counted, but not read.
     max_count: int | None = None
 
-    def exceeds_limit(self, posting_count: int) -> bool:
-        return self.max_count is not None and posting_count > self.max_count
 
-
+# Only the number of items is needed, not their keys.
 ITEM_COUNT_RANGE = TermRange(ALL_ITEMS_TERM, ALL_ITEMS_TERM, max_count=0)
 
 # The number of postings in each range, company-wide, `ITEM_COUNT_RANGE` included.
@@ -58,10 +56,6 @@ class Branch:
     # The bits that a posting's `neighbors` filter must have.
     neighbors: int = 0
     factor: int = 0
-    requirement_bit: int = 0
-
-
-ALL_ITEMS_BRANCH = Branch(TermRange(ALL_ITEMS_TERM, ALL_ITEMS_TERM), requirement_bit=1)
 
 
 @dataclass(frozen=True)
@@ -69,6 +63,7 @@ class Requirement:
     """One word of the query. An item satisfies it through any one branch."""
 
     branches: list[Branch]
+    # None for a word of a phrase, which every hit must have.
     word: QueryWord | None = None
 
     @property
@@ -76,28 +71,36 @@ class Requirement:
         return self.word is not None and self.word.is_optional
 
 
+ALL_ITEMS_REQUIREMENT = Requirement([Branch(TermRange(ALL_ITEMS_TERM, ALL_ITEMS_TERM))])
+
+
 @dataclass(frozen=True)
 class QueryPlan:
-    branches: list[Branch]
-    # The requirement bits of an item that has every word, and those that every hit must have.
-    complete_mask: int
-    phrase_mask: int
+    """Its branches have their factors, and none exceeds its limit."""
+
+    requirements: list[Requirement]
     excluded_ranges: list[TermRange]
+
+    @property
+    def branches(self) -> list[Branch]:
+        return [branch for requirement in self.requirements for branch in requirement.branches]
 
     @property
     def term_ranges(self) -> set[TermRange]:
         return {branch.terms for branch in self.branches}.union(self.excluded_ranges)
-
-    @property
-    def matches_all_items(self) -> bool:
-        return self.branches == [ALL_ITEMS_BRANCH]
 
 
 def list_requirements(query: ParsedQuery) -> list[Requirement]:
     requirements = [Requirement(_list_word_branches(word), word) for word in query.words]
     for phrase in query.phrases:
         requirements.extend(_list_phrase_requirements(phrase))
-    return requirements
+    words = [entry for entry in requirements if not _is_character(entry)]
+    return words + [entry for entry in requirements if _is_character(entry)][:MAX_CHARACTER_COUNT]
+
+
+def _is_character(requirement: Requirement) -> bool:
+    terms = requirement.branches[0].terms
+    return terms.first != terms.last and is_unspaced(terms.first)
 
 
 def list_term_ranges(requirements: list[Requirement]) -> set[TermRange]:
@@ -106,8 +109,9 @@ def list_term_ranges(requirements: list[Requirement]) -> set[TermRange]:
     return ranges | {ITEM_COUNT_RANGE} if ranges else set()
 
 
-def exceeds_limit(branch: Branch, counts: TermCounts) -> bool:
-    return branch.terms.exceeds_limit(counts[branch.terms])
+def _exceeds_limit(branch: Branch, counts: TermCounts) -> bool:
+    max_count = branch.terms.max_count
+    return max_count is not None and counts[branch.terms] > max_count
 
 
 def count_postings(requirement: Requirement, counts: TermCounts) -> int:
@@ -117,33 +121,19 @@ def count_postings(requirement: Requirement, counts: TermCounts) -> int:
 def build_plan(
     query: ParsedQuery, requirements: list[Requirement], counts: TermCounts
 ) -> QueryPlan:
-    # The phrase check reads the text, so a phrase's word can be left out without a wrong hit.
-    usable = [
-        requirement
-        for requirement in requirements
-        if requirement.word or not any(exceeds_limit(b, counts) for b in requirement.branches)
-    ]
-    if len(usable) > MAX_REQUIREMENTS:
-        usable.sort(
-            key=lambda entry: (entry.is_optional, count_postings(entry, counts) or math.inf)
-        )
-    branches = []
-    complete_mask = phrase_mask = 0
-    for index, requirement in enumerate(usable[:MAX_REQUIREMENTS]):
-        bit = 0 if requirement.is_optional else 1 << index
-        complete_mask |= bit
-        phrase_mask |= 0 if requirement.word else bit
-        branches += [
-            replace(
-                branch, requirement_bit=bit, factor=_compute_factor(branch, requirement, counts)
-            )
+    planned = []
+    for requirement in requirements:
+        branches = [
+            replace(branch, factor=_compute_factor(branch, requirement, counts))
             for branch in requirement.branches
-            if not exceeds_limit(branch, counts)
+            if not _exceeds_limit(branch, counts)
         ]
-    if complete_mask == 0:
-        branches, complete_mask = [ALL_ITEMS_BRANCH], ALL_ITEMS_BRANCH.requirement_bit
-    excluded_ranges = [match_term(term) for term in query.excluded_terms]
-    return QueryPlan(branches, complete_mask, phrase_mask, excluded_ranges)
+        # The phrase check reads the text, so a phrase's word can be left out without a wrong hit.
+        if requirement.word or len(branches) == len(requirement.branches):
+            planned.append(replace(requirement, branches=branches))
+    if all(requirement.is_optional for requirement in planned):
+        planned.append(ALL_ITEMS_REQUIREMENT)
+    return QueryPlan(planned, [match_term(term) for term in query.excluded_terms])
 
 
 def match_term(term: str) -> TermRange:

@@ -2,8 +2,6 @@
 
 from bisect import bisect_left, bisect_right
 from collections.abc import Collection, Mapping, Sequence
-from itertools import groupby
-from operator import itemgetter
 from typing import NamedTuple
 from uuid import UUID
 
@@ -13,23 +11,35 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.postings import Posting
-from sheaf.services.search.plan import TermRange
+from sheaf.services.search.plan import MAX_PREFIX_POSTINGS, TermRange
 
 # The layout that ENCODE_POSTINGS_SQL produces.
 POSTING_DTYPE = np.dtype([("key", ">i4"), ("weight", ">i2"), ("neighbors", ">i4")])
 ENCODE_POSTINGS_SQL = "string_agg(int4send(key) || int2send(weight) || int4send(neighbors), '')"
 
 # One statement reads both tables, so it sees a posting that is being packed exactly once.
+# A range with a `max_count` is counted first. Each range gives one row, with a `TermLists` for
+# its packed lists and one for its pending rows.
 LOAD_STATEMENT = text(f"""
-    SELECT
-        number, size,
-        CASE WHEN size > max_size THEN '' ELSE coalesce(packed, '') END,
-        CASE WHEN size > max_size THEN '' ELSE coalesce(pending, '') END
-    FROM unnest(CAST(:firsts AS text[]), CAST(:lasts AS text[]), CAST(:max_sizes AS integer[]))
-        WITH ORDINALITY AS term_range(first, last, max_size, number),
+    SELECT total.posting_count, lists.*
+    FROM unnest(CAST(:firsts AS text[]), CAST(:lasts AS text[]), CAST(:max_counts AS integer[]))
+        WITH ORDINALITY AS term_range(first, last, max_count, number),
     LATERAL (
-        SELECT packed, pending,
-            sum(coalesce(length(packed), 0) + coalesce(length(pending), 0)) OVER () AS size
+        SELECT sum(posting_count) AS posting_count FROM (
+            SELECT length(postings) / {POSTING_DTYPE.itemsize} AS posting_count
+            FROM packed_posting_list
+            WHERE company_id = :company_id AND term BETWEEN first AND last
+            UNION ALL
+            SELECT 1 FROM pending_posting
+            WHERE company_id = :company_id AND term BETWEEN first AND last
+            LIMIT :max_counted_rows
+        ) AS counted_row
+        WHERE max_count IS NOT NULL
+    ) AS total,
+    LATERAL (
+        SELECT
+            string_agg(packed, ''), array_agg(coalesce(length(packed), 0)),
+            string_agg(pending, ''), array_agg(coalesce(length(pending), 0))
         FROM (
             SELECT term, postings AS packed FROM packed_posting_list
             WHERE company_id = :company_id AND term BETWEEN first AND last
@@ -39,7 +49,8 @@ LOAD_STATEMENT = text(f"""
             WHERE company_id = :company_id AND term BETWEEN first AND last
             GROUP BY term
         ) AS pending_list USING (term)
-    ) AS term_list
+        WHERE max_count IS NULL OR total.posting_count <= max_count
+    ) AS lists
     ORDER BY number
 """)
 INDEXED_TERMS_STATEMENT = text("""
@@ -49,6 +60,13 @@ INDEXED_TERMS_STATEMENT = text("""
 
 Postings = NDArray[np.void]
 Keys = NDArray[np.int32]
+
+
+class TermLists(NamedTuple):
+    """The encoded postings of several terms, one after another, and each term's size in bytes."""
+
+    buffer: bytes | None
+    sizes: Sequence[int]
 
 
 class PostingList(NamedTuple):
@@ -73,20 +91,21 @@ async def load_posting_lists(
     ranges = list(term_ranges)
     if not ranges:
         return {}
-    record_size = POSTING_DTYPE.itemsize
     parameters = {
         "company_id": company_id,
         "firsts": [terms.first for terms in ranges],
         "lasts": [terms.last for terms in ranges],
-        "max_sizes": [terms.max_count and terms.max_count * record_size for terms in ranges],
+        "max_counts": [terms.max_count for terms in ranges],
+        "max_counted_rows": MAX_PREFIX_POSTINGS + 1,
     }
-    rows = (await session.execute(LOAD_STATEMENT, parameters)).all()
-    lists = dict.fromkeys(ranges, PostingList(0, decode_postings(b"")))
-    for (number, size), term_rows in groupby(rows, itemgetter(0, 1)):
-        terms, count = ranges[number - 1], size // record_size
-        _, _, packed_lists, pending_lists = zip(*term_rows, strict=True)
-        postings = apply_changes(packed_lists, pending_lists)
-        lists[terms] = PostingList(count if terms.exceeds_limit(count) else len(postings), postings)
+    lists = {}
+    rows = await session.execute(LOAD_STATEMENT, parameters)
+    for terms, (count, packed, packed_sizes, pending, pending_sizes) in zip(
+        ranges, rows, strict=True
+    ):
+        postings = apply_changes(TermLists(packed, packed_sizes), TermLists(pending, pending_sizes))
+        is_read = packed_sizes is not None
+        lists[terms] = PostingList(len(postings) if is_read else count or 0, postings)
     return lists
 
 
@@ -114,12 +133,14 @@ def decode_postings(buffer: bytes) -> Postings:
     return np.frombuffer(buffer, POSTING_DTYPE)
 
 
-def apply_changes(packed_lists: Sequence[bytes], pending_lists: Sequence[bytes]) -> Postings:
-    """Takes both lists of each term. Returns the unchanged postings, then the new ones."""
-    packed, changes = (decode_postings(b"".join(lists)) for lists in (packed_lists, pending_lists))
-    if len(changes) == 0:
+def apply_changes(packed_lists: TermLists, pending_lists: TermLists) -> Postings:
+    """Both hold the same terms in the same order. Returns the unchanged postings, then the new."""
+    packed = decode_postings(packed_lists.buffer or b"")
+    if not pending_lists.buffer:
         return packed
-    ids, changed_ids = _compute_ids(packed, packed_lists), _compute_ids(changes, pending_lists)
+    changes = decode_postings(pending_lists.buffer)
+    ids = _compute_ids(packed, packed_lists.sizes)
+    changed_ids = _compute_ids(changes, pending_lists.sizes)
     starts, ends = ids.searchsorted(changed_ids), ids.searchsorted(changed_ids, "right")
     is_unchanged = np.ones(len(packed), np.bool_)
     is_unchanged[starts[starts < ends]] = False
@@ -127,9 +148,9 @@ def apply_changes(packed_lists: Sequence[bytes], pending_lists: Sequence[bytes])
     return decode_postings(b"".join(part.data for part in parts))
 
 
-def _compute_ids(postings: Postings, buffers: Sequence[bytes]) -> NDArray[np.int64]:
-    """Combines each posting's key with the index of its term, which gives ascending numbers."""
-    counts = [len(buffer) // POSTING_DTYPE.itemsize for buffer in buffers]
-    ids = np.repeat(np.arange(len(buffers), dtype=np.int64) << 32, counts)
+def _compute_ids(postings: Postings, sizes: Sequence[int]) -> NDArray[np.int64]:
+    """Combines each posting's key with the index of its term. A packed list's ids ascend."""
+    term_indexes = np.arange(len(sizes), dtype=np.int64)
+    ids = np.repeat(term_indexes << 32, np.array(sizes) // POSTING_DTYPE.itemsize)
     ids += postings["key"]
     return ids

@@ -25,26 +25,39 @@ def score_items(
     plan: QueryPlan, lists: PostingLists, skipped_keys: Sequence[int] = ()
 ) -> Candidates:
     """Returns the items with a required term and no excluded one, apart from `skipped_keys`."""
-    branch_postings = [_filter_postings(branch, lists) for branch in plan.branches]
-    keys, indexes = _index_keys(np.concatenate([postings["key"] for postings in branch_postings]))
-    scores, approximate_scores, masks = np.zeros((3, len(keys)), np.int32)
-    for branch, postings in zip(plan.branches, branch_postings, strict=True):
-        branch_indexes, indexes = indexes[: len(postings)], indexes[len(postings) :]
-        branch_scores = postings["weight"].astype(np.int32) * branch.factor
-        if branch.is_approximate:
-            np.maximum.at(approximate_scores, branch_indexes, branch_scores)
-        else:
-            np.add.at(scores, branch_indexes, branch_scores)
-        masks[branch_indexes] |= branch.requirement_bit
+    postings_by_branch = {branch: _filter_postings(branch, lists) for branch in plan.branches}
+    key_lists = [postings["key"] for postings in postings_by_branch.values()]
+    keys, indexes = _index_keys(np.concatenate(key_lists))
+    ends = np.cumsum([len(key_list) for key_list in key_lists])
+    indexes_by_branch = dict(zip(postings_by_branch, np.split(indexes, ends[:-1]), strict=True))
+
+    scores, approximate_scores = np.zeros((2, len(keys)), np.int32)
+    has_any_word = np.zeros(len(keys), np.bool_)
+    has_every_word, has_phrase_words = np.ones((2, len(keys)), np.bool_)
+    for requirement in plan.requirements:
+        has_word = np.zeros(len(keys), np.bool_)
+        for branch in requirement.branches:
+            indexes = indexes_by_branch[branch]
+            branch_scores = postings_by_branch[branch]["weight"].astype(np.int32) * branch.factor
+            if branch.is_approximate:
+                np.maximum.at(approximate_scores, indexes, branch_scores)
+            else:
+                np.add.at(scores, indexes, branch_scores)
+            has_word[indexes] = True
+        if not requirement.is_optional:
+            has_any_word |= has_word
+            has_every_word &= has_word
+        if requirement.word is None:
+            has_phrase_words &= has_word
     scores += approximate_scores
 
-    is_kept = (masks != 0) & (masks & plan.phrase_mask == plan.phrase_mask)
+    is_kept = has_any_word & has_phrase_words
     if skipped_keys:
         is_kept &= ~np.isin(keys, skipped_keys)
     for terms in plan.excluded_ranges:
         is_kept &= ~np.isin(keys, lists[terms].keys)
     kept = np.flatnonzero(is_kept)
-    return Candidates(keys[kept], scores[kept], masks[kept] == plan.complete_mask)
+    return Candidates(keys[kept], scores[kept], has_every_word[kept])
 
 
 def _filter_postings(branch: Branch, lists: PostingLists) -> Postings:

@@ -14,7 +14,7 @@ PassageRow = Row[*tuple[Any, ...]]
 PHRASE_WEIGHT = 100
 TERM_WEIGHT = 3
 PREFIX_WEIGHT = 2
-MAX_NEEDLES = 40
+MAX_WEIGHTED_TEXTS = 40
 
 # Of equally good passages the first wins, so the text comes before the comments.
 BEST_PASSAGE_STATEMENT = text("""
@@ -34,7 +34,7 @@ BEST_PASSAGE_STATEMENT = text("""
             SELECT coalesce(sum(weight), 0)
             FROM unnest(
                 CAST(:texts AS text[]), CAST(:weights AS integer[]), CAST(:fields AS text[])
-            ) AS needle(text, weight, field)
+            ) AS weighted_text(text, weight, field)
             WHERE strpos(CASE field
                 WHEN 'terms' THEN terms
                 WHEN 'words' THEN words || ' '
@@ -42,7 +42,7 @@ BEST_PASSAGE_STATEMENT = text("""
                     SELECT words FROM document_passage
                     WHERE key = hit.key AND position = candidate.position + 1
                 ) || ' '
-            END, needle.text) > 0
+            END, weighted_text.text) > 0
         ) DESC, position
         LIMIT 1
     ) AS passage ON true
@@ -53,7 +53,7 @@ BEST_PASSAGE_STATEMENT = text("""
 """)
 
 
-class Needle(NamedTuple):
+class WeightedText(NamedTuple):
     """A text that adds `weight` to a passage with it. A phrase can end in the next passage."""
 
     text: str
@@ -64,30 +64,30 @@ class Needle(NamedTuple):
 async def load_best_passages(
     session: AsyncSession, document_keys: Collection[int], query: ParsedQuery
 ) -> dict[int, PassageRow]:
-    needles = _list_needles(query)[:MAX_NEEDLES]
+    weighted_texts = _list_weighted_texts(query)[:MAX_WEIGHTED_TEXTS]
     parameters = {
         "keys": list(document_keys),
-        "texts": [needle.text for needle in needles],
-        "weights": [needle.weight for needle in needles],
-        "fields": [needle.field for needle in needles],
+        "texts": [entry.text for entry in weighted_texts],
+        "weights": [entry.weight for entry in weighted_texts],
+        "fields": [entry.field for entry in weighted_texts],
         "has_phrases": bool(query.phrases),
     }
     return {row.key: row for row in await session.execute(BEST_PASSAGE_STATEMENT, parameters)}
 
 
-def _list_needles(query: ParsedQuery) -> list[Needle]:
-    needles = []
+def _list_weighted_texts(query: ParsedQuery) -> list[WeightedText]:
+    weighted_texts = []
     for phrase_text in map(get_phrase_text, query.phrases):
-        needles.append(Needle(phrase_text, PHRASE_WEIGHT, "words"))
-        needles.append(Needle(phrase_text, PHRASE_WEIGHT // 2, "words_with_next"))
+        weighted_texts.append(WeightedText(phrase_text, PHRASE_WEIGHT, "words"))
+        weighted_texts.append(WeightedText(phrase_text, PHRASE_WEIGHT // 2, "words_with_next"))
     for word in query.words:
         if word.is_optional:
             continue
         terms = (word.term, *word.corrected_terms)
-        needles += [Needle(f" {term} ", TERM_WEIGHT, "terms") for term in terms]
+        weighted_texts += [WeightedText(f" {term} ", TERM_WEIGHT, "terms") for term in terms]
         if word.is_text_prefix:
-            needles.append(Needle(f" {word.word}", PREFIX_WEIGHT, "words"))
-            needles += [
-                Needle(f" {stem} ", PREFIX_WEIGHT, "terms") for stem in word.completion_stems
+            weighted_texts.append(WeightedText(f" {word.word}", PREFIX_WEIGHT, "words"))
+            weighted_texts += [
+                WeightedText(f" {stem} ", PREFIX_WEIGHT, "terms") for stem in word.completion_stems
             ]
-    return needles
+    return weighted_texts
