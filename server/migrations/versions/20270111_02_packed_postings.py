@@ -7,8 +7,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-revision = "20270111_03"
-down_revision = "20270111_02"
+revision = "20270111_02"
+down_revision = "20270111_01"
 
 
 def upgrade() -> None:

@@ -3,7 +3,7 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "20270111_02"
+revision = "20270111_01"
 down_revision = "20270110_05"
 
 

@@ -4,8 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-revision = "20270111_04"
-down_revision = "20270111_03"
+revision = "20270111_03"
+down_revision = "20270111_02"
 
 
 def upgrade() -> None:
