@@ -135,3 +135,18 @@ async def test_route_masks_a_mention_of_a_partner_who_was_renamed(owner, folder,
     await owner.post_json(comments_path, body="Thanks")
     text = (await nora.get(path.format(document=document["id"]))).text
     assert ("Meier" in text, "check" in text) == (False, True)
+
+
+@pytest.mark.parametrize("path", ["/documents/{document}/comments", "/search?q=check"])
+@pytest.mark.parametrize("edited_name", ["Jonas Meier", "Jon Berg"])
+async def test_route_masks_a_mention_edited_after_a_rename(owner, folder, nora, path, edited_name):
+    jonas = await owner.add_partner("Jonas Meier", folder)
+    document = await nora.create_document(folder=folder)
+    comment = await owner.post_json(
+        f"/documents/{document['id']}/comments", body="@Jonas Meier", mentionedMemberIds=[jonas.id]
+    )
+    await owner.patch(f"/folders/{folder['id']}", collectMode=True)
+    assert (await jonas.patch("/me/membership", displayName="Jon Berg")).is_success
+    await owner.patch(f"/comments/{comment['id']}", body=f"@{edited_name} check")
+    text = (await nora.get(path.format(document=document["id"]))).text
+    assert ("Jon" in text, "check" in text) == (False, True)

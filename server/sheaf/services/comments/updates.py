@@ -16,6 +16,7 @@ from sheaf.services.comments.permissions import (
     lock_comment,
 )
 from sheaf.services.events import publish_change
+from sheaf.services.participants import replace_mentions
 from sheaf.services.search import index_document
 
 
@@ -25,6 +26,17 @@ async def _publish_text_change(session: AsyncSession, comment: Comment) -> None:
     await publish_change(session, comment.company_id, "document", comment.document_id)
 
 
+async def _store_edited_body(session: AsyncSession, comment: Comment, body: str) -> None:
+    """Masking finds a mention by its stored name, and `body` can have a member's newer name."""
+    current_names = [
+        (await session.get_one(Member, member_id)).display_name
+        for member_id in comment.mentioned_member_ids
+    ]
+    replacements = dict(zip(comment.mentioned_names, current_names, strict=True))
+    comment.body = replace_mentions(body, replacements | {name: name for name in current_names})
+    comment.mentioned_names = current_names
+
+
 async def edit_comment(
     session: AsyncSession, member: Member, comment_id: UUID, body: str
 ) -> CommentDetail:
@@ -32,7 +44,7 @@ async def edit_comment(
     if "edit" not in get_comment_actions(member, access, comment):
         raise NotAllowedError("You can only edit your own comments.")
     if body != comment.body:
-        comment.body = body
+        await _store_edited_body(session, comment, body)
         comment.edited_at = get_current_time()
         await _publish_text_change(session, comment)
     return await describe_comment(session, member, access, comment)
