@@ -25,10 +25,11 @@ from sheaf.services.access import (
     get_document_actions,
     get_folder_actions,
     is_document_available,
+    is_following_document,
+    is_following_folder,
     select_document_role,
     select_folder_role,
 )
-from sheaf.services.follow_conditions import is_following_document, is_following_folder
 from sheaf.services.member_parameters import BOUND_NOW
 
 MAX_COUNTED_ITEMS = 1000

@@ -266,3 +266,14 @@ async def test_subfolder_of_a_followed_folder_is_followed(owner):
     subfolder = await owner.create_folder("Signed", folder)
     await follow_item(owner, folder)
     assert (await owner.get_json(f"/folders/{subfolder['id']}"))["isFollowing"] is True
+
+
+async def test_rule_on_a_lost_folder_does_not_follow_its_document(owner, liam):
+    folder = await owner.create_folder("Legal")
+    subfolder = await owner.create_folder("Signed", folder)
+    document = await owner.create_document("Lease", "<p>Text</p>", subfolder)
+    grant = await owner.grant_role(liam, "view", folder)
+    await follow_item(liam, folder)
+    await owner.delete(f"/grants/{grant['id']}")
+    await owner.grant_role(liam, "view", subfolder)
+    assert await list_follow_states(liam, subfolder, document) == [False] * 4

@@ -1,7 +1,8 @@
 """The access rules, written once. This package only reads.
 
 `conditions` states them in SQL, for lists, search and fan-out. `items` loads one item with the
-member's role, and `actions` turns that role into the allowed actions.
+member's role, and `actions` turns that role into the allowed actions. `follow_conditions` says
+which follow rules are in effect with those roles.
 """
 
 from sheaf.services.access.actions import (
@@ -24,6 +25,7 @@ from sheaf.services.access.conditions import (
     select_visible_documents,
     select_visible_folder_ids,
 )
+from sheaf.services.access.follow_conditions import is_following_document, is_following_folder
 from sheaf.services.access.items import (
     DocumentAccess,
     FolderAccess,
@@ -58,6 +60,8 @@ __all__ = [
     "is_admin",
     "is_document_available",
     "is_document_granted",
+    "is_following_document",
+    "is_following_folder",
     "require_admin",
     "require_staff",
     "select_document_role",

@@ -18,7 +18,7 @@ from sheaf.services.access.conditions import (
     select_document_role,
     select_folder_role,
 )
-from sheaf.services.follow_conditions import is_following_folder
+from sheaf.services.access.follow_conditions import is_following_folder
 from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 
 _child = aliased(Folder, name="child_folder")

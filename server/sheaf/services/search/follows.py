@@ -22,6 +22,7 @@ from sheaf.models.companies import Member
 from sheaf.models.documents import Document
 from sheaf.models.folders import Folder, FolderAncestor
 from sheaf.models.follow_rules import FollowRule
+from sheaf.services.access import select_folder_role
 
 _rule = aliased(FollowRule, name="own_rule")
 _ancestor = aliased(FolderAncestor, name="followed_ancestor")
@@ -34,7 +35,7 @@ def _select_rule_targets(member: Member, *, is_muted: bool) -> Select[UUID]:
 
 
 def _select_followed_folder_ids(member: Member) -> Select[UUID]:
-    """A folder is followed when the nearest rule on it or above it is not a mute."""
+    """The folders whose nearest rule is not a mute. A rule needs a role on its own folder."""
     # OFFSET 0 keeps this a lookup for each rule. The planner expects far more folder rules.
     subtree = (
         select(_ancestor.folder_id, _ancestor.distance)
@@ -46,6 +47,7 @@ def _select_followed_folder_ids(member: Member) -> Select[UUID]:
         select(subtree.c.folder_id, _rule.muted)
         .join_from(_rule, subtree, true())
         .where(_rule.member_id == member.id, _rule.enabled, _rule.target_type == "folder")
+        .where(select_folder_role(member, _rule.target_id).is_not(None))
         .ext(distinct_on(subtree.c.folder_id))
         .order_by(subtree.c.folder_id, subtree.c.distance)
         .subquery("nearest_rule")

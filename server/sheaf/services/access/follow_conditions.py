@@ -2,13 +2,14 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, ScalarSelect, false, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, and_, false, func, select
 from sqlalchemy.orm import aliased
 
 from sheaf.models.companies import Member
 from sheaf.models.documents import Document
 from sheaf.models.folders import Folder, FolderAncestor
 from sheaf.models.follow_rules import FollowRule
+from sheaf.services.access.conditions import select_folder_role
 
 _ancestor = aliased(FolderAncestor, name="rule_ancestor")
 
@@ -26,9 +27,11 @@ def _select_rule_state(member: Member, target_id: Any) -> ScalarSelect[bool]:
 
 
 def _select_nearest_rule_state(member: Member, folder_id: Any) -> ScalarSelect[bool]:
+    """As in fan-out, a folder's rule follows nothing once the member has no role on it."""
     rule_state = _select_rule_state(member, _ancestor.ancestor_id)
+    has_role = select_folder_role(member, _ancestor.ancestor_id).is_not(None)
     return (
-        select(rule_state)
+        select(and_(rule_state, has_role))
         .select_from(_ancestor)
         .where(_ancestor.folder_id == folder_id, rule_state.is_not(None))
         .order_by(_ancestor.distance)
