@@ -38,6 +38,19 @@ test('a new version of a followed document arrives live on Home', async ({ openA
   await expect(page.getByRole('tab', { name: 'Home, 1 unread' })).toBeVisible();
 });
 
+test('opening a folder from Documents clears its "gave you access" item', async ({
+  openApp,
+  owner,
+}) => {
+  await owner.grantRole(liam, 'view', await owner.createFolder('Contracts'));
+  const page = await openApp(liam, '/folders');
+  await expect(page.getByRole('tab', { name: 'Home, 1 unread' })).toBeVisible();
+
+  await findText(page, 'Contracts').click();
+
+  await expect(page.getByRole('tab', { name: 'Home', exact: true })).toBeVisible();
+});
+
 test('a document in a followed folder reads Following, and names that folder', async ({
   openApp,
 }) => {

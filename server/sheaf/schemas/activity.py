@@ -106,7 +106,7 @@ class UnreadCount(Schema):
 
 class ViewedTarget(RequestSchema):
     # "document" stands for the document's comments.
-    target_type: Literal["document", "share", "run"]
+    target_type: Literal["document", "folder", "share", "run"]
     target_id: UUID
 
 

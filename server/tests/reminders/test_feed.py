@@ -181,3 +181,16 @@ async def test_viewing_the_comments_leaves_a_new_version_unread(owner, follower,
     await follower.post_json("/activity/read", targetType="document", targetId=policy["id"])
     read_states = {item["type"]: item["read"] for item in await list_items(follower)}
     assert read_states == {"comment": True, "new_version": False}
+
+
+async def test_viewing_a_folder_clears_its_grant_item(owner, liam):
+    folder = await owner.create_folder("Legal")
+    await owner.grant_role(liam, "view", folder)
+    await liam.post_json("/activity/read", targetType="folder", targetId=folder["id"])
+    assert await get_unread_count(liam) == 0
+
+
+async def test_viewing_a_hidden_folder_is_refused(owner, liam):
+    folder = await owner.create_folder("Legal")
+    response = await liam.post("/activity/read", targetType="folder", targetId=folder["id"])
+    assert response.status_code == 403

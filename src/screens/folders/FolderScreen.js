@@ -8,6 +8,7 @@ import { TabHeader } from '../../components/layout/Headers';
 import { ResourceView } from '../../components/layout/ResourceView';
 import { Screen } from '../../components/layout/Screen';
 import { IconButton } from '../../components/ui/IconButton';
+import { useMarkActivityRead } from '../../hooks/useMarkActivityRead';
 import { routes } from '../../navigation/routes';
 import { usePreferences } from '../../stores/preferences';
 import { useMembership } from '../../stores/session';
@@ -53,6 +54,8 @@ function FolderView({ navigation }) {
   // Null outside selection mode.
   const [selectedIds, setSelectedIds] = useState(null);
   const folder = resource.data;
+  // The root opens without a role, and then no grant on it can be unread.
+  useMarkActivityRead('folder', folderId, folder?.role ?? undefined);
 
   function handlePress({ id, type }) {
     const getHref = type === 'folder' ? navigation.getFolderHref : routes.document;

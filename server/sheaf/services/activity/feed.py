@@ -12,7 +12,7 @@ from sheaf.errors import InvalidInputError, NoAccessError
 from sheaf.models.activity import ActivityItem, ActivityType
 from sheaf.models.companies import Member
 from sheaf.schemas.activity import ActivityFilter, Feed, FeedItemUpdate, ViewedTarget
-from sheaf.services.access import get_document_access
+from sheaf.services.access import get_document_access, get_folder_access
 from sheaf.services.activity.items import load_items
 from sheaf.services.activity.statements import IS_READABLE, select_item_rows
 from sheaf.services.events.messages import (
@@ -59,10 +59,11 @@ TYPES_BY_FILTER: dict[ActivityFilter, tuple[ActivityType, ...]] = {
     "mentions": ("mention", "reply"),
 }
 # Mentions and replies ask for an answer, so they stay unread until the member opens each.
-TYPES_CLEARED_BY_VIEWING = (*TYPES_BY_FILTER["shares"], "step_done", "comment")
+TYPES_CLEARED_BY_VIEWING = (*TYPES_BY_FILTER["shares"], "step_done", "comment", "access_granted")
 # Each raises `NoAccessError` for a target that the member cannot open.
 TARGET_LOADERS: dict[str, Callable[[AsyncSession, Member, UUID], Awaitable[object]]] = {
     "document": get_document_access,
+    "folder": get_folder_access,
     "share": get_tracked_share,
     "run": load_readable_run,
 }
