@@ -24,6 +24,19 @@ async function holdRequests(page) {
 }
 
 /**
+ * The first held request can be a background one, and a request reaches `heldRoutes` after the page
+ * has sent it. So this waits for an idle page, and then for a delay in which none arrives.
+ */
+async function waitForLastRequest(page, heldRoutes) {
+  let previousCount;
+  do {
+    previousCount = heldRoutes.length;
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+    await page.waitForTimeout(LOCAL_READ_DELAY_MS);
+  } while (heldRoutes.length > previousCount);
+}
+
+/**
  * Counts the sequential round trips from `startOpening` until `content` is visible. Each one
  * answers all the requests that the app has made by then, and none that follow from their answers.
  */
@@ -32,8 +45,7 @@ async function countRoundTrips(page, startOpening, content) {
   await startOpening();
   await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
   for (let count = 1; count <= MAX_ROUND_TRIP_COUNT; count++) {
-    await page.waitForTimeout(LOCAL_READ_DELAY_MS);
-    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+    await waitForLastRequest(page, heldRoutes);
     await Promise.all(heldRoutes.splice(0).map((route) => route.continue()));
     const isVisible = await content.waitFor(BEFORE_REQUEST_TIMEOUT).then(
       () => true,
