@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.clock import get_current_time
@@ -74,8 +74,13 @@ async def list_access_requesters(
     session: AsyncSession, document_id: UUID, excluded_ids: list[UUID]
 ) -> list[Member]:
     """The members whose request has neither lapsed nor been answered with a grant."""
+    ancestor_ids = (
+        select(FolderAncestor.ancestor_id)
+        .join(Document, Document.folder_id == FolderAncestor.folder_id)
+        .where(Document.id == document_id)
+    )
     later_grant = exists().where(
-        ActivityItem.ref_id == document_id,
+        ActivityItem.ref_id.in_(ancestor_ids.union_all(select(literal(document_id)))),
         ActivityItem.type == "access_granted",
         ActivityItem.member_id == Event.actor_id,
         ActivityItem.last_event_id > Event.id,

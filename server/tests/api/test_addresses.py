@@ -123,3 +123,11 @@ async def test_revoking_the_grant_does_not_revive_the_request(owner, liam, docum
     await owner.delete(f"/grants/{grant['id']}")
 
     assert await list_requester_ids(owner, document) == []
+
+
+async def test_revoking_a_folder_grant_does_not_revive_the_request(owner, liam, folder, document):
+    await request_access(liam, document["slug"])
+    grant = await owner.grant_role(liam, "view", folder)
+    await owner.delete(f"/grants/{grant['id']}")
+
+    assert await list_requester_ids(owner, document) == []
