@@ -27,7 +27,8 @@ test('one approval and one request for changes give "Changes requested" with the
   await findButton(page, 'Request changes').click();
   await page.getByLabel('What needs to change?').fill('Finance needs 40 days.');
   await findButton(page, 'Request changes to v1').click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  // A closing sheet is hidden from assistive technology, but its text is still visible.
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
 
   await expect(findText(page, 'Changes requested')).toBeVisible();
   await expect(findText(page, 'Finance needs 40 days.')).toBeVisible();
