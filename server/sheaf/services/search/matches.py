@@ -25,8 +25,9 @@ from sheaf.services.search.plan import (
 from sheaf.services.search.posting_lists import Keys, PostingLists, load_posting_lists
 from sheaf.services.search.scoring import Candidates, score_items
 
-# Every counted hit is checked against the access rules, and a phrase hit against its text.
+# Every counted hit is checked against the access rules, and a phrase hit against its whole text.
 MAX_COUNT = 100
+MAX_PHRASE_COUNT = 50
 # More postings are scored in a thread, so that they do not block the event loop.
 MAX_INLINE_POSTING_COUNT = 300_000
 
@@ -102,7 +103,7 @@ async def find_matches(
     else:
         keys, ranks = await _rank_by_score(checker, candidates)
 
-    max_count = max(MAX_COUNT, limit)
+    max_count = max(MAX_PHRASE_COUNT if prepared.query.phrases else MAX_COUNT, limit)
     hit_keys = await checker.find_hits(keys, ranks, max_count + 1)
     tiers = ranks[keys.searchsorted(np.array(hit_keys[:limit], keys.dtype))] >> TIER_SHIFT
     matches = list(map(Match, hit_keys, tiers.tolist()))
