@@ -97,9 +97,14 @@ async function restoreDraft(scope, { name, kind, itemId }) {
   );
   // A sign-out during the requests erases the draft, which must not be written again.
   if (!(await readLocalValue(scope, STRANDED_PREFIX + name))) return;
-  const newerDraft = await readLatestDraft(scope, name);
-  const draft = [...restoredDrafts, newerDraft].filter(Boolean).reduce(kind.mergeDrafts);
-  await writeDraft(scope, name, { draft, redactedDrafts: null });
+  let newerDraft = await readLatestDraft(scope, name);
+  let draft;
+  // A keystroke during the write replaces the merged draft, which is then merged again.
+  do {
+    draft = [...restoredDrafts, newerDraft].filter(Boolean).reduce(kind.mergeDrafts);
+    await writeDraft(scope, name, { draft, redactedDrafts: null });
+    newerDraft = await readLatestDraft(scope, name);
+  } while (newerDraft && JSON.stringify(newerDraft) !== JSON.stringify(draft));
   publishDraft(scope, name, draft);
 }
 

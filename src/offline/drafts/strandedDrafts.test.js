@@ -71,6 +71,31 @@ describe('the draft of a document', () => {
     expect(await readLocalValue(SCOPE, KEY)).toEqual(laterDraft);
   });
 
+  it('keeps text that is typed while it is being restored', async () => {
+    const laterDraft = { working: createEdit('c', '<p>Typed last</p>'), conflicting: [] };
+    await revokeAccess('Merger');
+    let isPending = true;
+    async function flushDraft() {
+      if (!isPending || !(await readLocalValue(SCOPE, KEY))) return;
+      isPending = false;
+      await writeLocalValue(SCOPE, KEY, laterDraft);
+    }
+    const unregisterDraft = registerOpenDraft({
+      scope: SCOPE,
+      key: KEY,
+      flushDraft,
+      replaceDraft: () => (isPending = false),
+    });
+
+    await restoreAccess();
+    unregisterDraft();
+
+    expect(await readLocalValue(SCOPE, KEY)).toEqual({
+      working: laterDraft.working,
+      conflicting: [...DRAFT.conflicting, DRAFT.working],
+    });
+  });
+
   it('comes back when it only deletes text', async () => {
     const draft = { working: createEdit('a', '<h2>Valuation</h2>'), conflicting: [] };
     await writeLocalValue(SCOPE, KEY, draft);
