@@ -31,6 +31,7 @@ async def get_visible_paths(
     """
     parameters = get_member_parameters(member) | {"folder_ids": list(folder_ids)}
     paths: dict[UUID, list[PathSegment]] = {folder_id: [] for folder_id in folder_ids}
-    for folder_id, ancestor_id, name in await session.execute(PATHS_STATEMENT, parameters):
+    rows = (await session.execute(PATHS_STATEMENT, parameters)).all()
+    for folder_id, ancestor_id, name in rows:
         paths[folder_id].append(PathSegment(id=ancestor_id, name=name))
     return paths

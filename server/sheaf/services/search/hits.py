@@ -72,7 +72,7 @@ async def _load_rows(
     if not keys:
         return {}
     parameters = get_member_parameters(member) | {"keys": keys}
-    rows = await session.execute(_select_rows(item), parameters)
+    rows = (await session.execute(_select_rows(item), parameters)).all()
     return {row[0].search_key: row for row in rows}
 
 

@@ -99,7 +99,7 @@ async def load_posting_lists(
         "max_counted_rows": MAX_PREFIX_POSTINGS + 1,
     }
     lists = {}
-    rows = await session.execute(LOAD_STATEMENT, parameters)
+    rows = (await session.execute(LOAD_STATEMENT, parameters)).all()
     for terms, (count, packed, packed_sizes, pending, pending_sizes) in zip(
         ranges, rows, strict=True
     ):

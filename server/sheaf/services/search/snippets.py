@@ -72,7 +72,8 @@ async def load_best_passages(
         "fields": [entry.field for entry in weighted_texts],
         "has_phrases": bool(query.phrases),
     }
-    return {row.key: row for row in await session.execute(BEST_PASSAGE_STATEMENT, parameters)}
+    rows = (await session.execute(BEST_PASSAGE_STATEMENT, parameters)).all()
+    return {row.key: row for row in rows}
 
 
 def _list_weighted_texts(query: ParsedQuery) -> list[WeightedText]:
