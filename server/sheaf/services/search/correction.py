@@ -3,6 +3,7 @@
 from collections import Counter
 from collections.abc import Hashable, Mapping
 from dataclasses import replace
+from functools import lru_cache
 from typing import TypeVar
 
 import numpy as np
@@ -15,8 +16,8 @@ from sheaf.models.companies import Member
 from sheaf.schemas.search import SearchFilters
 from sheaf.services.search.item_checks import ItemChecker
 from sheaf.services.search.matches import PreparedQuery, prepare_query
-from sheaf.services.search.plan import Requirement, count_postings, match_term
-from sheaf.services.search.posting_lists import Keys, list_indexed_terms, load_posting_lists
+from sheaf.services.search.plan import Requirement, count_postings
+from sheaf.services.search.posting_lists import Keys, load_indexed_terms
 
 MAX_CORRECTED_WORDS = 8
 MAX_VARIANTS_PER_WORD = 4
@@ -43,10 +44,9 @@ async def correct_query(
     words = await _list_words_without_hits(checker, prepared)
     if not words:
         return None
-    stems_by_word = {word: set(stem_words(list_one_edit_variants(word.word))) for word in words}
+    stems_by_word = {word: set(_get_stems_by_variant(word.word).values()) for word in words}
     variants = set().union(*stems_by_word.values())
-    indexed_stems = await list_indexed_terms(session, member.company_id, variants)
-    lists = await load_posting_lists(session, member.company_id, {*map(match_term, indexed_stems)})
+    lists = await load_indexed_terms(session, member.company_id, variants)
     keys_by_stem = {terms.first: posting_list.keys for terms, posting_list in lists.items()}
     counts = await _count_visible_items(checker, keys_by_stem, MAX_COUNTED_ITEMS)
 
@@ -70,20 +70,21 @@ def build_corrected_text(text: str, query: ParsedQuery, matched_words: list[str]
     for word in sorted(query.words, key=lambda word: word.start, reverse=True):
         if not word.corrected_terms:
             continue
-        variants = list_one_edit_variants(word.word)
         matched = [token for token in tokens if token.term in word.corrected_terms]
         term = matched[0].term if matched else word.corrected_terms[0]
-        forms = [
-            variant
-            for variant, stem in zip(variants, stem_words(variants), strict=True)
-            if stem == term
-        ]
+        forms = [form for form, stem in _get_stems_by_variant(word.word).items() if stem == term]
         # Several variants can share a stem, and not all of them are words.
         seen_forms = [token.word for token in matched if token.term == term]
         spelling = next((form for form in seen_forms if form in forms), None)
         spelling = spelling or (term if term in forms else [*seen_forms, *forms][0])
         text = text[: word.start] + spelling + text[word.end :]
     return text
+
+
+@lru_cache(maxsize=MAX_CORRECTED_WORDS)
+def _get_stems_by_variant(word: str) -> Mapping[str, str]:
+    variants = list_one_edit_variants(word)
+    return dict(zip(variants, stem_words(variants), strict=True))
 
 
 def _list_correctable(prepared: PreparedQuery) -> dict[QueryWord, Requirement]:

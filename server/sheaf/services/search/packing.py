@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from sheaf.models.search_index import PackedPostingList, PendingPosting
-from sheaf.services.search.posting_lists import ENCODE_POSTINGS_SQL, TermLists, apply_changes
+from sheaf.services.search.posting_lists import ENCODE_POSTINGS_SQL, apply_term_changes
 
 # Bounds the memory of one transaction, and how long a save can wait for it.
 TERMS_PER_TRANSACTION = 50
@@ -64,10 +64,7 @@ async def _pack_terms(session: AsyncSession, company_id: UUID, terms: Sequence[s
     )
     lists, unused_terms = [], []
     for term, packed, pending in rows:
-        packed = packed or b""
-        postings = apply_changes(
-            TermLists(packed, [len(packed)]), TermLists(pending, [len(pending)])
-        )
+        postings = apply_term_changes(packed, pending)
         if len(postings):
             ordered = postings.take(postings["key"].argsort(kind="stable"))
             lists.append({"company_id": company_id, "term": term, "postings": ordered.tobytes()})

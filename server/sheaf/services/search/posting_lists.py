@@ -11,13 +11,24 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.postings import Posting
-from sheaf.services.search.plan import MAX_PREFIX_POSTINGS, TermRange
+from sheaf.services.search.plan import MAX_PREFIX_POSTINGS, TermRange, match_term
 
 # The layout that ENCODE_POSTINGS_SQL produces.
 POSTING_DTYPE = np.dtype([("key", ">i4"), ("weight", ">i2"), ("neighbors", ">i4")])
 ENCODE_POSTINGS_SQL = "string_agg(int4send(key) || int2send(weight) || int4send(neighbors), '')"
 
 # One statement reads both tables, so it sees a posting that is being packed exactly once.
+JOINED_LISTS_SQL = f"""
+    (
+        SELECT term, postings AS packed FROM packed_posting_list
+        WHERE company_id = :company_id AND {{condition}}
+    ) AS packed_list
+    FULL JOIN (
+        SELECT term, {ENCODE_POSTINGS_SQL} AS pending FROM pending_posting
+        WHERE company_id = :company_id AND {{condition}}
+        GROUP BY term
+    ) AS pending_list USING (term)
+"""
 # A range with a `max_count` is counted first. Each range gives one row, with a `TermLists` for
 # its packed lists and one for its pending rows.
 LOAD_STATEMENT = text(f"""
@@ -40,22 +51,14 @@ LOAD_STATEMENT = text(f"""
         SELECT
             string_agg(packed, ''), array_agg(coalesce(length(packed), 0)),
             string_agg(pending, ''), array_agg(coalesce(length(pending), 0))
-        FROM (
-            SELECT term, postings AS packed FROM packed_posting_list
-            WHERE company_id = :company_id AND term BETWEEN first AND last
-        ) AS packed_list
-        FULL JOIN (
-            SELECT term, {ENCODE_POSTINGS_SQL} AS pending FROM pending_posting
-            WHERE company_id = :company_id AND term BETWEEN first AND last
-            GROUP BY term
-        ) AS pending_list USING (term)
+        FROM {JOINED_LISTS_SQL.format(condition="term BETWEEN first AND last")}
         WHERE max_count IS NULL OR total.posting_count <= max_count
     ) AS lists
     ORDER BY number
 """)
-INDEXED_TERMS_STATEMENT = text("""
-    SELECT term FROM packed_posting_list WHERE company_id = :company_id AND term = ANY(:terms)
-    UNION SELECT term FROM pending_posting WHERE company_id = :company_id AND term = ANY(:terms)
+LOAD_TERMS_STATEMENT = text(f"""
+    SELECT term, packed, pending
+    FROM {JOINED_LISTS_SQL.format(condition="term = ANY(:terms)")}
 """)
 
 Postings = NDArray[np.void]
@@ -109,12 +112,16 @@ async def load_posting_lists(
     return lists
 
 
-async def list_indexed_terms(
+async def load_indexed_terms(
     session: AsyncSession, company_id: UUID, terms: Collection[str]
-) -> Sequence[str]:
-    """For hundreds of terms, most of them absent, this is faster than loading their lists."""
+) -> dict[TermRange, PostingList]:
+    """Returns the lists of those `terms` that have one. It suits hundreds of unlikely terms."""
     parameters = {"company_id": company_id, "terms": list(terms)}
-    return (await session.scalars(INDEXED_TERMS_STATEMENT, parameters)).all()
+    lists = {}
+    for term, packed, pending in (await session.execute(LOAD_TERMS_STATEMENT, parameters)).all():
+        postings = apply_term_changes(packed, pending)
+        lists[match_term(term)] = PostingList(len(postings), postings)
+    return lists
 
 
 def build_item_posting_lists(
@@ -131,6 +138,10 @@ def build_item_posting_lists(
 
 def decode_postings(buffer: bytes) -> Postings:
     return np.frombuffer(buffer, POSTING_DTYPE)
+
+
+def apply_term_changes(packed: bytes | None, pending: bytes | None) -> Postings:
+    return apply_changes(*(TermLists(buffer, [len(buffer or b"")]) for buffer in (packed, pending)))
 
 
 def apply_changes(packed_lists: TermLists, pending_lists: TermLists) -> Postings:

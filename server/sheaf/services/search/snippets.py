@@ -16,8 +16,26 @@ TERM_WEIGHT = 3
 PREFIX_WEIGHT = 2
 MAX_WEIGHTED_TEXTS = 40
 
-# Of equally good passages the first wins, so the text comes before the comments.
-BEST_PASSAGE_STATEMENT = text("""
+SCORED_PASSAGES_SQL = """
+    SELECT position, source, page_number, is_scanned, comment_id, text, (
+        SELECT coalesce(sum(weight), 0)
+        FROM unnest(
+            CAST(:texts AS text[]), CAST(:weights AS integer[]), CAST(:fields AS text[])
+        ) AS weighted_text(text, weight, field)
+        WHERE strpos(CASE field
+            WHEN 'terms' THEN terms
+            WHEN 'words' THEN words || ' '
+            ELSE words || (
+                SELECT words FROM document_passage
+                WHERE key = hit.key AND position = candidate.position + 1
+            ) || ' '
+        END, weighted_text.text) > 0
+    ) AS score
+    FROM document_passage AS candidate WHERE key = hit.key AND source <> 'title'
+"""
+# Of equally good passages the first wins, so the text comes before the comments. The first branch
+# of the union stops reading at a passage that has the query's only word.
+BEST_PASSAGE_STATEMENT = text(f"""
     SELECT
         hit.key, passage.*, author.id AS author_id, author.display_name AS author_name,
         author.kind AS author_kind,
@@ -27,23 +45,11 @@ BEST_PASSAGE_STATEMENT = text("""
         ) AS next_text
     FROM unnest(CAST(:keys AS integer[])) AS hit(key)
     JOIN LATERAL (
-        SELECT position, source, page_number, is_scanned, comment_id, text
-        FROM document_passage AS candidate
-        WHERE key = hit.key AND source <> 'title'
-        ORDER BY (
-            SELECT coalesce(sum(weight), 0)
-            FROM unnest(
-                CAST(:texts AS text[]), CAST(:weights AS integer[]), CAST(:fields AS text[])
-            ) AS weighted_text(text, weight, field)
-            WHERE strpos(CASE field
-                WHEN 'terms' THEN terms
-                WHEN 'words' THEN words || ' '
-                ELSE words || (
-                    SELECT words FROM document_passage
-                    WHERE key = hit.key AND position = candidate.position + 1
-                ) || ' '
-            END, weighted_text.text) > 0
-        ) DESC, position
+        (
+            SELECT * FROM ({SCORED_PASSAGES_SQL}) AS scored
+            WHERE :has_one_word AND score >= {TERM_WEIGHT} ORDER BY position LIMIT 1
+        )
+        UNION ALL ({SCORED_PASSAGES_SQL} ORDER BY score DESC, position LIMIT 1)
         LIMIT 1
     ) AS passage ON true
     LEFT JOIN LATERAL (
@@ -71,6 +77,7 @@ async def load_best_passages(
         "weights": [entry.weight for entry in weighted_texts],
         "fields": [entry.field for entry in weighted_texts],
         "has_phrases": bool(query.phrases),
+        "has_one_word": len(query.words) == 1 and not query.phrases,
     }
     rows = (await session.execute(BEST_PASSAGE_STATEMENT, parameters)).all()
     return {row.key: row for row in rows}
