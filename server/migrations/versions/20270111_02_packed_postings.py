@@ -21,6 +21,13 @@ def upgrade() -> None:
     create_indexed_items()
     create_packed_posting_lists()
     replace_delete_trigger()
+    op.drop_index("document_search_scope_index")
+    op.create_index(
+        "document_search_scope_index",
+        "document",
+        ["folder_id", "updated_at"],
+        postgresql_include=["search_key", "id", "created_by_id", "type", "approval_status"],
+    )
     op.alter_column("search_page", "document_keys", new_column_name="item_keys")
     op.execute("""
         UPDATE search_page SET item_keys = item_keys

@@ -105,14 +105,8 @@ class SearchPage(Base):
 Index(
     "document_search_scope_index",
     Document.folder_id,
-    postgresql_include=[
-        "search_key",
-        "id",
-        "created_by_id",
-        "updated_at",
-        "type",
-        "approval_status",
-    ],
+    Document.updated_at,
+    postgresql_include=["search_key", "id", "created_by_id", "type", "approval_status"],
 )
 Index(
     "document_search_author_index", Document.created_by_id, postgresql_include=["search_key", "id"]
