@@ -1,7 +1,5 @@
 """The production API entry point: `uvicorn sheaf.main:app`."""
 
-import gc
-
 from sheaf.api.request_log import RequestLogMiddleware
 from sheaf.application import create_app
 from sheaf.observability import start_observability
@@ -12,5 +10,3 @@ settings = load_settings(Settings)
 start_observability(settings)
 app = create_app(create_production_runtime(settings))
 app.add_middleware(RequestLogMiddleware)
-# Otherwise each full garbage collection pauses a request to walk the imported modules.
-gc.freeze()

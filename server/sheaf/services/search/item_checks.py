@@ -24,7 +24,7 @@ MAX_LOOKUP_COUNT = 300
 
 
 def get_phrase_text(phrase: Phrase) -> str:
-    """The phrase as it occurs in a passage's `words`. It holds no character special to LIKE."""
+    """The phrase as it occurs in a passage's `words`."""
     return f" {' '.join(phrase.words)}{'' if phrase.is_prefix else ' '}"
 
 
@@ -39,10 +39,10 @@ class ItemChecker:
         self._filter_names = frozenset(filter_values)
         self._has_phrases = bool(query.phrases or query.excluded_phrases)
         self._parameters = {
-            "phrases": [f"%{text}%" for text in map(get_phrase_text, query.phrases)],
-            "excluded_phrases": [
-                f"%{text}%" for text in map(get_phrase_text, query.excluded_phrases)
+            "phrases": [
+                get_phrase_text(phrase) for phrase in query.phrases + query.excluded_phrases
             ],
+            "is_excluded": [False] * len(query.phrases) + [True] * len(query.excluded_phrases),
             **filter_values,
             **get_member_parameters(member),
         }
@@ -112,7 +112,9 @@ class ItemChecker:
         return records.compress(np.isin(records["key"], keys))
 
     async def _fetch_value(self, statement: Any, **parameters: Any) -> Any:
-        return await self._session.scalar(statement, self._parameters | parameters)
+        # The connection skips the ORM's result handling, which a single value does not need.
+        connection = await self._session.connection()
+        return await connection.scalar(statement, self._parameters | parameters)
 
 
 def _split_best(

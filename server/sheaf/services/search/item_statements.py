@@ -13,8 +13,6 @@ from sqlalchemy import (
     Integer,
     Select,
     Text,
-    all_,
-    and_,
     any_,
     bindparam,
     func,
@@ -25,7 +23,7 @@ from sqlalchemy import (
     true,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from sheaf.models.documents import Document
 from sheaf.models.folders import Folder
@@ -98,14 +96,22 @@ def _require_phrases(
     """Keeps the items that have every phrase and no excluded one. It reads their text last."""
     item = items.with_only_columns(key.label("key")).correlate_except(Document, Folder)
     visible = item.limit(1).lateral()
-    in_order = aggregate_order_by(literal(""), passage.position)
-    words = func.coalesce(func.string_agg(passage.words, in_order), "", type_=Text)
-    has_phrases = and_(
-        words.like(all_(bindparam("phrases", type_=ARRAY(Text)))),
-        words.not_like(all_(bindparam("excluded_phrases", type_=ARRAY(Text)))),
+    passage_words = select(passage.words).where(passage.key == visible.c.key).correlate(visible)
+    in_order = func.array(passage_words.order_by(passage.position).scalar_subquery())
+    # OFFSET 0 joins the passages once for all phrases.
+    content = select(func.array_to_string(in_order, "").label("words")).offset(0).lateral()
+    phrase = (
+        func.unnest(
+            bindparam("phrases", type_=ARRAY(Text)), bindparam("is_excluded", type_=ARRAY(Boolean))
+        )
+        .table_valued("text", "is_excluded")
+        .render_derived("phrase")
     )
-    check = select(has_phrases).where(passage.key == visible.c.key).scalar_subquery()
-    return select(literal(1)).select_from(visible).where(check)
+    is_present = func.strpos(content.c.words, phrase.c.text) > 0
+    is_violated = (
+        select(phrase).where(is_present == phrase.c.is_excluded).correlate(content).exists()
+    )
+    return select(literal(1)).join_from(visible, content, true()).where(~is_violated)
 
 
 def _select_scope(filter_names: frozenset[str], *columns: Any) -> AnySelect:
