@@ -13,11 +13,13 @@ SERVER_SETTINGS = {
 }
 
 
-def create_database_engine(database_url: str, pool_size: int = 10) -> AsyncEngine:
+def create_database_engine(database_url: str, pool_size: int = 20) -> AsyncEngine:
     engine = create_async_engine(
         make_url(database_url).set(drivername="postgresql+asyncpg"),
         pool_size=pool_size,
-        max_overflow=pool_size,
+        # A connection that closes after a burst loses its plans, which the next burst makes again.
+        max_overflow=0,
+        pool_use_lifo=True,
         # Parameters hold document text, which must stay out of exception messages and logs.
         hide_parameters=True,
         connect_args={"server_settings": SERVER_SETTINGS, "timeout": CONNECT_TIMEOUT_SECONDS},

@@ -11,7 +11,7 @@ LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
 
 class DatabaseSettings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://")
-    database_pool_size: int = Field(default=10, ge=2)
+    database_pool_size: int = Field(default=20, ge=2)
 
 
 class Settings(DatabaseSettings):
