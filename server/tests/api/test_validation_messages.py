@@ -1,9 +1,8 @@
-from uuid import uuid4
 
 import pytest
 
 # Validation precedes the access check, so no item needs to exist.
-ID = str(uuid4())
+ID = "00000000-0000-4000-8000-000000000000"
 COMMENTS_PATH = f"/documents/{ID}/comments"
 APPROVALS_PATH = f"/documents/{ID}/approvals"
 STEP = {"title": "Count the stock"}
