@@ -1,4 +1,3 @@
-
 import pytest
 
 # Validation precedes the access check, so no item needs to exist.
