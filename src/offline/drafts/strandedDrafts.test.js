@@ -32,6 +32,18 @@ describe('the draft of a document', () => {
 
   beforeEach(() => writeLocalValue(SCOPE, KEY, DRAFT));
 
+  /** An open editor that writes `draft` once, at the first flush where `isDraftStored` holds. */
+  function registerPendingDraft(draft, { isDraftStored }) {
+    let isPending = true;
+    async function flushDraft() {
+      if (!isPending || Boolean(await readLocalValue(SCOPE, KEY)) !== isDraftStored) return;
+      isPending = false;
+      await writeLocalValue(SCOPE, KEY, draft);
+    }
+    const replaceDraft = () => (isPending = false);
+    return registerOpenDraft({ scope: SCOPE, key: KEY, flushDraft, replaceDraft });
+  }
+
   it("holds none of the document's text while it is hidden", async () => {
     await revokeAccess('Merger');
     expect(await readStoredJson()).not.toMatch(BASE_TEXT_PATTERN);
@@ -51,18 +63,7 @@ describe('the draft of a document', () => {
 
   it('includes text that is typed while it is being stranded', async () => {
     const laterDraft = { ...DRAFT, working: createEdit('c', '<p>Typed last</p>') };
-    let isPending = true;
-    async function flushDraft() {
-      if (!isPending || (await readLocalValue(SCOPE, KEY))) return;
-      isPending = false;
-      await writeLocalValue(SCOPE, KEY, laterDraft);
-    }
-    const unregisterDraft = registerOpenDraft({
-      scope: SCOPE,
-      key: KEY,
-      flushDraft,
-      replaceDraft: () => (isPending = false),
-    });
+    const unregisterDraft = registerPendingDraft(laterDraft, { isDraftStored: false });
 
     await revokeAccess('Merger');
     unregisterDraft();
@@ -74,18 +75,7 @@ describe('the draft of a document', () => {
   it('keeps text that is typed while it is being restored', async () => {
     const laterDraft = { working: createEdit('c', '<p>Typed last</p>'), conflicting: [] };
     await revokeAccess('Merger');
-    let isPending = true;
-    async function flushDraft() {
-      if (!isPending || !(await readLocalValue(SCOPE, KEY))) return;
-      isPending = false;
-      await writeLocalValue(SCOPE, KEY, laterDraft);
-    }
-    const unregisterDraft = registerOpenDraft({
-      scope: SCOPE,
-      key: KEY,
-      flushDraft,
-      replaceDraft: () => (isPending = false),
-    });
+    const unregisterDraft = registerPendingDraft(laterDraft, { isDraftStored: true });
 
     await restoreAccess();
     unregisterDraft();
