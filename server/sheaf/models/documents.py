@@ -40,8 +40,9 @@ class Document(Base):
     sort_key: Mapped[str] = mapped_column(
         Computed(SORT_KEY_SQL.format(column="title"), persisted=True)
     )
-    # The type of the current version.
+    # Both describe the current version. Rich text and a name without an extension have null.
     type: Mapped[DocumentType]
+    file_extension: Mapped[str | None]
     current_version: Mapped[int]
     approval_status: Mapped[DocumentApprovalStatus] = mapped_column(default="none")
     created_by_id: Mapped[MemberId] = mapped_column(index=True)

@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sheaf.content.file_limits import FailureReason
+from sheaf.content.file_types import get_extension
 from sheaf.models.base import Base, CompanyId, CreatedAt, MemberId, PrimaryKey
 
 ProcessingStatus = Literal["pending", "done", "failed"]
@@ -39,3 +40,7 @@ class StoredFile(Base):
     preview_kind: Mapped[PreviewKind] = mapped_column(default="none")
     # The [width, height] of each page, as displayed.
     page_sizes: Mapped[list[list[float]]] = mapped_column(ARRAY(Float, dimensions=2), default=list)
+
+    @property
+    def extension(self) -> str | None:
+        return get_extension(self.name) or None

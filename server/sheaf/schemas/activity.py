@@ -16,6 +16,7 @@ class Target(Schema):
     id: UUID
     title: str
     document_type: DocumentType | None = None
+    file_extension: str | None = None
 
 
 class Destination(Schema):

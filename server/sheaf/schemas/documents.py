@@ -50,6 +50,7 @@ class DocumentDetail(Schema):
     title: str
     kind: DocumentKind
     document_type: DocumentType
+    file_extension: str | None
     path: list[PathSegment]
     current_version: int
     last_viewed_version: int | None

@@ -36,6 +36,7 @@ class DocumentItem(Schema):
     updated_at: datetime
     is_following: bool
     document_type: DocumentType
+    file_extension: str | None
     current_version: int
     last_viewed_version: int | None
     approval_status: DocumentApprovalStatus
@@ -62,6 +63,7 @@ class TrashItem(Schema):
     id: UUID
     title: str
     document_type: DocumentType | None
+    file_extension: str | None
     path: list[PathSegment]
     deleted_at: datetime
     deleted_by: Person

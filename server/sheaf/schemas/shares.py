@@ -58,6 +58,7 @@ class SharedDocument(Schema):
     id: UUID
     title: str
     type: DocumentType
+    file_extension: str | None
     current_version: int
 
 

@@ -19,6 +19,7 @@ class VersionSummary(Schema):
     added_word_count: int
     removed_word_count: int
     document_type: DocumentType
+    file_extension: str | None
     file: FileSummary | None
     # "approved" if any request on this version was, otherwise the status of its latest request.
     approval_status: ApprovalStatus | None

@@ -52,6 +52,7 @@ async def get_document(
         title=document.title,
         kind=document.kind,
         document_type=document.type,
+        file_extension=document.file_extension,
         path=paths[document.folder_id],
         current_version=document.current_version,
         last_viewed_version=row.last_viewed_version,

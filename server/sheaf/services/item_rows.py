@@ -113,6 +113,7 @@ def build_document_item(member: Member, row: Row[*tuple[Any, ...]]) -> DocumentI
         updated_at=document.updated_at,
         is_following=row.is_following,
         document_type=document.type,
+        file_extension=document.file_extension,
         current_version=document.current_version,
         last_viewed_version=row.last_viewed_version,
         approval_status=document.approval_status,

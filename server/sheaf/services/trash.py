@@ -52,6 +52,7 @@ def _select_restorable(member: Member, item_type: ItemType) -> Select[*tuple[Any
         model.id,
         (Folder.name if is_folder else Document.title).label("title"),
         (null() if is_folder else Document.type).label("document_type"),
+        (null() if is_folder else Document.file_extension).label("file_extension"),
         model.deleted_at,
         model.deleted_by_id,
         parent_id.label("parent_id"),

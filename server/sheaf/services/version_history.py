@@ -68,6 +68,7 @@ def build_version_summary(
         added_word_count=version.added_word_count,
         removed_word_count=version.removed_word_count,
         document_type=get_document_type(file.name) if file else "richtext",
+        file_extension=file.extension if file else None,
         file=FileSummary.from_file(file) if file else None,
         approval_status=row.approval_status,
     )

@@ -112,6 +112,7 @@ async def insert_version(
     await session.flush()
     document.current_version = version.number
     document.type = content.document_type
+    document.file_extension = content.file.extension if content.file else None
     document.updated_by_id = author.id
     document.updated_at = version.created_at
     if content.file and content.file.processing_status == "pending":

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from dev.backups import RELEASES_DIRECTORY, count_rows, create_backup, restore_backup
 from dev.deployment import open_deployment
 from sheaf.commands.reindex import rebuild_index
-from sheaf.models.documents import Version
+from sheaf.models.documents import Document, Version
 from sheaf.models.files import StoredFile
 from sheaf.models.search_index import PackedPostingList
 from sheaf.services.search.packing import pack_postings
@@ -72,3 +72,22 @@ async def test_migrated_index_of_release_equals_a_rebuilt_one(release_directory)
         await rebuild_index(sessions)
         async with sessions() as session:
             assert set(await session.execute(statement)) == migrated_lists
+
+
+@release_directories
+async def test_migration_stores_the_extension_of_each_current_file(release_directory):
+    is_current = (Version.document_id == Document.id) & (Version.number == Document.current_version)
+    statement = (
+        select(Document.file_extension, StoredFile)
+        .join_from(Document, Version, is_current)
+        .outerjoin(StoredFile, StoredFile.id == Version.file_ref)
+    )
+    async with (
+        restore_backup(release_directory) as (database_url, storage_directory),
+        open_deployment(1, 0, database_url, storage_directory) as deployment,
+        deployment.runtime.sessions() as session,
+    ):
+        rows = (await session.execute(statement)).all()
+    extensions = [extension for extension, _ in rows]
+    assert {"pdf", None} < set(extensions)
+    assert extensions == [file and file.extension for _, file in rows]

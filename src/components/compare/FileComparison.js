@@ -12,7 +12,12 @@ export function FileComparison({ diff, onCompareText }) {
         {[diff.fromVersion, diff.toVersion].map((version) => (
           <VersionRow
             key={version.number}
-            leading={<FileBadge documentType={version.documentType} />}
+            leading={
+              <FileBadge
+                documentType={version.documentType}
+                fileExtension={version.fileExtension}
+              />
+            }
             version={version}
           />
         ))}

@@ -1,6 +1,6 @@
 /**
  * The entry points that other features call. They show their own errors.
- * @typedef {{ id: string, title: string, documentType?: string }} TargetFields
+ * @typedef {{ id: string, title: string, documentType?: string, fileExtension?: string }} TargetFields
  */
 import { followTarget } from '../../api/followRules';
 import { requireOnline, showError } from '../../hooks/useAction';

@@ -19,7 +19,7 @@ function ShareRow({ share, showsDocument }) {
       isTopAligned
       leading={
         showsDocument ? (
-          <FileBadge documentType={document.type} />
+          <FileBadge documentType={document.type} fileExtension={document.fileExtension} />
         ) : (
           <Avatar icon="web" person={share} />
         )

@@ -9,17 +9,10 @@ import {
   tones,
   useColors,
 } from '../../theme';
+import { getBadgeLabel } from './badgeLabel';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const TYPE_LABELS = {
-  pdf: 'PDF',
-  word: 'DOC',
-  sheet: 'XLS',
-  slides: 'PPT',
-  image: 'IMG',
-  text: 'TXT',
-};
 const TYPE_ICONS = { richtext: 'text', video: 'play', other: 'paperclip' };
 
 /** An icon on a soft square. `tone` is a key of `tones`. */
@@ -42,9 +35,9 @@ export function FolderTile({ id, isShared }) {
   );
 }
 
-export function FileBadge({ documentType }) {
+export function FileBadge({ documentType, fileExtension }) {
   const styles = useStyles();
-  const label = TYPE_LABELS[documentType];
+  const label = getBadgeLabel(documentType, fileExtension);
   return (
     <View aria-hidden style={styles.tile}>
       <View style={[styles.page, { backgroundColor: documentTypeColors[documentType] }]}>
@@ -70,7 +63,9 @@ export function FileBadge({ documentType }) {
 /** The tile of anything with a `type` of "folder" or "document". */
 export function ItemTile({ item }) {
   if (item.type === 'folder') return <FolderTile id={item.id} isShared={item.isShared} />;
-  return <FileBadge documentType={item.documentType ?? 'other'} />;
+  return (
+    <FileBadge documentType={item.documentType ?? 'other'} fileExtension={item.fileExtension} />
+  );
 }
 
 const useStyles = createStyles((colors) => ({

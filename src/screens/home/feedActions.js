@@ -56,6 +56,11 @@ export function toggleSnooze(item) {
 function listRuleActions({ rule, target }) {
   if (!rule) return [];
   const isInherited = rule.targetType === 'folder' && target.type === 'document';
+  // The item's own target has the fields of the file's badge.
+  const ruleTarget =
+    rule.targetType === 'document'
+      ? target
+      : { type: rule.targetType, id: rule.targetId, title: rule.title };
   return [
     isInherited && {
       label: `Mute ${target.title}`,
@@ -66,8 +71,7 @@ function listRuleActions({ rule, target }) {
     {
       label: 'Follow settings',
       icon: 'tune-variant',
-      onPress: () =>
-        openFollowSheet({ type: rule.targetType, id: rule.targetId, title: rule.title }),
+      onPress: () => openFollowSheet(ruleTarget),
     },
     {
       label: `Unfollow ${rule.title}`,

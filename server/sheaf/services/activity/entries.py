@@ -40,7 +40,11 @@ async def load_named_members(session: AsyncSession, rows: Sequence[Any]) -> dict
 def build_target(row: Any) -> Target:
     if row.document_id:
         return Target(
-            type="document", id=row.document_id, title=row.title, document_type=row.document_type
+            type="document",
+            id=row.document_id,
+            title=row.title,
+            document_type=row.document_type,
+            file_extension=row.file_extension,
         )
     if row.run_id:
         return Target(type="run", id=row.run_id, title=row.title)

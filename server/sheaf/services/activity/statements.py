@@ -124,6 +124,7 @@ def add_entry_columns(
             Event.share_id,
             Event.run_id,
             Document.type.label("document_type"),
+            Document.file_extension,
             Document.slug,
             Folder.in_collect,
             func.coalesce(Document.title, Folder.name, Run.name).label("title"),

@@ -62,13 +62,21 @@ def add_target_columns(
         .outerjoin(Folder, Folder.id == func.coalesce(Document.folder_id, target_id))
         .outerjoin(_subject, _subject.id == target_id)
         .outerjoin(SavedSearch, SavedSearch.id == target_id)
-        .add_columns(title.label("title"), Document.type.label("document_type"))
+        .add_columns(
+            title.label("title"), Document.type.label("document_type"), Document.file_extension
+        )
         .where(_can_follow(member, target_type))
     )
 
 
 def build_target(target_type: FollowTargetType, target_id: UUID, row: Any) -> Target:
-    return Target(type=target_type, id=target_id, title=row.title, document_type=row.document_type)
+    return Target(
+        type=target_type,
+        id=target_id,
+        title=row.title,
+        document_type=row.document_type,
+        file_extension=row.file_extension,
+    )
 
 
 async def get_target(

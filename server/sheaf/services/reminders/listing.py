@@ -50,6 +50,7 @@ def select_visible_reminders(member: Member) -> AnySelect:
             Reminder.run_id,
             func.coalesce(Document.title, Run.name).label("title"),
             Document.type.label("document_type"),
+            Document.file_extension,
             ExternalShare.recipient_label,
             ExternalShare.opener_count,
             ExternalShare.confirmed_version,

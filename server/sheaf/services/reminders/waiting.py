@@ -27,6 +27,7 @@ async def _list_waiting_approvals(session: AsyncSession, member: Member) -> list
             Folder.in_collect,
             Document.title,
             Document.type.label("document_type"),
+            Document.file_extension,
         )
         .select_from(Approver)
         .join(ApprovalRequest, ApprovalRequest.id == Approver.approval_id)
