@@ -6,6 +6,9 @@ export const APPROVAL_STATUSES = {
   changes_requested: { label: 'Changes requested', tone: 'error' },
 };
 
+/** Replaces the spaces of `text` with no-break spaces. */
+export const preventWrapping = (text) => text.replaceAll(' ', '\u00a0');
+
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }
@@ -25,8 +28,11 @@ export const formatNames = (people) => formatList(people.map((person) => person.
 
 export const formatPath = (path) => path.map((segment) => segment.name).join(' › ') || 'Documents';
 
+/** A wrapped line never starts with the dot. */
+export const DETAIL_SEPARATOR = `${preventWrapping(' ·')} `;
+
 /** Joins the non-empty parts of a metadata line. */
-export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+export const joinDetails = (...parts) => parts.filter(Boolean).join(DETAIL_SEPARATOR);
 
 export function getInitials(name) {
   const words = name.trim().split(/\s+/);

@@ -80,6 +80,7 @@ function FolderView({ navigation }) {
     if (section.key === 'uploads') return <UploadRow upload={item} />;
     return (
       <ItemRow
+        isFolderFollowed={folder.isFollowing}
         isSelected={selectedIds?.includes(item.id)}
         item={item}
         onPress={() => handlePress(item)}

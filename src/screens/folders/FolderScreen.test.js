@@ -126,3 +126,23 @@ it('offers no document to link in an empty folder', async () => {
   await screen.findByRole('button', { name: 'Upload file' });
   expect(screen.queryByRole('button', { name: 'Link document' })).toBeNull();
 });
+
+const findIcon = (name) => screen.UNSAFE_queryByProps({ name });
+
+it('marks a followed document in a folder that is not followed', async () => {
+  renderFolder({ isFollowing: false, items: [{ ...PRICE_LIST, isFollowing: true }] });
+  await screen.findByText('Price list');
+  expect(findIcon('bell-outline')).not.toBeNull();
+});
+
+it('leaves the documents of a followed folder unmarked', async () => {
+  renderFolder({ isFollowing: true, items: [{ ...PRICE_LIST, isFollowing: true }] });
+  await screen.findByText('Price list');
+  expect(findIcon('bell-outline')).toBeNull();
+});
+
+it('marks a muted document in a followed folder', async () => {
+  renderFolder({ isFollowing: true, items: [{ ...PRICE_LIST, isFollowing: false }] });
+  await screen.findByText('Price list');
+  expect(findIcon('bell-off-outline')).not.toBeNull();
+});

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { showActionSheet } from '../../components/overlays/ActionSheet';
 import { Icon } from '../../components/ui/Icon';
+import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
@@ -75,6 +76,7 @@ function Breadcrumbs({ folder, navigation }) {
 
 function SortButton() {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const folderOrder = usePreferences((preferences) => preferences.folderOrder);
   const actions = ORDERS.map(({ label, icon, sort, direction }) => ({
     label,
@@ -82,12 +84,17 @@ function SortButton() {
     isSelected: sort === folderOrder.sort && direction === folderOrder.direction,
     onPress: () => updatePreferences({ folderOrder: { sort, direction } }),
   }));
+  const selectedAction = actions.find((action) => action.isSelected);
+  const label = `Sort: ${selectedAction.label}`;
+  const showOrders = () => showActionSheet({ title: 'Sort by', actions });
+  // The icon alone leaves the width to the breadcrumbs.
+  if (isNarrow) {
+    return (
+      <IconButton color="accent" icon={selectedAction.icon} label={label} onPress={showOrders} />
+    );
+  }
   return (
-    <Touchable
-      aria-label={`Sort: ${actions.find((action) => action.isSelected).label}`}
-      onPress={() => showActionSheet({ title: 'Sort by', actions })}
-      style={styles.control}
-    >
+    <Touchable aria-label={label} onPress={showOrders} style={styles.control}>
       <Text color="accent" isBold variant="caption">
         {folderOrder.sort === 'name' ? 'Name' : 'Updated'}
       </Text>

@@ -8,12 +8,16 @@ import { Pill } from '../../components/ui/Pill';
 import { Text } from '../../components/ui/Text';
 import { ItemTile } from '../../components/ui/Tiles';
 import { formatShortMoment } from '../../formatting/dates';
-import { APPROVAL_STATUSES, formatCount, joinDetails, ROLE_LABELS } from '../../formatting/text';
+import {
+  APPROVAL_STATUSES,
+  DETAIL_SEPARATOR,
+  formatCount,
+  joinDetails,
+  preventWrapping,
+  ROLE_LABELS,
+} from '../../formatting/text';
 
 const MAX_COUNTED_ITEMS = 1000;
-const NO_BREAK_SPACE = '\u00a0';
-// A wrapped line never starts with the dot.
-const SEPARATOR = `${NO_BREAK_SPACE}· `;
 
 function describeFolder({ itemCount, isShared, partnerCount, collectMode }) {
   const countText =
@@ -38,28 +42,38 @@ function DocumentDetails({ document }) {
       ) : (
         `v${currentVersion}`
       )}
-      {SEPARATOR}
+      {DETAIL_SEPARATOR}
       {approval ? (
-        <Text color={approval.tone}>{approval.label}</Text>
+        <Text color={approval.tone}>{preventWrapping(approval.label)}</Text>
       ) : (
         formatShortMoment(document.updatedAt)
       )}
       {activeShareCount > 0
-        ? SEPARATOR + formatCount(activeShareCount, 'share').replace(' ', NO_BREAK_SPACE)
+        ? DETAIL_SEPARATOR + preventWrapping(formatCount(activeShareCount, 'share'))
         : null}
     </>
   );
 }
 
+/** Marks only an exception, since every row of a followed folder is followed unless it is muted. */
+function FollowMark({ isFollowing, isFolderFollowed }) {
+  if (Boolean(isFollowing) === Boolean(isFolderFollowed)) return null;
+  return (
+    <>
+      {preventWrapping(DETAIL_SEPARATOR)}
+      <Icon name={isFollowing ? 'bell-outline' : 'bell-off-outline'} size={13} />
+    </>
+  );
+}
+
 /** `isSelected` is undefined outside selection mode. */
-export function ItemRow({ item, isSelected, onPress, onShowMenu }) {
+export function ItemRow({ item, isFolderFollowed, isSelected, onPress, onShowMenu }) {
   useVideoPrefetch(item);
   const isSelecting = isSelected !== undefined;
   const subtitle = (
     <>
       {item.type === 'folder' ? describeFolder(item) : <DocumentDetails document={item} />}
-      {item.isFollowing ? NO_BREAK_SPACE.repeat(2) : null}
-      {item.isFollowing ? <Icon name="bell-outline" size={13} /> : null}
+      <FollowMark isFolderFollowed={isFolderFollowed} isFollowing={item.isFollowing} />
     </>
   );
   const rowProps = { leading: <ItemTile item={item} />, onPress, subtitle, title: item.title };
