@@ -10,12 +10,12 @@ import { Notice } from '../ui/Notice';
 import { ListSkeleton } from '../ui/Skeleton';
 import { ScreenScrollView } from './ScreenScrollView';
 
-function getFailureState({ error, refresh, isRefreshing }, onBack) {
+function getFailureState({ error, refresh, isRefreshing }, noAccessMessage, onBack) {
   if (error.status === 403) {
     return {
       icon: 'lock-outline',
       title: 'You can’t open this',
-      message: 'It was deleted, or you no longer have access to it.',
+      message: noAccessMessage,
       action: { label: 'Go back', onPress: onBack },
     };
   }
@@ -58,7 +58,13 @@ export function StaleDataNotice({ resource }) {
  * Draws the loading, error, offline and no-access states of a `useResource` result, and calls
  * `children(data)` once there is data.
  */
-export function ResourceView({ resource, skeleton = <ListSkeleton />, onBack = goBack, children }) {
+export function ResourceView({
+  resource,
+  skeleton = <ListSkeleton />,
+  noAccessMessage = 'It was deleted, or you no longer have access to it.',
+  onBack = goBack,
+  children,
+}) {
   const styles = useStyles();
   if (resource.data !== undefined) {
     return (
@@ -71,7 +77,7 @@ export function ResourceView({ resource, skeleton = <ListSkeleton />, onBack = g
   if (!resource.error) return skeleton;
   return (
     <ScreenScrollView>
-      <EmptyState {...getFailureState(resource, onBack)} />
+      <EmptyState {...getFailureState(resource, noAccessMessage, onBack)} />
     </ScreenScrollView>
   );
 }

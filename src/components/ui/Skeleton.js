@@ -32,10 +32,22 @@ function Pulse({ children }) {
   );
 }
 
-export function ListSkeleton() {
+/** `hasSummary` adds a card of three figures above the list. */
+export function ListSkeleton({ hasSummary }) {
   const styles = useStyles();
   return (
     <Pulse>
+      {hasSummary ? (
+        <Card style={styles.summary}>
+          <View style={styles.figures}>
+            <View style={styles.figure} />
+            <View style={styles.figure} />
+            <View style={styles.figure} />
+          </View>
+          <View style={styles.line} />
+          <View style={[styles.line, styles.shortLine]} />
+        </Card>
+      ) : null}
       <RowCard>
         {LINE_WIDTHS.map((width) => (
           <View key={width} style={styles.row}>
@@ -86,6 +98,14 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.control,
     height: sizes.tile,
     width: sizes.tile,
+  },
+  summary: { marginBottom: spacing.gap },
+  figures: { flexDirection: 'row', gap: spacing.gap },
+  figure: {
+    backgroundColor: colors.surfaceInset,
+    borderRadius: radii.control,
+    flex: 1,
+    height: sizes.row,
   },
   lines: { flex: 1, gap: spacing.gap },
   line: { backgroundColor: colors.surfaceInset, borderRadius: radii.pill, height: 12 },

@@ -103,7 +103,10 @@ export function MemberScreen() {
   const title = resource.data?.displayName ?? 'Member';
   return (
     <Screen header={<DetailHeader subtitle={companyName} title={title} />}>
-      <ResourceView resource={resource}>
+      <ResourceView
+        noAccessMessage="This person has left the company, or you can’t see their details."
+        resource={resource}
+      >
         {(member) => (
           <ScreenScrollView resource={resource}>
             <MemberCard member={member} />

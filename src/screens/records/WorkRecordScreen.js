@@ -19,6 +19,7 @@ import { RecordSummaryCard } from '../../components/records/RecordSummaryCard';
 import { followOrEditRule } from '../../components/reminders/following';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
+import { ListSkeleton } from '../../components/ui/Skeleton';
 import { useAction } from '../../hooks/useAction';
 import { downloadTemporaryFile } from '../../offline/temporaryDownload';
 import { combineResources } from '../../stores/combineResources';
@@ -113,7 +114,11 @@ export function WorkRecordScreen() {
   return (
     <Screen header={header}>
       {isRefused ? null : <PeriodChips onChange={setPeriod} period={period} />}
-      <ResourceView resource={resource}>
+      <ResourceView
+        noAccessMessage="A work record is open only to its member, their superiors and the Owner."
+        resource={resource}
+        skeleton={<ListSkeleton hasSummary />}
+      >
         {({ items }) => (
           <CardList
             empty={<NoRuns onShowAll={() => setPeriod(ALL_TIME)} period={period} />}

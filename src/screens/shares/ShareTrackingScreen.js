@@ -23,6 +23,7 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
+import { ListSkeleton } from '../../components/ui/Skeleton';
 import { formatCount } from '../../formatting/text';
 import { useAction } from '../../hooks/useAction';
 import { useMarkActivityRead } from '../../hooks/useMarkActivityRead';
@@ -167,7 +168,13 @@ export function ShareTrackingScreen() {
   );
   return (
     <Screen footer={share && <TrackingFooter share={share} />} header={header}>
-      <ResourceView resource={resource}>{() => <TrackingList resource={resource} />}</ResourceView>
+      <ResourceView
+        noAccessMessage="A share is tracked only by its sender and the document’s managers, while the document exists."
+        resource={resource}
+        skeleton={<ListSkeleton hasSummary />}
+      >
+        {() => <TrackingList resource={resource} />}
+      </ResourceView>
     </Screen>
   );
 }
