@@ -16,7 +16,13 @@ module.exports = defineConfig({
     actionTimeout: 20_000,
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-quic',
+        // Phones do not hint glyphs, and hinting narrows the spaces of headings.
+        '--font-render-hinting=none',
+      ],
     },
     screenshot: 'only-on-failure',
   },

@@ -8,7 +8,7 @@ test('a wrong code is refused with a message', async ({ openApp }) => {
   const page = await openApp(null);
   await page.getByLabel('Work email').fill(email);
   const code = await receiveCode(email, () => findButton(page, 'Email me a code').click());
-  await page.getByLabel('Code').fill(code === '000000' ? '000001' : '000000');
+  await page.getByRole('textbox', { name: 'Code' }).fill(code === '000000' ? '000001' : '000000');
   await expect(findText(page, 'That code is wrong or has expired')).toBeVisible();
 });
 

@@ -1,6 +1,7 @@
 import { ApiUser } from '../support/ApiUser';
 import { expect, findButton, findText, test } from '../support/fixtures';
 import { captureScreen, loadDemo } from '../support/gallery';
+import { receiveCode } from '../support/server';
 import { chooseFiles } from '../support/steps';
 
 const LONG_TITLE =
@@ -9,6 +10,11 @@ const LONG_TITLE =
 async function closeSheet(page) {
   await findButton(page, 'Close').click();
   await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+}
+
+async function captureFolder(page, name) {
+  await findButton(page, 'Folder options').waitFor();
+  await captureScreen(page, name);
 }
 
 test('folders and their menus', async ({ openApp }) => {
@@ -38,6 +44,13 @@ test('folders and their menus', async ({ openApp }) => {
   await page.context().setOffline(true);
   await expect(findText(page, 'You’re offline')).toBeVisible();
   await captureScreen(page, 'folders-offline');
+});
+
+test('a Collect folder, as staff and as a partner', async ({ openApp }) => {
+  const { people, folders } = loadDemo();
+  const href = `/folders/${folders['Supplier uploads'].id}`;
+  await captureFolder(await openApp(people.maya, href), 'folders-collect');
+  await captureFolder(await openApp(people.jonas, href), 'folders-collect-partner');
 });
 
 test('subfolders with long names', async ({ openApp, owner }) => {
@@ -72,6 +85,16 @@ test('uploads, deletion and the trash', async ({ openApp, owner }) => {
   await page.goto('/trash');
   await expect(findText(page, 'Old price list')).toBeVisible();
   await captureScreen(page, 'trash');
+  await findButton(page, /^Old price list/).click();
+  await captureScreen(page, 'trash-menu');
+  await findButton(page, 'Delete forever').click();
+  await captureScreen(page, 'trash-delete-forever');
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click();
+  await expect(findText(page, 'The trash is empty')).toBeVisible();
+  await captureScreen(page, 'trash-empty');
 });
 
 test('no-access states', async ({ openApp, owner }) => {
@@ -110,9 +133,12 @@ test('sign-in and invites', async ({ openApp, owner }) => {
   const page = await openApp(null);
   await page.getByLabel('Work email').fill(email);
   await captureScreen(page, 'sign-in');
-  await findButton(page, 'Email me a code').click();
-  await page.getByLabel('Code').fill('481');
+  const code = await receiveCode(email, () => findButton(page, 'Email me a code').click());
+  await page.getByRole('textbox', { name: 'Code' }).fill('481');
   await captureScreen(page, 'sign-in-code');
+  await page.getByRole('textbox', { name: 'Code' }).fill(code === '000000' ? '000001' : '000000');
+  await expect(findText(page, 'That code is wrong')).toBeVisible();
+  await captureScreen(page, 'sign-in-wrong-code');
 
   await owner.post('/invites', { email });
   const welcomePage = await openApp(await ApiUser.signIn(email));

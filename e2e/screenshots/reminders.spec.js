@@ -1,5 +1,5 @@
 import { expect, findButton, findText, openTab, test } from '../support/fixtures';
-import { captureScreen, loadDemo } from '../support/gallery';
+import { captureScreen, captureThemes, loadDemo } from '../support/gallery';
 import { followItem, remindAfter, startSwipe } from '../support/reminders';
 import { getApiUrl } from '../support/server';
 
@@ -107,7 +107,7 @@ test('Home with activity', async ({ openApp, owner }) => {
   await captureScreen(page, 'home');
 
   const finishSwipe = await startSwipe(page, versionRow, -130);
-  await page.screenshot({ path: 'screenshots/home-swipe-light.png' });
+  await captureThemes(page, 'home-swipe');
   await finishSwipe();
   await captureScreen(page, 'home-snooze');
   await closeSheet(page);

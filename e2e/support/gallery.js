@@ -26,16 +26,21 @@ async function saveImage(page, name) {
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
 }
 
+/** Writes `<name>-dark.png` and `<name>-light.png`. */
+export async function captureThemes(page, name) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await saveImage(page, `${name}-${colorScheme}`);
+  }
+}
+
 /**
  * Writes `<name>-light.png`, `<name>-dark.png`, and `<name>-small.png` at 320 wide with large
  * text. Unless `isLoading`, it first waits for every skeleton and spinner to go.
  */
 export async function captureScreen(page, name, { isLoading = false } = {}) {
   if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await saveImage(page, `${name}-${colorScheme}`);
-  }
+  await captureThemes(page, name);
   const viewport = page.viewportSize();
   await page.setViewportSize(SMALL_PHONE.viewport);
   await page.waitForTimeout(SETTLE_DELAY_MS);

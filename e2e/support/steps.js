@@ -4,7 +4,7 @@ import { receiveCode } from './server';
 export async function signInWithCode(page, email) {
   await page.getByLabel('Work email').fill(email);
   const code = await receiveCode(email, () => findButton(page, 'Email me a code').click());
-  await page.getByLabel('Code').fill(code);
+  await page.getByRole('textbox', { name: 'Code' }).fill(code);
 }
 
 /** Runs `openPicker`, and chooses `files` ({ name, mimeType, buffer }) in the picker it opens. */
