@@ -31,7 +31,7 @@ CAUSES: dict[PreviewReason, str] = {
     "unsupported": "Sheaf can’t read this kind of file",
     "server_error": "The server couldn’t finish reading this file",
 }
-PROCESSING_MESSAGE = "This file is still being prepared."
+PROCESSING_MESSAGE = "It will appear here in a moment."
 TRUNCATED_MESSAGE = "This file is very long, so only its first 10 million characters are read."
 
 # Separate pools, so that finding a word in a long file never delays a page.

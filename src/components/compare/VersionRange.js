@@ -55,19 +55,19 @@ export function VersionRange({ documentId, diff, currentVersion, lastReadVersion
     }
     return (
       <Touchable aria-label={`${label} v${number}`} onPress={pickVersion} style={styles.side}>
-        <View style={styles.text}>
-          <Text color="textSecondary" variant="metadata">
-            {label}
-            {remark}
-          </Text>
+        <Text color="textSecondary" variant="metadata">
+          {label}
+          {remark}
+        </Text>
+        <View style={styles.number}>
           <Text role="none" variant="subheading">
             v{number}
           </Text>
-          <Text color="textSecondary" numberOfLines={2} variant="metadata">
-            {joinDetails(author.displayName.split(' ')[0], formatShortMoment(createdAt))}
-          </Text>
+          <Icon color="text" name="chevron-down" size={20} />
         </View>
-        <Icon color="text" name="chevron-down" size={20} />
+        <Text color="textSecondary" numberOfLines={2} variant="metadata">
+          {joinDetails(author.displayName.split(' ')[0], formatShortMoment(createdAt))}
+        </Text>
       </Touchable>
     );
   }
@@ -85,14 +85,13 @@ const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', gap: 6 },
   arrow: { alignSelf: 'center' },
   side: {
-    alignItems: 'center',
     backgroundColor: colors.surface,
     borderRadius: radii.card,
     flex: 1,
-    flexDirection: 'row',
+    justifyContent: 'flex-end',
     paddingLeft: spacing.inset,
     paddingRight: spacing.gap,
     paddingVertical: 10,
   },
-  text: { flex: 1 },
+  number: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
 }));

@@ -11,7 +11,7 @@ export function describePartnerState(partner, isCollecting) {
   }
   if (partner.deliveredCount > 0) {
     const label = joinDetails(
-      `${isCollecting ? 'Delivered' : 'Added'} ${partner.deliveredCount}`,
+      `${partner.deliveredCount} ${isCollecting ? 'delivered' : 'added'}`,
       formatShortMoment(partner.lastDeliveredAt),
     );
     return { label, icon: 'check', tone: 'success' };

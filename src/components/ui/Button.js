@@ -4,9 +4,15 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const LABEL_COLORS = { primary: 'onPrimary', soft: 'accent', danger: 'error', text: 'accent' };
+const LABEL_COLORS = {
+  primary: 'onPrimary',
+  soft: 'accent',
+  surface: 'accent',
+  danger: 'error',
+  text: 'accent',
+};
 
-/** @param {{ variant?: 'primary' | 'soft' | 'danger' | 'text' }} props */
+/** @param {{ variant?: 'primary' | 'soft' | 'surface' | 'danger' | 'text' }} props */
 export function Button({
   label,
   icon,
@@ -52,6 +58,7 @@ const useStyles = createStyles((colors) => ({
   compact: { minHeight: sizes.touchTarget },
   primary: { backgroundColor: colors.primary },
   soft: { backgroundColor: colors.accentSoft },
+  surface: { backgroundColor: colors.surface },
   danger: { borderColor: colors.error, borderWidth: 1 },
   text: {
     minHeight: sizes.touchTarget,

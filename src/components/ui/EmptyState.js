@@ -46,6 +46,6 @@ const useStyles = createStyles((colors) => ({
   },
   narrowContainer: { padding: spacing.gutter },
   smallDisc: { height: 64, width: 64 },
-  centered: { textAlign: 'center' },
+  centered: { maxWidth: '100%', textAlign: 'center' },
   action: { marginTop: spacing.gutter, minWidth: 140, paddingHorizontal: spacing.wide },
 }));

@@ -5,6 +5,11 @@ html {
   -webkit-tap-highlight-color: transparent;
 }
 
+::selection {
+  background: var(--accent-border);
+  color: var(--text);
+}
+
 .tiptap {
   box-sizing: border-box;
   min-height: 100vh;

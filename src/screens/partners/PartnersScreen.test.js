@@ -60,7 +60,7 @@ async function sendInvite(email) {
 it('shows who has delivered', async () => {
   renderPartners();
   expect(await screen.findByText('1 of 2 delivered')).toBeOnTheScreen();
-  expect(screen.getByText('Delivered 2 · Yesterday')).toBeOnTheScreen();
+  expect(screen.getByText('2 delivered · Yesterday')).toBeOnTheScreen();
 });
 
 it('shares a folder', async () => {

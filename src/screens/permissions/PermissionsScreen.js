@@ -90,7 +90,7 @@ export function PermissionsScreen() {
           <CardList
             header={
               <Notice icon="information-outline" tone="neutral">
-                You can give roles up to your own, {ROLE_LABELS[role]}.
+                Your role here is {ROLE_LABELS[role]}, and you can give roles up to that.
                 {targetType === 'folder' ? ' They apply to everything in this folder.' : ''}
               </Notice>
             }

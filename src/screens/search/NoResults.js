@@ -8,7 +8,7 @@ import { createStyles, spacing } from '../../theme';
 import { FollowSearchButton, formatResultCount } from './ResultsSummary';
 
 function getAdvice(filtersToDrop, isOffline) {
-  if (filtersToDrop.length > 0) return 'There are results without one of your filters.';
+  if (filtersToDrop.length > 0) return 'A filter is hiding what matches your search.';
   return isOffline
     ? 'Only what is saved on this phone was searched.'
     : 'Try other words, or follow this search to hear when a document matches it.';

@@ -27,14 +27,14 @@ function RecordLinks({ hasTeam }) {
         icon="chart-bar"
         label="My work record"
         onPress={() => router.push(routes.workRecord(memberId))}
-        variant="soft"
+        variant="surface"
       />
       {hasTeam ? (
         <Button
           icon="account-group-outline"
           label="My team"
           onPress={() => router.push(routes.team())}
-          variant="soft"
+          variant="surface"
         />
       ) : null}
     </ButtonRow>

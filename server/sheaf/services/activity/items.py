@@ -47,8 +47,9 @@ def _build_reason(row: Any, rule: ActivityRule | None) -> str:
         return DIRECT_REASONS.get(row.type, "Your share")
     if rule is None:
         return "You followed this"
-    if rule.target_type == "search":
-        return "You follow this search"
+    # The item's text already has the title of a followed document or search.
+    if rule.target_type in ("document", "search"):
+        return f"You follow this {rule.target_type}"
     return f"You follow {rule.title}"
 
 
