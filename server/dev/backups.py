@@ -45,11 +45,20 @@ async def create_backup(database_url: str, storage_directory: Path, output_direc
 
 
 @asynccontextmanager
-async def restore_backup(backup_directory: Path) -> AsyncIterator[tuple[str, Path]]:
-    """Yield the URL of the restored and migrated database, and the restored storage directory."""
+async def restore_backup(
+    backup_directory: Path, setup_sql: str | None = None
+) -> AsyncIterator[tuple[str, Path]]:
+    """Yield the URL of the restored and migrated database, and the restored storage directory.
+
+    `setup_sql` runs before the migrations, to add a case that the backup lacks.
+    """
     async with open_throwaway_database(is_migrated=False) as database_url:
         dump_path = backup_directory / "database.dump"
         await _run_command("pg_restore", "--no-owner", "--dbname", database_url, dump_path)
+        if setup_sql:
+            connection = await asyncpg.connect(database_url)
+            await connection.execute(setup_sql)
+            await connection.close()
         await migrate_database(database_url)
         with tempfile.TemporaryDirectory() as storage_directory:
             await _run_command(

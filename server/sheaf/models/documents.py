@@ -52,6 +52,8 @@ class Document(Base):
     updated_at: Mapped[CreatedAt]
     deleted_at: Mapped[datetime | None]
     deleted_by_id: Mapped[MemberId | None]
+    # The indexed comments can name a partner other than the creator. The indexer writes it.
+    has_indexed_partner_name: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     @property
     def kind(self) -> DocumentKind:

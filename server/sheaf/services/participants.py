@@ -1,7 +1,7 @@
 """The names of the people who worked on a document, as one viewer may see them."""
 
 import re
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from typing import NamedTuple
 from uuid import UUID
 
@@ -20,12 +20,17 @@ class Viewer(NamedTuple):
     kind: MemberKind
 
 
+def _is_name_hidden(viewer: Member | Viewer, participant: Member, *, in_collect: bool) -> bool:
+    return (
+        in_collect and viewer.kind == participant.kind == "partner" and viewer.id != participant.id
+    )
+
+
 def describe_participant(
     viewer: Member | Viewer, participant: Member, *, in_collect: bool
 ) -> Person:
     """Collect mode hides the name of a partner who took part before it was turned on."""
-    is_other_partner = viewer.kind == participant.kind == "partner" and viewer.id != participant.id
-    is_hidden = in_collect and is_other_partner
+    is_hidden = _is_name_hidden(viewer, participant, in_collect=in_collect)
     display_name = HIDDEN_PARTNER_NAME if is_hidden else participant.display_name
     return Person(id=participant.id, display_name=display_name)
 
@@ -33,12 +38,32 @@ def describe_participant(
 def mask_mentions(
     viewer: Member | Viewer, text: str, members_by_name: Mapping[str, Member], *, in_collect: bool
 ) -> str:
-    """Replaces each mentioned name with the member's name as `viewer` may see it now."""
+    """Replaces each mentioned name with the member's name as `viewer` may see it now.
+
+    If a hidden member's mention cannot be located, all the text from the first "@" is hidden.
+    """
+    hidden_names = [
+        name
+        for name, member in members_by_name.items()
+        if _is_name_hidden(viewer, member, in_collect=in_collect)
+    ]
+    if has_unlocated_mention(text, hidden_names):
+        return text.partition("@")[0] + "@…"
     replacements = {
         name: describe_participant(viewer, member, in_collect=in_collect).display_name
         for name, member in members_by_name.items()
     }
     return replace_mentions(text, replacements)
+
+
+def has_unlocated_mention(text: str, stored_names: Iterable[str]) -> bool:
+    """Whether `text` can mention one of the members under another name than their stored one.
+
+    A comment of release 1.0.0 stores the names as of the upgrade, which can follow a rename.
+    """
+    return "@" in text and not all(
+        re.search(rf"@{re.escape(name)}(?!\w)", text) for name in stored_names
+    )
 
 
 def replace_mentions(text: str, replacements: Mapping[str, str]) -> str:

@@ -1,10 +1,11 @@
 import json
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from dev.backups import RELEASES_DIRECTORY, count_rows, create_backup, restore_backup
 from dev.deployment import open_deployment
+from dev.jobs import run_due_jobs
 from sheaf.commands.reindex import rebuild_index
 from sheaf.models.documents import Document, Version
 from sheaf.models.files import StoredFile
@@ -13,6 +14,18 @@ from sheaf.services.search.packing import pack_postings
 
 # A later release stores their rows in other tables, which are compared with a rebuild below.
 REPLACED_INDEX_TABLES = ("document_posting", "folder_posting")
+# Makes one comment of release 1.0.0 mention a partner, whose name is "Jon Berg" at the upgrade.
+MENTION_PARTNER_SQL = """
+    UPDATE member SET display_name = 'Jon Berg' WHERE kind = 'partner';
+    UPDATE comment SET
+        body = '{body}',
+        mentioned_member_ids = ARRAY(SELECT id FROM member WHERE kind = 'partner' LIMIT 1)
+    WHERE id = (
+        SELECT comment.id FROM comment
+        JOIN document ON document.id = document_id JOIN member ON member.id = created_by_id
+        WHERE member.kind = 'staff' LIMIT 1
+    )
+"""
 
 release_directories = pytest.mark.parametrize(
     "release_directory", sorted(RELEASES_DIRECTORY.glob("*")), ids=lambda path: path.name
@@ -91,3 +104,21 @@ async def test_migration_stores_the_extension_of_each_current_file(release_direc
     extensions = [extension for extension, _ in rows]
     assert {"pdf", None} < set(extensions)
     assert extensions == [file and file.extension for _, file in rows]
+
+
+@pytest.mark.parametrize(("body", "expected_count"), [("@Jonas Meier", 1), ("@Jon Berg", 0)])
+async def test_upgrade_flags_the_document_that_names_a_renamed_partner(body, expected_count):
+    """Each document that mentions a partner is flagged until the worker has reindexed it."""
+    setup_sql = MENTION_PARTNER_SQL.format(body=body)
+    statement = select(func.count()).where(Document.has_indexed_partner_name)
+    async with (
+        restore_backup(RELEASES_DIRECTORY / "1.0.0", setup_sql) as (
+            database_url,
+            storage_directory,
+        ),
+        open_deployment(1, 0, database_url, storage_directory) as deployment,
+        deployment.runtime.sessions() as session,
+    ):
+        migrated_count = await session.scalar(statement)
+        await run_due_jobs(deployment.runtime)
+        assert (migrated_count, await session.scalar(statement)) == (1, expected_count)

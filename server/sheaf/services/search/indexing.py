@@ -5,7 +5,7 @@ from pathlib import PurePosixPath
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, delete, func, insert, select, text
+from sqlalchemy import Row, any_, bindparam, delete, func, insert, select, text, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.content.index_entry import build_index_entry
@@ -17,14 +17,21 @@ from sheaf.models.documents import Document, Version
 from sheaf.models.files import StoredFile
 from sheaf.models.folders import Folder
 from sheaf.models.search_index import DocumentPassage, FolderPassage, IndexedItem
-from sheaf.services.participants import replace_mentions
+from sheaf.services.participants import has_unlocated_mention, replace_mentions
 
 # A longer text is tokenized in a thread, so that it does not block the event loop.
 MAX_INLINE_TEXT_LENGTH = 8_000
 
 # The lock orders the writers of one document, and each reads what the last one committed.
 LOCK_STATEMENT = (
-    select(Document.company_id, Document.search_key, Document.title, Document.current_version)
+    select(
+        Document.company_id,
+        Document.search_key,
+        Document.title,
+        Document.current_version,
+        Document.created_by_id,
+        Document.has_indexed_partner_name,
+    )
     .where(Document.id == bindparam("document_id"))
     .with_for_update(key_share=True)
 )
@@ -42,12 +49,14 @@ CONTENT_STATEMENT = (
 _mentioned_partner_names = select(
     Comment.mentioned_names[func.array_position(Comment.mentioned_member_ids, Member.id)]
 ).where(Member.id == any_(Comment.mentioned_member_ids), Member.kind == "partner")
+_other_partner_names = _mentioned_partner_names.where(Member.id != bindparam("creator_id"))
 COMMENTS_STATEMENT = (
     select(
         Comment.id,
         Comment.body,
         Comment.suggested_text,
-        func.array(_mentioned_partner_names.scalar_subquery()),
+        func.array(_mentioned_partner_names.scalar_subquery()).label("partner_names"),
+        func.array(_other_partner_names.scalar_subquery()).label("other_partner_names"),
     )
     .where(Comment.document_id == bindparam("document_id"), Comment.deleted_at.is_(None))
     .order_by(Comment.created_at)
@@ -81,7 +90,18 @@ async def write_document_index(
     if (document := locked.one_or_none()) is None:
         return None
     sources = await _load_content(session, document_id, document.current_version, document.title)
-    sources += await _load_comments(session, document_id)
+    parameters = {"document_id": document_id, "creator_id": document.created_by_id}
+    comments = (await session.execute(COMMENTS_STATEMENT, parameters)).all()
+    sources += map(_build_comment_source, comments)
+    has_partner_name = any(
+        has_unlocated_mention(comment.body, comment.other_partner_names) for comment in comments
+    )
+    if has_partner_name != document.has_indexed_partner_name:
+        await session.execute(
+            update(Document)
+            .where(Document.id == document_id)
+            .values(has_indexed_partner_name=has_partner_name)
+        )
     if sum(len(source.text) for source in sources) > MAX_INLINE_TEXT_LENGTH:
         entry = await asyncio.to_thread(build_index_entry, document.title, sources)
     else:
@@ -120,16 +140,10 @@ async def _load_content(
     return sources
 
 
-async def _load_comments(session: AsyncSession, document_id: UUID) -> list[SourceText]:
-    comments = await session.execute(COMMENTS_STATEMENT, {"document_id": document_id})
-    sources = []
-    for comment_id, body, suggested_text, partner_names in comments:
-        # Everyone searches the same text, and collect mode hides partners from each other.
-        body = replace_mentions(body, dict.fromkeys(partner_names, "…"))
-        sources.append(
-            SourceText("comment", f"{body}\n{suggested_text or ''}", comment_id=comment_id)
-        )
-    return sources
+def _build_comment_source(comment: Row[*tuple[Any, ...]]) -> SourceText:
+    # Everyone searches the same text, and collect mode hides partners from each other.
+    body = replace_mentions(comment.body, dict.fromkeys(comment.partner_names, "…"))
+    return SourceText("comment", f"{body}\n{comment.suggested_text or ''}", comment_id=comment.id)
 
 
 async def _write_passages(

@@ -63,6 +63,9 @@ PLANNER_SETTINGS_STATEMENT = text("""
 
 _document_keys = bindparam("document_keys", type_=ARRAY(Integer))
 _folder_keys = bindparam("folder_keys", type_=ARRAY(Integer))
+_is_staff: Any = BOUND_MEMBER.kind == "staff"
+# A hit, a count or a correction would tell a partner in collect mode another partner's name.
+_is_searchable = or_(~Document.has_indexed_partner_name, ~Folder.in_collect, _is_staff)
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)
@@ -72,7 +75,7 @@ def select_hit_keys(filter_names: frozenset[str], *, has_phrases: bool) -> Selec
     candidate = keys.table_valued("key", with_ordinality="number").render_derived("candidate")
     documents = select_visible_documents(BOUND_MEMBER).with_only_columns(Document.search_key)
     documents = documents.where(candidate.c.key > 0, Document.search_key == candidate.c.key)
-    documents = documents.where(*build_conditions(Document, filter_names))
+    documents = documents.where(_is_searchable, *build_conditions(Document, filter_names))
     folders = select(Folder.search_key).where(
         candidate.c.key < 0,
         Folder.search_key == candidate.c.key,
