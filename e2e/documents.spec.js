@@ -136,7 +136,7 @@ test('an older version is opened and restored', async ({ owner, openApp }) => {
   await findButton(page, 'Restore').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Restore' }).click();
 
-  await expect(findText(page, /^v3 · Maya Chen · /)).toBeVisible();
+  await expect(findText(page, /^v3\s· Maya Chen\s· /)).toBeVisible();
   await expect(findReader(page)).toContainText('30 days');
 });
 
@@ -199,7 +199,7 @@ test('a file is replaced, and the new one downloads', async ({ owner, openApp })
 
   await chooseFiles(page, () => findButton(page, 'Replace').click(), [replacement]);
   await findButton(page, 'Upload and save').click();
-  await expect(findText(page, /^v2 · Maya Chen/)).toBeVisible();
+  await expect(findText(page, /^v2\s· Maya Chen/)).toBeVisible();
   const file = await downloadThrough(page, () =>
     chooseMenuAction(page, 'Share', 'Download or open in another app'),
   );

@@ -92,7 +92,7 @@ test('a tap on another company’s notification switches to that company', async
 
   await expect(page).toHaveURL(new RegExp(`/documents/${priceList.id}/comments`));
   await findButton(page, 'Back').click();
-  await expect(findText(page, /^Northwind · /)).toBeVisible();
+  await expect(findText(page, /^Northwind\s· /)).toBeVisible();
 });
 
 test('a reminder that fired locally does not alert again from the server', async ({ openApp }) => {
