@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import (
     BigInteger,
     CheckConstraint,
+    Computed,
     ForeignKey,
     Identity,
     Index,
@@ -21,6 +22,10 @@ ShareEventType = Literal["open", "read", "confirm", "download", "refused"]
 
 # The order of the lists of shares.
 END_TIME_SQL = "LEAST(expires_at, revoked_at)"
+LIST_SCOPE_COLUMNS = ("company_id", "created_by_id", "document_id")
+LACKS_RESPONSE_SQL = (
+    "opener_count = 0 OR (require_confirm AND COALESCE(confirmed_version, 0) < version_to_confirm)"
+)
 
 
 class ExternalShare(Base):
@@ -30,7 +35,17 @@ class ExternalShare(Base):
         Index(None, "expires_at"),
         *(
             Index(f"external_share_{column}_end_time_index", column, text(END_TIME_SQL), "id")
-            for column in ("company_id", "created_by_id", "document_id")
+            for column in LIST_SCOPE_COLUMNS
+        ),
+        *(
+            Index(
+                f"external_share_{column}_waiting_index",
+                column,
+                text(END_TIME_SQL),
+                "id",
+                postgresql_where=text("lacks_response"),
+            )
+            for column in LIST_SCOPE_COLUMNS
         ),
     )
 
@@ -51,6 +66,10 @@ class ExternalShare(Base):
     opener_count: Mapped[int] = mapped_column(default=0)
     # The highest version that any opener confirmed.
     confirmed_version: Mapped[int | None]
+    # With `require_confirm` and until revocation, a copy of the document's `current_version`.
+    version_to_confirm: Mapped[int] = mapped_column(server_default="1")
+    # Stored, so that an index finds the waiting shares among any number of answered ones.
+    lacks_response: Mapped[bool] = mapped_column(Computed(LACKS_RESPONSE_SQL, persisted=True))
     refusal_count: Mapped[int] = mapped_column(BigInteger, default=0)
     # The `refused` events stored since `max_openers` was last raised.
     logged_refusal_count: Mapped[int] = mapped_column(default=0)

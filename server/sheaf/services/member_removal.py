@@ -18,7 +18,7 @@ from sheaf.services.events import publish_change, publish_member_removed
 from sheaf.services.grant_chains import load_grant_graph, load_member_grant_graph, reconcile_grants
 from sheaf.services.items import list_people
 from sheaf.services.members import get_current_member, lock_membership
-from sheaf.services.shares import is_share_live
+from sheaf.services.shares import is_share_live, transfer_live_shares
 from sheaf.services.work.runs import abandon_open_runs
 
 REMOVAL_REASON = "Removed from the company"
@@ -76,11 +76,9 @@ async def _pass_to_owner(session: AsyncSession, member: Member, owner_id: UUID) 
     for statement in (
         update(Grant).where(Grant.granted_by_id == member.id).values(granted_by_id=owner_id),
         update(Invite).where(Invite.invited_by_id == member.id).values(invited_by_id=owner_id),
-        update(ExternalShare)
-        .where(ExternalShare.created_by_id == member.id, is_share_live())
-        .values(created_by_id=owner_id),
     ):
         await session.execute(statement)
+    await transfer_live_shares(session, member.id, owner_id)
 
 
 async def _mark_removed(session: AsyncSession, member: Member) -> None:

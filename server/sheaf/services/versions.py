@@ -31,6 +31,7 @@ from sheaf.services.file_processing import enqueue_processing
 from sheaf.services.files import get_attachable_file
 from sheaf.services.read_marks import store_read_mark
 from sheaf.services.search import index_document
+from sheaf.services.shares import require_new_confirmations
 from sheaf.services.version_history import load_version_rows
 
 
@@ -117,6 +118,9 @@ async def insert_version(
     document.updated_at = version.created_at
     if content.file and content.file.processing_status == "pending":
         enqueue_processing(session, content.file)
+    if version.number > 1:
+        # Before any activity item is locked, since a recipient locks the share and then those.
+        await require_new_confirmations(session, document)
     await store_read_mark(session, author, document.id, version.number)
     await index_document(session, document.id)
     return version

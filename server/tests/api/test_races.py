@@ -1,13 +1,22 @@
 """Requests that overlap a move, a trash or a purge."""
 
+import asyncio
 from uuid import UUID
 
+import pytest
+
+from dev.share_recipient import create_share
+from sheaf.models.documents import Document
 from sheaf.models.folders import Folder
 from sheaf.schemas.documents import DocumentCreate
+from sheaf.schemas.versions import VersionCreate
 from sheaf.services.documents import create_document
+from sheaf.services.members import load_member
 from sheaf.services.moves import move_item
 from sheaf.services.purge import delete_item
-from tests.support.races import send_during_transaction
+from sheaf.services.versions import save_version
+from tests.support.activity import request_approval
+from tests.support.races import send_during_transaction, wait_until_blocked_or_done
 
 
 async def test_save_that_waits_for_move_succeeds(owner):
@@ -40,3 +49,22 @@ async def test_editor_cannot_delete_own_folder_that_is_receiving_a_document(owne
 
     trash = liam.delete(f"/folders/{folder['id']}")
     assert (await send_during_transaction(owner, add_document, trash)).status_code == 403
+
+
+@pytest.mark.parametrize("path", ["/grants/{grant}", "/members/{member}"])
+async def test_save_does_not_deadlock_with_a_change_to_the_shares_of_its_document(
+    runtime, owner, liam, path
+):
+    document = await owner.create_document()
+    document_id = UUID(document["id"])
+    grant = await owner.grant_role(liam, "edit", document)
+    await create_share(liam, document)
+    await request_approval(owner, document, liam)
+    async with runtime.sessions.begin() as session:
+        await session.get_one(Document, document_id, with_for_update={"key_share": True})
+        removal = asyncio.create_task(owner.delete(path.format(grant=grant["id"], member=liam.id)))
+        await wait_until_blocked_or_done(runtime, removal)
+        member = await load_member(session, UUID(owner.id))
+        body = VersionCreate(base_version=1, content_html="")
+        await save_version(session, member, document_id, body)
+    assert (await removal).is_success

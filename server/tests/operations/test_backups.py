@@ -10,6 +10,7 @@ from sheaf.commands.reindex import rebuild_index
 from sheaf.models.documents import Document, Version
 from sheaf.models.files import StoredFile
 from sheaf.models.search_index import PackedPostingList
+from sheaf.models.shares import ExternalShare
 from sheaf.services.search.packing import pack_postings
 
 # A later release stores their rows in other tables, which are compared with a rebuild below.
@@ -122,3 +123,22 @@ async def test_upgrade_flags_the_document_that_names_a_renamed_partner(body, exp
         migrated_count = await session.scalar(statement)
         await run_due_jobs(deployment.runtime)
         assert (migrated_count, await session.scalar(statement)) == (1, expected_count)
+
+
+@release_directories
+@pytest.mark.parametrize(("version_lag", "expected_state"), [(0, False), (1, True)])
+async def test_migrated_share_lacks_response_after_a_newer_version(
+    release_directory, version_lag, expected_state
+):
+    setup_sql = f"""
+        UPDATE external_share
+        SET require_confirm = true, opener_count = 1,
+            confirmed_version = current_version - {version_lag}
+        FROM document WHERE document.id = document_id
+    """
+    async with (
+        restore_backup(release_directory, setup_sql) as (database_url, storage_directory),
+        open_deployment(1, 0, database_url, storage_directory) as deployment,
+        deployment.runtime.sessions() as session,
+    ):
+        assert set(await session.scalars(select(ExternalShare.lacks_response))) == {expected_state}

@@ -45,6 +45,24 @@ async def test_confirmation_of_the_displayed_version_does_not_cover_a_newer_one(
     assert tracking["isWaiting"]
 
 
+async def test_new_version_makes_a_confirmed_share_wait_again(
+    owner, document, share, recipient, get_tracking
+):
+    await recipient.post_event("confirm", versionNumber=1)
+    was_waiting = (await get_tracking(share))["isWaiting"]
+    await owner.save_version(document, "<p>Net 45 days</p>")
+    assert (was_waiting, (await get_tracking(share))["isWaiting"]) == (False, True)
+
+
+async def test_new_version_leaves_an_opened_share_without_confirmation_answered(
+    owner, client, document, get_tracking
+):
+    share = await create_share(owner, document, requireConfirm=False)
+    await open_share(client, share)
+    await owner.save_version(document, "<p>Net 45 days</p>")
+    assert not (await get_tracking(share))["isWaiting"]
+
+
 async def test_recipient_confirms_again_after_a_new_version(
     owner, document, share, recipient, get_tracking
 ):

@@ -1,4 +1,4 @@
-"""Which shares still open, their activity events, and revocation after a loss of access."""
+"""Which shares still open, their events, and what a save or a loss of access does to them."""
 
 from typing import Any
 from uuid import UUID
@@ -15,6 +15,7 @@ from sheaf.models.shares import ExternalShare
 from sheaf.services.access import select_document_role
 from sheaf.services.events import publish_event
 from sheaf.services.member_parameters import BOUND_NOW
+from sheaf.services.sql_expressions import is_any_of
 
 
 def is_share_live() -> ColumnElement[bool]:
@@ -51,6 +52,46 @@ async def count_live_shares(session: AsyncSession, document_id: UUID) -> int:
     return (await session.execute(statement)).scalar_one()
 
 
+async def require_new_confirmations(session: AsyncSession, document: Document) -> None:
+    """Makes the shares of a locked `document` wait for a confirmation of its current version."""
+    await session.execute(
+        update(ExternalShare)
+        .where(
+            ExternalShare.document_id == document.id,
+            ExternalShare.require_confirm,
+            ExternalShare.revoked_at.is_(None),
+        )
+        .values(version_to_confirm=document.current_version)
+        .execution_options(synchronize_session=False)
+    )
+
+
+async def _update_shares(
+    session: AsyncSession, condition: ColumnElement[bool], **values: Any
+) -> None:
+    """Locks each `Document` before its shares, as a save does, so that the two cannot deadlock."""
+    share_ids = (
+        select(ExternalShare.id)
+        .join(Document, Document.id == ExternalShare.document_id)
+        .where(condition)
+        .with_for_update(of=Document, key_share=True)
+        .correlate(None)
+    )
+    await session.execute(
+        update(ExternalShare)
+        .where(is_any_of(ExternalShare.id, share_ids))
+        .values(**values)
+        .execution_options(synchronize_session=False)
+    )
+
+
+async def transfer_live_shares(
+    session: AsyncSession, creator_id: UUID, new_creator_id: UUID
+) -> None:
+    is_transferred = and_(ExternalShare.created_by_id == creator_id, is_share_live())
+    await _update_shares(session, is_transferred, created_by_id=new_creator_id)
+
+
 async def revoke_unsupported_shares(
     session: AsyncSession, company_id: UUID, condition: ColumnElement[bool]
 ) -> None:
@@ -58,19 +99,14 @@ async def revoke_unsupported_shares(
 
     Expired shares are included, because extending one would otherwise revive it.
     """
-    await session.execute(
-        update(ExternalShare)
-        .where(
-            ExternalShare.company_id == company_id,
-            condition,
-            ExternalShare.revoked_at.is_(None),
-            Document.id == ExternalShare.document_id,
-            Member.id == ExternalShare.created_by_id,
-            or_(
-                Member.status != "active",
-                func.coalesce(select_document_role(Member) < "edit", True),
-            ),
-        )
-        .values(revoked_at=get_current_time())
-        .execution_options(synchronize_session=False)
+    has_lost_role = or_(
+        Member.status != "active", func.coalesce(select_document_role(Member) < "edit", True)
     )
+    is_unsupported = and_(
+        ExternalShare.company_id == company_id,
+        condition,
+        ExternalShare.revoked_at.is_(None),
+        Member.id == ExternalShare.created_by_id,
+        has_lost_role,
+    )
+    await _update_shares(session, is_unsupported, revoked_at=get_current_time())

@@ -40,11 +40,7 @@ from sheaf.services.access import (
 )
 from sheaf.services.member_parameters import BOUND_MEMBER, BOUND_NOW, get_member_parameters
 from sheaf.services.pagination import BOUND_TIME_CURSOR, decode_cursor, encode_cursor
-from sheaf.services.shares.tracking import (
-    build_summary,
-    lacks_response,
-    select_summary_rows,
-)
+from sheaf.services.shares.tracking import build_summary, select_summary_rows
 
 ListScope = Literal[ShareScope, "document"]
 
@@ -80,8 +76,10 @@ def _select_group_keys(scope: ListScope, group: int, has_cursor: bool) -> Select
         keys = keys.where(END_TIME <= BOUND_NOW, _check_document(is_listed))
         keys = keys.order_by(END_TIME.desc(), ExternalShare.id.desc())
         return keys.where(key < BOUND_TIME_CURSOR) if has_cursor else keys
-    is_in_group = ~lacks_response() if group == LIVE_GROUP else lacks_response()
-    keys = keys.where(END_TIME > BOUND_NOW, _check_document(is_in_group & is_listed))
+    is_in_group = (
+        ~ExternalShare.lacks_response if group == LIVE_GROUP else ExternalShare.lacks_response
+    )
+    keys = keys.where(END_TIME > BOUND_NOW, is_in_group, _check_document(is_listed))
     keys = keys.order_by(END_TIME, ExternalShare.id)
     return keys.where(key > BOUND_TIME_CURSOR) if has_cursor else keys
 

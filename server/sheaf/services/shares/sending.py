@@ -48,7 +48,9 @@ async def create_share(
 ) -> ShareDetail:
     # Without the lock, a concurrent revocation of the member's grant would miss the new share.
     await lock_company(session, member.company_id)
-    await get_document_access(session, member, body.document_id, "share_externally")
+    access = await get_document_access(
+        session, member, body.document_id, "share_externally", for_update=True
+    )
     _check_expiry(body.expires_at)
     share = ExternalShare(
         company_id=member.company_id,
@@ -59,6 +61,7 @@ async def create_share(
         expires_at=body.expires_at,
         watermark=body.watermark or body.recipient_label[:MAX_WATERMARK_LENGTH].rstrip(),
         require_confirm=body.require_confirm,
+        version_to_confirm=access.document.current_version,
         allow_download=body.allow_download,
         created_by_id=member.id,
     )

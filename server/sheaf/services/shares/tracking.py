@@ -71,13 +71,6 @@ async def get_tracked_share(
     return share
 
 
-def lacks_response() -> ColumnElement[bool]:
-    """Nobody opened the share, or confirmed the current version of `Document` as it requires."""
-    is_unconfirmed = ExternalShare.confirmed_version.is_distinct_from(Document.current_version)
-    is_unopened = ExternalShare.opener_count == 0
-    return is_unopened | (ExternalShare.require_confirm & is_unconfirmed)
-
-
 def _count_openers(mark: InstrumentedAttribute[int | None]) -> ColumnElement[int]:
     counted = select(func.count(mark)).where(ShareOpener.share_id == ExternalShare.id)
     return counted.scalar_subquery()
@@ -90,7 +83,7 @@ def select_summary_rows(member: Member) -> Select[*tuple[Any, ...]]:
         .add_columns(
             Document,
             Member,
-            and_(is_share_live(), lacks_response()).label("is_waiting"),
+            and_(is_share_live(), ExternalShare.lacks_response).label("is_waiting"),
             _count_openers(ShareOpener.read_version).label("read_count"),
             _count_openers(ShareOpener.confirmed_version).label("confirm_count"),
         )
