@@ -16,13 +16,7 @@ module.exports = defineConfig({
     actionTimeout: 20_000,
     launchOptions: {
       executablePath: findChromium(),
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-quic',
-        // Phones do not hint glyphs, and hinting narrows the spaces of headings.
-        '--font-render-hinting=none',
-      ],
+      args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
     },
     screenshot: 'only-on-failure',
   },
@@ -35,6 +29,12 @@ module.exports = defineConfig({
     },
     { name: 'benchmarks', testDir: './e2e/benchmarks', timeout: 300_000 },
     { name: 'demo', testDir: './e2e/support', testMatch: 'demo.setup.js' },
-    { name: 'screenshots', testDir: './e2e/screenshots', dependencies: ['demo'], timeout: 300_000 },
+    {
+      name: 'screenshots',
+      testDir: './e2e/screenshots',
+      dependencies: ['demo'],
+      timeout: 300_000,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
 });

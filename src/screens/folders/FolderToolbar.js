@@ -12,6 +12,7 @@ import { updatePreferences, usePreferences } from '../../stores/preferences';
 import { useMembership } from '../../stores/session';
 import { createStyles, sizes, spacing } from '../../theme';
 
+const MAX_ANCESTORS_BESIDE_NAME = 2;
 const ORDERS = [
   {
     label: 'Newest first',
@@ -60,7 +61,7 @@ function Breadcrumbs({ folder, navigation }) {
         </Fragment>
       ))}
       {/* The header names a subfolder too, so its name gives way to the ancestors' links. */}
-      {isNarrow && !folder.isRoot ? null : (
+      {(isNarrow && !folder.isRoot) || ancestors.length > MAX_ANCESTORS_BESIDE_NAME ? null : (
         <Text
           color="textSecondary"
           numberOfLines={1}
@@ -84,14 +85,11 @@ function SortButton() {
     isSelected: sort === folderOrder.sort && direction === folderOrder.direction,
     onPress: () => updatePreferences({ folderOrder: { sort, direction } }),
   }));
-  const selectedAction = actions.find((action) => action.isSelected);
-  const label = `Sort: ${selectedAction.label}`;
+  const label = `Sort: ${actions.find((action) => action.isSelected).label}`;
   const showOrders = () => showActionSheet({ title: 'Sort by', actions });
   // The icon alone leaves the width to the breadcrumbs.
   if (isNarrow) {
-    return (
-      <IconButton color="accent" icon={selectedAction.icon} label={label} onPress={showOrders} />
-    );
+    return <IconButton color="accent" icon="sort" label={label} onPress={showOrders} />;
   }
   return (
     <Touchable aria-label={label} onPress={showOrders} style={styles.control}>
