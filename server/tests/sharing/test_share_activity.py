@@ -84,6 +84,16 @@ async def test_unconfirmed_share_warns_once_in_its_last_day(
     assert await count_warnings(hours) == expected_count
 
 
+@pytest.mark.parametrize(("elapsed_hours", "expected_count"), [(0, 0), (11, 0), (13, 1)])
+async def test_one_day_share_warns_after_half_of_its_lifetime(
+    owner, document, runtime, elapsed_hours, expected_count
+):
+    await create_share(owner, document, expiresAt=format_time_from_now(days=1))
+    with time_machine.travel(datetime.now(UTC) + timedelta(hours=elapsed_hours)):
+        await warn_of_expiring_shares(runtime)
+        assert await count_events(owner, "share_expiring") == expected_count
+
+
 async def test_revoked_share_does_not_warn(owner, share, count_warnings):
     await owner.post_json(f"/shares/{share['id']}/revoke")
     assert await count_warnings() == 0

@@ -23,6 +23,8 @@ async def warn_of_next_expiring_share(session: AsyncSession) -> bool:
             is_share_live(),
             is_outside_trash(),
             ExternalShare.expires_at <= now + WARNING_LEAD_TIME,
+            # Half of the lifetime must have elapsed, or a one-day share would warn on creation.
+            ExternalShare.expires_at - now <= now - ExternalShare.created_at,
             ExternalShare.require_confirm,
             ExternalShare.confirmed_version.is_(None),
             ExternalShare.expiry_warned_at.is_(None),
