@@ -33,6 +33,12 @@ function useAllComments(documentId) {
   return resource;
 }
 
+/** Changes with each new comment, decision or cancellation. Undefined until the comments load. */
+function getRevision(comments, approval) {
+  const decisionCount = approval?.approvers.filter(({ decision }) => decision).length;
+  return comments && `${comments.items.length}:${approval?.status}:${decisionCount}`;
+}
+
 /** A document's latest approval request and its comment threads. */
 export function CommentsScreen({ isApprovalProminent }) {
   // useLocalSearchParams decodes its values a second time, which alters a quote such as "a%20b".
@@ -44,11 +50,11 @@ export function CommentsScreen({ isApprovalProminent }) {
   const [lastQueuedId, setLastQueuedId] = useState(null);
   const footerRef = useRef(null);
   const openDocument = useOpenDocument(documentId);
-  useMarkActivityRead('document', documentId, comments.data?.items.length);
+  const approval = approvals?.items[0];
+  useMarkActivityRead('document', documentId, getRevision(comments.data, approval));
 
   const isHidden = comments.error?.status === 403;
   const document = isHidden ? undefined : documentResource.data;
-  const approval = approvals?.items[0];
   // Offline, a saved document takes comments even if its earlier ones were never loaded.
   const isUnsaved = !comments.data && Boolean(document) && comments.error?.code === 'offline';
   const resource = {

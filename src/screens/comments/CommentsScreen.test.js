@@ -4,9 +4,10 @@ import { enqueueComment, loadCommentQueue, useCommentQueue } from '../../offline
 import { writeLocalValue } from '../../offline/localValues';
 import { useCommentQueueSender } from '../../offline/useCommentQueueSender';
 import { useConnection } from '../../stores/connection';
+import { invalidateResources } from '../../stores/resources';
 import { findRequests, mockRefusal, mockRequest } from '../../test/mockServer';
 import { pressButton, renderScreen } from '../../test/renderScreen';
-import { buildComment, MAYA, mockReview } from '../../test/reviewFixtures';
+import { buildApproval, buildComment, LIAM, MAYA, mockReview } from '../../test/reviewFixtures';
 import { CommentsScreen } from './CommentsScreen';
 
 const POST_COMMENT = 'POST /documents/terms/comments';
@@ -155,4 +156,17 @@ it('does not offer to accept an outdated suggestion', async () => {
   openComments([{ ...SUGGESTION, isOutdated: true }]);
   await screen.findByText('Outdated');
   expect(screen.queryByRole('button', { name: 'Accept change' })).toBeNull();
+});
+
+it('marks the Home item of a decision that arrives while the screen is open', async () => {
+  mockRequest('POST /activity/read', { readCount: 0 });
+  mockReview({ approvals: [buildApproval()] });
+  renderScreen(<CommentsScreen />, { id: 'terms' });
+  await screen.findByText('Pending');
+  const requestCount = findRequests('POST /activity/read').length;
+
+  const decidedApprover = { ...LIAM, decision: 'approve', decidedAt: '2027-01-05T10:00:00Z' };
+  mockReview({ approvals: [buildApproval({ approvers: [MAYA, decidedApprover] })] });
+  act(() => invalidateResources());
+  await waitFor(() => expect(findRequests('POST /activity/read')).toHaveLength(requestCount + 1));
 });

@@ -4,12 +4,13 @@ from collections.abc import Awaitable, Callable
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select, true, tuple_
+from sqlalchemy import ColumnElement, and_, func, literal, select, true, tuple_, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.clock import get_current_time
 from sheaf.errors import InvalidInputError, NoAccessError
 from sheaf.models.activity import ActivityItem, ActivityType
+from sheaf.models.approvals import ApprovalRequest
 from sheaf.models.companies import Member
 from sheaf.schemas.activity import ActivityFilter, Feed, FeedItemUpdate, ViewedTarget
 from sheaf.services.access import get_document_access, get_folder_access
@@ -59,7 +60,14 @@ TYPES_BY_FILTER: dict[ActivityFilter, tuple[ActivityType, ...]] = {
     "mentions": ("mention", "reply"),
 }
 # Mentions and replies ask for an answer, so they stay unread until the member opens each.
-TYPES_CLEARED_BY_VIEWING = (*TYPES_BY_FILTER["shares"], "step_done", "comment", "access_granted")
+TYPES_CLEARED_BY_VIEWING = (
+    *TYPES_BY_FILTER["shares"],
+    "step_done",
+    "comment",
+    "access_granted",
+    "approval_result",
+    "approval_cancelled",
+)
 # Each raises `NoAccessError` for a target that the member cannot open.
 TARGET_LOADERS: dict[str, Callable[[AsyncSession, Member, UUID], Awaitable[object]]] = {
     "document": get_document_access,
@@ -167,8 +175,13 @@ async def mark_target_read(session: AsyncSession, member: Member, target: Viewed
     """Mark the items that the target's screen makes obsolete, and return their number."""
     await TARGET_LOADERS[target.target_type](session, member, target.target_id)
     is_cleared = ActivityItem.type.in_(TYPES_CLEARED_BY_VIEWING)
+    # The `ref_id` of an approval's item is the request, which its document's screen shows.
+    ref_ids = union_all(
+        select(literal(target.target_id)),
+        select(ApprovalRequest.id).where(ApprovalRequest.document_id == target.target_id),
+    )
     return await _mark_awake_items_read(
-        session, member, ActivityItem.ref_id == target.target_id, is_cleared
+        session, member, ActivityItem.ref_id.in_(ref_ids), is_cleared
     )
 
 

@@ -60,6 +60,35 @@ async def test_decision_comment_reaches_follower_of_comments(
     assert (await get_only_item(priya))["quote"] == "Use 40"
 
 
+async def view_comments(member, document):
+    await member.post_json("/activity/read", targetType="document", targetId=document["id"])
+
+
+async def test_viewing_the_comments_clears_a_decision(
+    owner, liam, document, request_approval, post_decision
+):
+    await post_decision(liam, await request_approval(owner, liam), "approve")
+    await view_comments(owner, document)
+    assert (await get_only_item(owner))["read"] is True
+
+
+async def test_viewing_the_comments_clears_a_cancellation(
+    owner, liam, priya, document, request_approval
+):
+    await request_approval(priya, liam)
+    await owner.save_version(document, "<p>New</p>")
+    await view_comments(priya, document)
+    assert (await get_only_item(priya))["read"] is True
+
+
+async def test_viewing_the_comments_leaves_a_request_unread(
+    liam, priya, document, request_approval
+):
+    await request_approval(priya, liam)
+    await view_comments(liam, document)
+    assert (await get_only_item(liam))["read"] is False
+
+
 async def test_requester_hears_that_approver_lost_access(owner, priya, document, request_approval):
     noah = await owner.add_member("Noah Weber")
     grant = await owner.grant_role(noah, "view", document)
