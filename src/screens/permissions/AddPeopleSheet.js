@@ -13,11 +13,22 @@ import { useAction } from '../../hooks/useAction';
 import { showSnackbar } from '../../stores/snackbar';
 import { ROLE_DETAILS } from './roles';
 
+const ROLES_ASCENDING = ['view', 'edit', 'manage'];
+
+/** The `members` who already hold a role above `role`, which a further grant does not lower. */
+function findMembersAboveRole(members, role, grants) {
+  const higherRoles = ROLES_ASCENDING.slice(ROLES_ASCENDING.indexOf(role) + 1);
+  return members.filter(({ id }) =>
+    grants.some((grant) => grant.member.id === id && higherRoles.includes(grant.role)),
+  );
+}
+
 /** Members whose grant is refused stay selected, with the reason. */
 export function AddPeopleSheet({ targetType, targetId, grantList, onClose }) {
   const [members, setMembers] = useState([]);
   const [role, setRole] = useState('view');
   const [errorMessage, setErrorMessage] = useState(null);
+  const membersAboveRole = findMembersAboveRole(members, role, grantList.items);
 
   const [addMembers, isBusy] = useAction(async () => {
     const results = await Promise.allSettled(
@@ -29,7 +40,8 @@ export function AddPeopleSheet({ targetType, targetId, grantList, onClose }) {
       setErrorMessage(getErrorMessage(failure.reason));
       return;
     }
-    showSnackbar(`${formatNames(members)} can now ${role}`);
+    const names = formatNames(members);
+    showSnackbar(membersAboveRole.length > 0 ? `Added ${names}` : `${names} can now ${role}`);
     onClose();
   });
 
@@ -38,6 +50,11 @@ export function AddPeopleSheet({ targetType, targetId, grantList, onClose }) {
       {errorMessage ? (
         <Notice icon="alert-circle-outline" tone="error">
           {errorMessage}
+        </Notice>
+      ) : null}
+      {membersAboveRole.length > 0 ? (
+        <Notice icon="information-outline" tone="warning">
+          {formatNames(membersAboveRole)} will keep a higher role from a folder above.
         </Notice>
       ) : null}
       <SegmentedControl
