@@ -51,6 +51,9 @@ class GrantList(Schema):
 
 
 class GrantImpact(Schema):
-    """The other members whose grants a revocation removes, or a lower role caps."""
+    """What revoking a grant, or lowering its role, does beyond the grant itself."""
 
+    # The other members whose grants are removed or capped.
     affected_members: list[Person]
+    # The live external shares whose creator loses the edit role.
+    revoked_share_count: int

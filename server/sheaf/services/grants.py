@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -10,6 +10,7 @@ from sheaf.models.documents import Document
 from sheaf.models.events import Event
 from sheaf.models.folders import Folder
 from sheaf.models.grants import Grant, Role, get_role_rank, has_role
+from sheaf.models.shares import ExternalShare
 from sheaf.schemas.common import PathSegment, Person
 from sheaf.schemas.grants import GrantCreate, GrantEntry, GrantImpact, GrantList
 from sheaf.schemas.items import ItemType
@@ -22,8 +23,10 @@ from sheaf.services.access import (
 from sheaf.services.access_changes import apply_access_loss
 from sheaf.services.addresses import list_access_requesters
 from sheaf.services.events import publish_change, publish_event
+from sheaf.services.folder_tree import is_document_within
 from sheaf.services.grant_chains import (
     GrantGraph,
+    RoleChanges,
     apply_role_changes,
     is_on_or_above,
     load_grant_graph,
@@ -31,6 +34,7 @@ from sheaf.services.grant_chains import (
 from sheaf.services.items import Item, get_item_with_role, get_title, list_people
 from sheaf.services.locks import lock_company
 from sheaf.services.members import describe_member, get_current_member
+from sheaf.services.shares import is_share_live, revoke_unsupported_shares
 
 
 def _get_change_refusal(
@@ -150,14 +154,35 @@ async def revoke_grant(session: AsyncSession, actor: Member, grant_id: UUID) -> 
     await apply_access_loss(session, actor.company_id, item)
 
 
+async def _count_revoked_shares(session: AsyncSession, item: Item, changes: RoleChanges) -> int:
+    """Apply `changes` in a savepoint that is rolled back, and count the live shares that end."""
+    is_in_scope = is_document_within(item)
+    count_statement = (
+        select(func.count())
+        .join_from(ExternalShare, Document, Document.id == ExternalShare.document_id)
+        .where(is_in_scope, is_share_live())
+    )
+    initial_count = (await session.execute(count_statement)).scalar_one()
+    savepoint = await session.begin_nested()
+    await apply_role_changes(session, changes)
+    await revoke_unsupported_shares(session, item.company_id, is_in_scope)
+    remaining_count = (await session.execute(count_statement)).scalar_one()
+    await savepoint.rollback()
+    return initial_count - remaining_count
+
+
 async def get_grant_impact(
     session: AsyncSession, actor: Member, grant_id: UUID, role: Role | None
 ) -> GrantImpact:
-    """Who else is affected by lowering the grant to `role`, or by revoking it when that is None."""
-    grant, _, _, graph = await _load_changeable_grant(session, actor, grant_id)
+    """The effects of lowering the grant to `role`, or of revoking it when that is None."""
+    await lock_company(session, actor.company_id)
+    grant, item, _, graph = await _load_changeable_grant(session, actor, grant_id)
     changes = {} if has_role(role, grant.role) else graph.plan_lowering(grant.id, role)
     member_ids = {graph.nodes[changed_id].member_id for changed_id in changes} - {grant.member_id}
-    return GrantImpact(affected_members=await list_people(session, member_ids))
+    return GrantImpact(
+        affected_members=await list_people(session, member_ids),
+        revoked_share_count=await _count_revoked_shares(session, item, changes) if changes else 0,
+    )
 
 
 async def list_grants(

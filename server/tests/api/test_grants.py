@@ -1,5 +1,7 @@
 import pytest
 
+from dev.share_recipient import create_share
+
 
 @pytest.fixture
 async def contracts(owner):
@@ -64,6 +66,39 @@ async def test_impact_names_members_down_the_chain(owner, liam, priya, contracts
     await liam.grant_role(priya, "view", contracts)
     impact = await owner.get_json(f"/grants/{grant['id']}/impact")
     assert [person["displayName"] for person in impact["affectedMembers"]] == ["Priya Shah"]
+
+
+@pytest.fixture
+async def manager_grant(owner, liam, contracts):
+    return await owner.grant_role(liam, "manage", contracts)
+
+
+@pytest.fixture
+async def manager_share(liam, contracts, manager_grant):
+    return await create_share(liam, await liam.create_document(folder=contracts))
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_count"), [("", 1), ("?role=view", 1), ("?role=edit", 0)]
+)
+async def test_impact_counts_shares_whose_creator_loses_edit(
+    owner, manager_grant, manager_share, query, expected_count
+):
+    impact = await owner.get_json(f"/grants/{manager_grant['id']}/impact{query}")
+    assert impact["revokedShareCount"] == expected_count
+
+
+async def test_impact_omits_share_that_another_grant_supports(
+    owner, liam, manager_grant, manager_share
+):
+    await owner.grant_role(liam, "edit", {"id": owner.root_id})
+    impact = await owner.get_json(f"/grants/{manager_grant['id']}/impact")
+    assert impact["revokedShareCount"] == 0
+
+
+async def test_reading_the_impact_revokes_no_share(owner, liam, manager_grant, manager_share):
+    await owner.get_json(f"/grants/{manager_grant['id']}/impact")
+    assert (await liam.get_json(f"/shares/{manager_share['id']}"))["status"] == "active"
 
 
 async def test_grant_that_own_access_derives_from_cannot_be_revoked(owner, liam, priya, contracts):

@@ -2,10 +2,10 @@ import { changeSuperior, fetchRemovalImpact } from '../../api/companies';
 import { fetchGrantImpact, revokeGrant, saveGrant } from '../../api/grants';
 import { pickMember } from '../../components/members/MemberPickerSheet';
 import { confirmAction } from '../../components/overlays/ConfirmDialog';
-import { formatNames } from '../../formatting/text';
 import { requireOnline } from '../../hooks/useAction';
 import { showOverlay } from '../../stores/overlays';
 import { showSnackbar } from '../../stores/snackbar';
+import { listGrantEffects } from '../permissions/grantImpact';
 import { RemoveMemberSheet } from './RemoveMemberSheet';
 
 export async function chooseSuperior(member) {
@@ -39,14 +39,11 @@ export async function confirmAdminGrant(member, rootFolderId) {
 
 export async function confirmAdminRevocation({ displayName, adminGrantId }) {
   if (!requireOnline()) return;
-  const { affectedMembers } = await fetchGrantImpact(adminGrantId);
-  const cascade =
-    affectedMembers.length > 0
-      ? ` ${formatNames(affectedMembers)} will lose the access that came through ${displayName}.`
-      : '';
+  const effects = listGrantEffects(await fetchGrantImpact(adminGrantId), displayName);
+  const loss = 'They keep only the roles they were given on folders and documents.';
   const isConfirmed = await confirmAction({
     title: `End the admin role of ${displayName}?`,
-    message: `They keep only the roles they were given on folders and documents.${cascade}`,
+    message: [loss, ...effects].join(' '),
     confirmLabel: 'End role',
     isDestructive: true,
   });

@@ -2,20 +2,21 @@ import { changeGrant, fetchGrantImpact, revokeGrant, saveGrant } from '../../api
 import { showActionSheet } from '../../components/overlays/ActionSheet';
 import { confirmAction } from '../../components/overlays/ConfirmDialog';
 import { Avatar } from '../../components/ui/Avatar';
-import { formatNames, ROLE_LABELS } from '../../formatting/text';
+import { ROLE_LABELS } from '../../formatting/text';
 import { requireOnline } from '../../hooks/useAction';
 import { showSnackbar } from '../../stores/snackbar';
+import { listGrantEffects } from './grantImpact';
 import { ROLE_DETAILS } from './roles';
 
 async function confirmRoleChange(grant, role) {
   if (role === grant.role) return;
   const name = grant.member.displayName;
-  const { affectedMembers } = await fetchGrantImpact(grant.id, role);
+  const effects = listGrantEffects(await fetchGrantImpact(grant.id, role), name, role);
   const isConfirmed =
-    affectedMembers.length === 0 ||
+    effects.length === 0 ||
     (await confirmAction({
       title: `Change ${name} to ${ROLE_LABELS[role]}?`,
-      message: `The access that ${formatNames(affectedMembers)} got through ${name} also drops to ${ROLE_LABELS[role]}.`,
+      message: effects.join(' '),
       confirmLabel: 'Change role',
     }));
   if (isConfirmed) await changeGrant(grant.id, role);
@@ -23,14 +24,11 @@ async function confirmRoleChange(grant, role) {
 
 async function confirmRevocation(grant, title) {
   const name = grant.member.displayName;
-  const { affectedMembers } = await fetchGrantImpact(grant.id);
-  const cascade =
-    affectedMembers.length > 0
-      ? ` ${formatNames(affectedMembers)} will also lose the access that came through ${name}.`
-      : '';
+  const effects = listGrantEffects(await fetchGrantImpact(grant.id), name);
+  const loss = `${name} will lose the ${ROLE_LABELS[grant.role]} role on “${title}”.`;
   const isConfirmed = await confirmAction({
     title: `Remove ${name}?`,
-    message: `${name} will lose the ${ROLE_LABELS[grant.role]} role on “${title}”.${cascade}`,
+    message: [loss, ...effects].join(' '),
     confirmLabel: 'Remove',
     isDestructive: true,
   });
