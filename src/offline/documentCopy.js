@@ -8,15 +8,17 @@ import { getVersionsResource } from '../api/versions';
 import { getOriginalEntry, getPageEntry, loadCachedFile } from './fileCache';
 import { prefetchResource, saveResponse } from './prefetch';
 import { indexText, readTextSource, removeText } from './search/itemIndex';
-import { convertHtmlToText } from './search/passages';
+import { convertHtmlToText, punctuateBlockEnds } from './search/passages';
 
 const VIEWED_LIMITS = { pageCount: 20, originalBytes: 5 * 1024 ** 2, maxAgeMs: 60 * 60 * 1000 };
 const PINNED_LIMITS = { pageCount: Infinity, originalBytes: Infinity, maxAgeMs: 0 };
+// Rich text that was indexed in an earlier format is indexed again when it is next saved.
+const TEXT_FORMAT_VERSION = 2;
 
 async function saveRichText(scope, { id, currentVersion, contentHtml }) {
-  const source = `v${currentVersion}`;
+  const source = `v${currentVersion}/${TEXT_FORMAT_VERSION}`;
   if ((await readTextSource(scope, id)) === source) return;
-  await indexText(scope, id, source, { text: convertHtmlToText(contentHtml) });
+  await indexText(scope, id, source, { text: punctuateBlockEnds(convertHtmlToText(contentHtml)) });
 }
 
 async function downloadFiles(scope, file, preview, limits, onProgress) {

@@ -8,15 +8,23 @@ const PASSAGE_PATTERN = new RegExp(
   'gu',
 );
 const INLINE_TAG_PATTERN = /<\/?(?:a|b|code|em|i|s|span|strong|u)(?:\s(?:"[^"]*"|[^">])*)?>/g;
+const UNPUNCTUATED_BLOCK_END_PATTERN = /([\p{L}\p{N}_])[^\S\n]*\n\s*(?=\S)/gu;
 const ENTITIES = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&quot;': '"', '&nbsp;': ' ' };
 
-/** `html` comes from the server's sanitizer, which escapes only the characters of `ENTITIES`. */
+/**
+ * Returns the text, with line breaks only between blocks and between lines of code. `html` comes
+ * from the server's sanitizer, which escapes only the characters of `ENTITIES`.
+ */
 export function convertHtmlToText(html) {
   return html
+    .replace(/<pre\b.*?<\/pre>|\n/gs, (match) => (match === '\n' ? ' ' : match))
     .replace(INLINE_TAG_PATTERN, '')
-    .replace(/<[^>]*>/g, ' ')
+    .replace(/<[^>]*>/g, '\n')
     .replace(/&\w+;/g, (entity) => ENTITIES[entity] ?? entity);
 }
+
+/** On a snippet's one line, a heading or a list item would run into the next block. */
+export const punctuateBlockEnds = (text) => text.replace(UNPUNCTUATED_BLOCK_END_PATTERN, '$1. ');
 
 /** @returns {{ text: string, pageNumber: number | null }[]} */
 export function splitPassages({ text, pageOffsets = [] }) {
