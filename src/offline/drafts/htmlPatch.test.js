@@ -38,23 +38,88 @@ describe.each([
   it('renders the typed text', () => expect(renderTypedHtml(patch)).toBe(expectedTypedHtml));
 });
 
-it('keeps a rewritten sentence whole when it shares only short words with the old one', () => {
-  const html = '<p>Ask one of the lawyers</p>';
-  expect(renderTypedHtml(createPatch('<p>Terms of the merger</p>', html))).toBe(html);
+it.each([
+  [
+    'short words between typed ones',
+    '<p>Terms of the merger</p>',
+    '<p>Ask one of the lawyers</p>',
+    '<p>Ask one … lawyers</p>',
+  ],
+  ['two swapped words', '<p>nine million</p>', '<p>million or nine</p>', '<p>… or …</p>'],
+  [
+    'a word moved to another paragraph',
+    '<p>Old budget</p><p>Kept</p>',
+    '<p>Kept</p><p>New budget</p>',
+    '<p>New …</p>',
+  ],
+  [
+    'an edited cell whose text repeats',
+    '<p>Yes</p><p>Yes</p>',
+    '<p>Yes</p><p>Yes please</p>',
+    '<p>… please</p>',
+  ],
+  [
+    'a copy that spans two sentences',
+    '<p>Pay nine million. Sign it today.</p>',
+    '<p>See million. Sign it today.</p><p>Pay nine million. Sign it today.</p>',
+    '<p>See …</p>',
+  ],
+])('masks %s', (name, baseHtml, html, expectedTypedHtml) => {
+  expect(renderTypedHtml(createPatch(baseHtml, html))).toBe(expectedTypedHtml);
 });
 
-it('keeps a typed word that a paragraph deleted elsewhere also had', () => {
-  const patch = createPatch('<p>Old budget</p><p>Kept</p>', '<p>Kept</p><p>New budget</p>');
-  expect(renderTypedHtml(patch)).toBe('<p>New budget</p>');
+it('keeps a typed word that the unchanged text also has', () => {
+  const patch = createPatch('<p>Pay the fee today</p>', '<p>Ask the bank, Pay the fee today</p>');
+  expect(renderTypedHtml(patch)).toBe('<p>Ask the bank, …</p>');
 });
 
-it('holds no base text of a paragraph that is too long to align', () => {
+it('holds only the typed word after any move within a document', () => {
+  const words = 'Pay the fee. Pay the rent of the depot, and the fee. Sign it.'.split(' ');
+  for (let start = 0; start < words.length; start++) {
+    for (let end = start; end <= words.length; end++) {
+      const moved = [
+        ...words.slice(start, end),
+        'typed',
+        ...words.slice(0, start),
+        ...words.slice(end),
+      ];
+      const { parts } = createPatch(`<p>${words.join(' ')}</p>`, `<p>${moved.join(' ')}</p>`);
+      expect(
+        parts
+          .filter((part) => typeof part === 'string')
+          .join('')
+          .trim(),
+      ).toBe('typed');
+    }
+  }
+});
+
+it('applies a patch that release 1.1.0 stored', () => {
+  const link = '<a href="https://example.com/">Annex</a>';
+  const patch = {
+    baseLength: 79,
+    parts: ['\nAsk one of the lawyers\n\n', [22, 27], ' two\n'],
+    tags: [
+      [0, '<h2>'],
+      [23, '</h2>'],
+      [24, '<p>'],
+      [25, '<a data-base-link="0">'],
+      [30, '</a>'],
+      [34, '</p>'],
+    ],
+  };
+  expect(applyPatch(`<h2>Terms of the merger</h2><p>${link} one</p>`, patch)).toBe(
+    `<h2>Ask one of the lawyers</h2><p>${link} two</p>`,
+  );
+});
+
+it('holds no base text of a long paragraph in reverse order', () => {
   const words = Array.from({ length: 5000 }, (value, index) => `secret${index}`);
   const patch = createPatch(`<p>${words.join(' ')}</p>`, `<p>${words.reverse().join(' ')}</p>`);
   expect(JSON.stringify(patch)).not.toContain('secret');
 });
 
-describe('the patch of more moved paragraphs than can be aligned', () => {
+describe('the patch of thousands of moved paragraphs', () => {
   const paragraphs = Array.from({ length: 8000 }, (value, index) => `<p>secret${index} fee</p>`);
   const baseHtml = paragraphs.join('');
   const html = paragraphs.reverse().join('').replace('fee', 'price');

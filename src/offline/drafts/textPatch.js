@@ -3,7 +3,7 @@
  * the base.
  * @typedef {(string | [number, number])[]} TextPatch
  */
-import { findWordSources } from './wordSources';
+import { matchTokens } from './tokenMatching';
 
 // Stands for one character of the base. Neither HTML nor PostgreSQL text can contain it.
 export const MASK = '\0';
@@ -12,16 +12,16 @@ export const MASK = '\0';
 export function createTextPatch(baseText, text) {
   const parts = [];
   let end = 0;
-  for (const word of findWordSources(baseText, text)) {
-    const { offset, sourceOffset } = word;
-    if (sourceOffset === undefined) continue;
+  for (const token of matchTokens(baseText, text)) {
+    const { offset, matchOffset: sourceOffset } = token;
+    if (sourceOffset === null) continue;
     const gap = text.slice(end, offset);
     const range = parts.at(-1);
-    const sourceEnd = sourceOffset + word.text.length;
+    const sourceEnd = sourceOffset + token.text.length;
     const isAdjacent = range && range[1] + gap.length === sourceOffset;
     if (isAdjacent && !gap.trim() && baseText.startsWith(gap, range[1])) range[1] = sourceEnd;
     else parts.push(gap, [sourceOffset, sourceEnd]);
-    end = offset + word.text.length;
+    end = offset + token.text.length;
   }
   return [...parts, text.slice(end)];
 }
