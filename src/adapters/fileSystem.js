@@ -19,6 +19,12 @@ function prepareFile(path) {
   return file;
 }
 
+/** Synchronous, because a move fails if another writer of `path` finishes before it runs. */
+function replaceFile(path, file) {
+  file.moveSync(prepareFile(path));
+  return fileSystem.findFile(path);
+}
+
 export const fileSystem = {
   /** React Native's FormData streams a file from its URI. */
   createUploadPart: async ({ uri, mimeType }) => ({
@@ -38,17 +44,14 @@ export const fileSystem = {
     // Android writes straight to the destination, so a failed download would leave half a file.
     const file = prepareFile(`${path}.partial`);
     await File.downloadFileAsync(url, file, { headers, signal, idempotent: true });
-    await file.move(prepareFile(path));
-    return fileSystem.findFile(path);
+    return replaceFile(path, file);
   },
 
   async writeBase64File(path, base64) {
-    // The viewer must never find half a file.
-    const file = prepareFile(`${path}.partial`);
-    file.create();
+    // The viewer must never find half a file, and a download of `path` can be writing its own.
+    const file = prepareFile(`${path}.decoding`);
     file.write(base64, { encoding: 'base64' });
-    await file.move(prepareFile(path));
-    return fileSystem.findFile(path);
+    return replaceFile(path, file);
   },
 
   async copyFile(sourceUri, path) {
