@@ -40,7 +40,7 @@ module.exports = defineConfig([
   },
   {
     files: ['app/**', 'src/**'],
-    ignores: ['src/adapters/**', 'src/test/**', '**/*.test.js'],
+    ignores: ['src/adapters/**', 'src/test/**', '**/*.test?(.android).js'],
     rules: {
       'no-restricted-imports': [
         'error',
@@ -56,7 +56,7 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     // errors.js holds a message that the specification spells with straight apostrophes.
-    ignores: ['src/api/errors.js', 'src/test/**', '**/*.test.js'],
+    ignores: ['src/api/errors.js', 'src/test/**', '**/*.test?(.android).js'],
     rules: {
       'no-restricted-syntax': [
         'error',
@@ -67,9 +67,16 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['**/*.test.js', 'src/test/**'], languageOptions: { globals: globals.jest } },
+  { files: ['**/*.test?(.android).js', 'src/test/**'], languageOptions: { globals: globals.jest } },
   {
-    files: ['**/*.config.js', '.ci/**', 'scripts/**', 'e2e/**', 'src/test/**', '**/*.test.js'],
+    files: [
+      '**/*.config.js',
+      '.ci/**',
+      'scripts/**',
+      'e2e/**',
+      'src/test/**',
+      '**/*.test?(.android).js',
+    ],
     languageOptions: { globals: globals.node },
   },
 ]);

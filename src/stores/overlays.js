@@ -6,6 +6,8 @@ import { hideSnackbar } from './snackbar';
 
 export const useOverlays = create(() => ({ overlays: [] }));
 
+export const selectTopOverlay = ({ overlays }) => overlays.findLast(({ isClosing }) => !isClosing);
+
 let nextOverlayId = 1;
 
 function updateOverlays(update) {

@@ -1,7 +1,6 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useScreenBackPress } from '../../hooks/useBackPress';
 import { createStyles, sizes, spacing } from '../../theme';
 import { Footer } from '../layout/Footer';
 import { Button } from '../ui/Button';
@@ -22,16 +21,7 @@ export function FindBar({ find }) {
   const count = find.query ? find.matchCount : 0;
 
   // Android's back button closes a find that the member opened, but leaves a search hit.
-  const handlesBackPress = useIsFocused() && !find.isFromSearch;
-  const closeFind = useEffectEvent(find.closeFind);
-  useEffect(() => {
-    if (!handlesBackPress) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeFind();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [handlesBackPress]);
+  useScreenBackPress(!find.isFromSearch, find.closeFind);
 
   return (
     <Footer>

@@ -56,6 +56,7 @@ function FolderPickerSheet({
           <IconButton icon="arrow-left" label="Up one folder" onPress={goUp} />
         ) : null
       }
+      onBack={goUp}
       subtitle={folder ? formatPath([...folder.path, folder]) : ' '}
       title={title}
     >

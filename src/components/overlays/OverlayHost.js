@@ -1,5 +1,5 @@
-import { createContext, use, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -8,7 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useOverlays } from '../../stores/overlays';
+import { useBackPress } from '../../hooks/useBackPress';
+import { selectTopOverlay, useOverlays } from '../../stores/overlays';
 import { createStyles, durations } from '../../theme';
 
 const OverlayContext = createContext(null);
@@ -20,7 +21,7 @@ const OverlayContext = createContext(null);
 export function OverlayHost({ children }) {
   const styles = useStyles();
   const overlays = useOverlays((state) => state.overlays);
-  const topOverlay = overlays.findLast((overlay) => !overlay.isClosing);
+  const topOverlay = useOverlays(selectTopOverlay);
   return (
     <>
       <View aria-hidden={Boolean(topOverlay)} collapsable={false} style={styles.fill}>
@@ -44,10 +45,11 @@ export function OverlayHost({ children }) {
 
 /**
  * The state of the enclosing overlay. `progress` animates from 0 to 1 on opening, and back on
- * closing. `dismissOverlay` closes it without a result, if `confirmDismiss` agrees.
+ * closing. `dismissOverlay` closes it without a result, if `confirmDismiss` agrees. Android's
+ * back button calls `onBack`, or `dismissOverlay` without one.
  */
-export function useOverlay(confirmDismiss) {
-  const { isClosing, closeOverlay } = use(OverlayContext);
+export function useOverlay(confirmDismiss, onBack) {
+  const { id, isClosing, closeOverlay } = use(OverlayContext);
   const progress = useSharedValue(0);
   useEffect(() => {
     const duration = isClosing ? durations.short : durations.long;
@@ -59,14 +61,7 @@ export function useOverlay(confirmDismiss) {
     closeOverlay();
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    dismissOverlay();
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackPress(useOverlays(selectTopOverlay)?.id === id, onBack ?? dismissOverlay);
 
   return { progress, dismissOverlay };
 }

@@ -17,7 +17,7 @@ const DISMISS_VELOCITY = 800;
 /**
  * A bottom sheet, rendered by a component given to `showOverlay`. Its `children` scroll; with
  * `isFullHeight` they fill the sheet and bring their own list. `isFlush` drops their side padding,
- * for rows. `confirmDismiss` guards unsaved input.
+ * for rows. `confirmDismiss` guards unsaved input. `onBack` handles Android's back button.
  */
 export function Sheet({
   title,
@@ -27,10 +27,11 @@ export function Sheet({
   isFullHeight,
   isFlush,
   confirmDismiss,
+  onBack,
   children,
 }) {
   const styles = useStyles();
-  const overlay = useOverlay(confirmDismiss);
+  const overlay = useOverlay(confirmDismiss, onBack);
   const { progress, dismissOverlay } = overlay;
   const { height } = useWindowDimensions();
   const paddingTop = useSafeAreaInsets().top + spacing.wide;

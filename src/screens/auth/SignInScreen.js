@@ -11,6 +11,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
 import { useAction } from '../../hooks/useAction';
+import { useScreenBackPress } from '../../hooks/useBackPress';
 import { usePendingLink } from '../../navigation/pendingLink';
 import { routes } from '../../navigation/routes';
 import { useIsOnline } from '../../stores/connection';
@@ -54,6 +55,12 @@ export function SignInScreen() {
       await signIn(verifiedTokenRef.current);
     });
 
+  function changeEmail() {
+    setError(null);
+    setSentCodeCount(0);
+  }
+  useScreenBackPress(sentCodeCount > 0, changeEmail);
+
   if (membership)
     return <Redirect href={usePendingLink.getState().href ?? routes.home()} withAnchor />;
   if (token) return <Redirect href={routes.welcome()} />;
@@ -85,10 +92,7 @@ export function SignInScreen() {
           <CodeForm
             errorNotice={errorNotice}
             key={sentCodeCount}
-            onChangeEmail={() => {
-              setError(null);
-              setSentCodeCount(0);
-            }}
+            onChangeEmail={changeEmail}
             onResend={sendCode}
             onSubmit={submitCode}
           />

@@ -1,11 +1,8 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
-
 import { deleteItems, moveItems } from '../../components/items/itemActions';
 import { DetailHeader } from '../../components/layout/Headers';
 import { IconButton } from '../../components/ui/IconButton';
 import { useAction } from '../../hooks/useAction';
+import { useScreenBackPress } from '../../hooks/useBackPress';
 
 export function SelectionHeader({ folder, selectedIds, setSelectedIds }) {
   const items = folder.items.filter(({ id }) => selectedIds.includes(id));
@@ -16,21 +13,14 @@ export function SelectionHeader({ folder, selectedIds, setSelectedIds }) {
     if (changedItems.length === items.length) setSelectedIds(null);
   });
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [setSelectedIds]),
-  );
+  const cancelSelection = () => setSelectedIds(null);
+  useScreenBackPress(true, cancelSelection);
 
   return (
     <DetailHeader
       backIcon="close"
       backLabel="Cancel selection"
-      onBack={() => setSelectedIds(null)}
+      onBack={cancelSelection}
       title={`${items.length} selected`}
     >
       <IconButton

@@ -1,6 +1,6 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { getSavedSearchesResource, markMatchesRead } from '../../api/search';
 import { TabHeader } from '../../components/layout/Headers';
@@ -10,6 +10,7 @@ import { listActiveFilters } from '../../components/search/filters';
 import { getSavedFilters } from '../../components/search/savedSearches';
 import { Button } from '../../components/ui/Button';
 import { SearchField } from '../../components/ui/SearchField';
+import { useScreenBackPress } from '../../hooks/useBackPress';
 import { showSnackbar } from '../../stores/snackbar';
 import { useResource } from '../../stores/useResource';
 import { createStyles, sizes, spacing } from '../../theme';
@@ -52,11 +53,10 @@ export function SearchScreen() {
   const changeSearch = (changes) =>
     setSearch((current) => ({ ...(current ?? EMPTY_SEARCH), ...changes }));
 
-  const endSearch = useCallback(() => {
+  function endSearch() {
     Keyboard.dismiss();
     setSearch(null);
-    return true;
-  }, []);
+  }
 
   function searchInFolder(folderFilter) {
     startSearch({ filters: folderFilter });
@@ -71,14 +71,7 @@ export function SearchScreen() {
 
   useRouteSearch(savedResource, { searchInFolder, openSavedSearch });
   // Android's back button ends the search before it leaves the tab.
-  const isSearching = search !== null;
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSearching) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', endSearch);
-      return () => subscription.remove();
-    }, [isSearching, endSearch]),
-  );
+  useScreenBackPress(search !== null, endSearch);
 
   return (
     <Screen header={search ? null : <TabHeader title="Search" />}>
