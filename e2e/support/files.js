@@ -15,9 +15,13 @@ export async function uploadProcessedDocument(user, name, content) {
   return getDocument();
 }
 
+/** `state` is "pending" or "truncated". */
+export const markFile = (document, state) =>
+  runPython('-m', 'dev.mark_file', document.file.ref, state);
+
 /** Uploads a document whose file stays in the `pending` state. */
 export async function uploadPendingDocument(user, name) {
   const document = await uploadProcessedDocument(user, name, 'Text');
-  runPython('-m', 'dev.mark_file_pending', document.file.ref);
+  markFile(document, 'pending');
   return document;
 }

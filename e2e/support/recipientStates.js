@@ -1,4 +1,4 @@
-import { uploadPendingDocument, uploadProcessedDocument } from './files';
+import { markFile, uploadPendingDocument, uploadProcessedDocument } from './files';
 import { expect, findButton } from './fixtures';
 import { getApiUrl, runPython } from './server';
 import {
@@ -113,6 +113,23 @@ async function visitOtherFiles({ owner, openApp, onState }) {
   }
 }
 
+async function visitTruncatedText({ owner, openApp, onState }) {
+  // Trailing spaces do not wrap, so the article also scrolls sideways.
+  const text = 'Deliver within 10 days.'.padEnd(500);
+  const document = await uploadProcessedDocument(owner, 'Deliveries.txt', text);
+  markFile(document, 'truncated');
+  const page = await openDocument({ owner, openApp }, document);
+  await expectText(page, 'This file is very long');
+  await onState(page, 'text-truncated');
+}
+
+async function visitSenderPreview({ owner, openApp, onState }) {
+  const share = await createShare(owner, await createContract(owner));
+  const page = await openApp(null, (await owner.get(`/shares/${share.id}/preview`)).url);
+  await expect(findButton(page, 'Confirm')).toBeDisabled();
+  await onState(page, 'sender-preview');
+}
+
 async function visitFixedAddress({ owner, openApp, onState }) {
   const document = await createContract(owner);
   await onState(await openApp(null, document.address), 'fixed-address');
@@ -139,6 +156,8 @@ export const RECIPIENT_FLOWS = {
   'page images': visitPageImages,
   videos: visitVideos,
   'other files': visitOtherFiles,
+  'truncated text': visitTruncatedText,
+  'sender preview': visitSenderPreview,
   'fixed address': visitFixedAddress,
   unsubscription: visitUnsubscription,
 };

@@ -12,11 +12,12 @@
 {% endfor %}
 {% elif content.kind in ("richtext", "text", "video") %}
 <div class="sheet {{ content.kind }}">
+  {# An article scrolls sideways when it overflows, so the keyboard must reach it. #}
   {% if content.kind == "richtext" %}
   {# Sanitized when the version was saved. #}
-  <article>{{ content.body | safe }}</article>
+  <article tabindex="0">{{ content.body | safe }}</article>
   {% elif content.kind == "text" %}
-  <article>{{ content.body }}</article>
+  <article tabindex="0">{{ content.body }}</article>
   {% else %}
   {# Full screen and picture-in-picture would show the video without the watermark. #}
   <video src="{{ version_path }}/video" controls playsinline preload="metadata" controlslist="nodownload nofullscreen noremoteplayback" disablepictureinpicture disableremoteplayback></video>
