@@ -16,6 +16,6 @@ export const getAddressResource = (slug) => ({ path: `/addresses/${encodeURIComp
 
 /** @returns {Promise<components['schemas']['AddressContent']>} */
 export const fetchAddressContent = (slug, signal) =>
-  api.get(`${getAddressResource(slug).path}/content`, { signal });
+  api.get(`${getAddressResource(slug).path}/content`, { params: { anyCompany: true }, signal });
 
 export const requestAccess = (slug) => api.post(`${getAddressResource(slug).path}/access-requests`);

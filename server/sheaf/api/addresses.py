@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Query
 
 from sheaf.api.dependencies import CurrentIdentity, CurrentMember, RuntimeDependency, Session
 from sheaf.schemas.addresses import AddressContent, AddressTarget
@@ -23,15 +23,23 @@ async def get_address_content(
     runtime: RuntimeDependency,
     session: Session,
     identity: CurrentIdentity,
-    member: CurrentMember,
+    current_member: CurrentMember,
+    any_company: Annotated[bool, Query(alias="anyCompany")] = False,
 ) -> AddressContent:
-    """What the document's screen shows first. A document of another company is refused."""
-    document_id = (await addresses.resolve_address(session, identity, slug)).document_id
+    """What the document's screen shows first.
+
+    A document in another of the user's companies is refused without `anyCompany`, because a client
+    that ignores `companyId` would cache it under the wrong membership.
+    """
+    document, document_member = await addresses.get_addressed_document(session, identity, slug)
+    member = document_member if any_company else current_member
     return AddressContent(
+        document_id=document.id,
+        company_id=document.company_id,
         document=await document_details.get_document(
-            session, runtime.settings, member, document_id
+            session, runtime.settings, member, document.id
         ),
-        first_view=await first_view.get_first_view(session, runtime.storage, member, document_id),
+        first_view=await first_view.get_first_view(session, runtime.storage, member, document.id),
     )
 
 

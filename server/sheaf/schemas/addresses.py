@@ -10,6 +10,6 @@ class AddressTarget(Schema):
     company_id: UUID
 
 
-class AddressContent(Schema):
+class AddressContent(AddressTarget):
     document: DocumentDetail
     first_view: FirstView

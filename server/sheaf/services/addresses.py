@@ -39,11 +39,19 @@ async def _find_document(
     return None if row is None else (row[0], row[1], row[2])
 
 
-async def resolve_address(session: AsyncSession, identity: Identity, slug: str) -> AddressTarget:
+async def get_addressed_document(
+    session: AsyncSession, identity: Identity, slug: str
+) -> tuple[Document, Member]:
+    """Return the document and the user's membership that opens it."""
     match await _find_document(session, identity, slug):
-        case (document, _, True):
-            return AddressTarget(document_id=document.id, company_id=document.company_id)
+        case (document, member, True):
+            return document, member
     raise NoAccessError
+
+
+async def resolve_address(session: AsyncSession, identity: Identity, slug: str) -> AddressTarget:
+    document, _ = await get_addressed_document(session, identity, slug)
+    return AddressTarget(document_id=document.id, company_id=document.company_id)
 
 
 async def request_access(session: AsyncSession, identity: Identity, slug: str) -> None:

@@ -52,7 +52,22 @@ async def test_content_of_another_of_the_users_companies_is_refused(owner, docum
     assert (await owner.get(f"/addresses/{document['slug']}/content")).status_code == 403
 
 
-@pytest.mark.parametrize("suffix", ["", "/content"])
+async def test_content_in_any_company_is_read_with_that_companys_membership(liam, owner, document):
+    await owner.grant_role(liam, "view", document)
+    await liam.create_company("Second Company", "Liam Okafor")
+
+    content = await liam.get_json(f"/addresses/{document['slug']}/content", anyCompany=True)
+
+    assert (content["companyId"], content["document"]["role"]) == (owner.company_id, "view")
+
+
+async def test_content_in_any_company_is_refused_to_an_outsider(outsider, document):
+    response = await outsider.get(f"/addresses/{document['slug']}/content", anyCompany=True)
+
+    assert response.status_code == 403
+
+
+@pytest.mark.parametrize("suffix", ["", "/content", "/content?anyCompany=true"])
 async def test_hidden_and_unknown_addresses_get_the_same_answer(liam, document, suffix):
     hidden = await liam.get(f"/addresses/{document['slug']}{suffix}")
     unknown = await liam.get(f"/addresses/unknownslug2{suffix}")

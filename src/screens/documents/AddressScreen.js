@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getAddressResource, requestAccess } from '../../api/documents';
 import { ReceivedInvites } from '../../components/account/ReceivedInvites';
@@ -12,8 +12,8 @@ import { TextSkeleton } from '../../components/ui/Skeleton';
 import { showError, useAction } from '../../hooks/useAction';
 import { openCompany } from '../../navigation/openCompany';
 import { goBack, routes } from '../../navigation/routes';
-import { loadAddressContent } from '../../offline/firstView';
-import { refreshAccount, useSession } from '../../stores/session';
+import { loadAddress, loadMembership, seedAddress } from '../../offline/addresses';
+import { useSession } from '../../stores/session';
 import { useResource } from '../../stores/useResource';
 
 function NoAccess({ slug, account }) {
@@ -45,44 +45,47 @@ function NoAccess({ slug, account }) {
   );
 }
 
-async function openInCompany(companyId, href) {
-  const findMembership = () =>
-    useSession.getState().account.memberships.find((other) => other.companyId === companyId);
-  // The user can have joined that company on another device.
-  if (!findMembership()) await refreshAccount();
-  await openCompany(findMembership(), href);
+async function openAddress(slug, address, currentMembership) {
+  const href = routes.document(address.documentId);
+  if (address.companyId === currentMembership.companyId) {
+    seedAddress(currentMembership.memberId, slug, address);
+    router.replace(href);
+  } else {
+    const membership = await loadMembership(address.companyId);
+    await openCompany(membership, href);
+    seedAddress(membership.memberId, slug, address);
+  }
 }
 
-/** Loads the document in parallel with its address. Returns whether that request has settled. */
-function useAddressContent(memberId, slug) {
-  const [settledSlug, setSettledSlug] = useState(null);
+/** The result of `loadAddress`: undefined while it is pending, and null after a failure. */
+function useLoadedAddress(slug) {
+  const [result, setResult] = useState({});
   useEffect(() => {
-    if (!memberId) return undefined;
     const controller = new AbortController();
-    loadAddressContent(memberId, slug, controller.signal)
-      // After a failure, the document's screen makes its own requests.
-      .catch(() => {})
-      .then(() => controller.signal.aborted || setSettledSlug(slug));
+    loadAddress(slug, controller.signal)
+      .catch(() => null)
+      .then((address) => controller.signal.aborted || setResult({ slug, address }));
     return () => controller.abort();
-  }, [memberId, slug]);
-  return settledSlug === slug;
+  }, [slug]);
+  return result.slug === slug ? result.address : undefined;
 }
 
 /** A fixed address. It opens its document, in whichever of the user's companies holds it. */
 export function AddressScreen() {
   const { slug } = useLocalSearchParams();
   const { account, membership } = useSession();
-  const currentCompanyId = membership?.companyId;
-  const resource = useResource(getAddressResource(slug));
-  const { documentId, companyId } = resource.data ?? {};
-  const isContentSettled = useAddressContent(membership?.memberId, slug);
+  const loadedAddress = useLoadedAddress(slug);
+  // Supplies the error states and the retries. Not persisted, as it can name another company.
+  const resource = useResource({ ...getAddressResource(slug), isPersisted: false });
+  const address = loadedAddress === null ? resource.data : loadedAddress;
+  const documentId = address?.documentId;
 
+  const openDocument = useEffectEvent(() => {
+    if (membership) openAddress(slug, address, membership).catch(showError);
+  });
   useEffect(() => {
-    if (!documentId || !isContentSettled) return;
-    const href = routes.document(documentId);
-    if (companyId === currentCompanyId) router.replace(href);
-    else openInCompany(companyId, href).catch(showError);
-  }, [documentId, companyId, currentCompanyId, isContentSettled]);
+    if (documentId) openDocument();
+  }, [documentId]);
 
   // The session ends while this screen is still mounted.
   if (!membership) return null;
