@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { getFolderResource } from '../../api/items';
 import { showItemMenu } from '../../components/items/itemMenu';
@@ -57,24 +57,31 @@ function FolderView({ navigation }) {
   // The root opens without a role, and then no grant on it can be unread.
   useMarkActivityRead('folder', folderId, folder?.role ?? undefined);
 
-  function handlePress({ id, type }) {
-    const getHref = type === 'folder' ? navigation.getFolderHref : routes.document;
-    if (!selectedIds) router.push(getHref(id));
-    else if (selectedIds.includes(id)) setSelectedIds(selectedIds.filter((other) => other !== id));
-    else setSelectedIds([...selectedIds, id]);
-  }
+  const handlePress = useCallback(
+    ({ id, type }) => {
+      const getHref = type === 'folder' ? navigation.getFolderHref : routes.document;
+      if (!selectedIds) router.push(getHref(id));
+      else if (selectedIds.includes(id))
+        setSelectedIds(selectedIds.filter((other) => other !== id));
+      else setSelectedIds([...selectedIds, id]);
+    },
+    [navigation, selectedIds],
+  );
 
-  function showMenu(item) {
-    const extraActions = [
-      isSelectable(item) && {
-        label: 'Select',
-        icon: 'checkbox-marked-circle-outline',
-        onPress: () => setSelectedIds([item.id]),
-      },
-      item.type === 'folder' && createSearchAction(item.id, item.title),
-    ];
-    showItemMenu(item, { extraActions, folderId });
-  }
+  const showMenu = useCallback(
+    (item) => {
+      const extraActions = [
+        isSelectable(item) && {
+          label: 'Select',
+          icon: 'checkbox-marked-circle-outline',
+          onPress: () => setSelectedIds([item.id]),
+        },
+        item.type === 'folder' && createSearchAction(item.id, item.title),
+      ];
+      showItemMenu(item, { extraActions, folderId });
+    },
+    [folderId],
+  );
 
   function renderItem(item, section) {
     if (section.key === 'uploads') return <UploadRow upload={item} />;
@@ -83,8 +90,8 @@ function FolderView({ navigation }) {
         isFolderFollowed={folder.isFollowing}
         isSelected={selectedIds?.includes(item.id)}
         item={item}
-        onPress={() => handlePress(item)}
-        onShowMenu={() => showMenu(item)}
+        onItemPress={handlePress}
+        onShowItemMenu={showMenu}
       />
     );
   }

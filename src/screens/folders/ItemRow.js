@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { useVideoPrefetch } from '../../components/files/useVideoPrefetch';
 import { Checkmark } from '../../components/ui/Checkmark';
 import { playSelectionHaptic } from '../../components/ui/haptics';
@@ -66,8 +68,19 @@ function FollowMark({ isFollowing, isFolderFollowed }) {
   );
 }
 
-/** `isSelected` is undefined outside selection mode. */
-export function ItemRow({ item, isFolderFollowed, isSelected, onPress, onShowMenu }) {
+/**
+ * `isSelected` is undefined outside selection mode. Memoized, because the folder's screen renders
+ * on losing focus, which would delay the screen that a row opens.
+ */
+export const ItemRow = memo(function ItemRow({
+  item,
+  isFolderFollowed,
+  isSelected,
+  onItemPress,
+  onShowItemMenu,
+}) {
+  const onPress = () => onItemPress(item);
+  const onShowMenu = () => onShowItemMenu(item);
   useVideoPrefetch(item);
   const isSelecting = isSelected !== undefined;
   const subtitle = (
@@ -108,4 +121,4 @@ export function ItemRow({ item, isFolderFollowed, isSelected, onPress, onShowMen
       }
     />
   );
-}
+});
