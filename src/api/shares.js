@@ -12,11 +12,11 @@ export const getShareResource = (shareId) => ({ path: `/shares/${shareId}` });
 
 export const getShareHistoryResource = (shareId) => ({ path: `/shares/${shareId}/history` });
 
-/**
- * Not a cached resource, because the address expires.
- * @returns {Promise<components['schemas']['SharePreview']>}
- */
-export const fetchSharePreview = (shareId) => api.get(`/shares/${shareId}/preview`);
+/** Not persisted, because its `url` expires after 30 minutes. */
+export const getSharePreviewResource = (shareId) => ({
+  path: `/shares/${shareId}/preview`,
+  isPersisted: false,
+});
 
 /**
  * @param {components['schemas']['ShareCreate']} share

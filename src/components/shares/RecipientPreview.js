@@ -1,23 +1,32 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { adapters } from '../../adapters/registry';
 import { getErrorMessage } from '../../api/errors';
-import { fetchSharePreview } from '../../api/shares';
+import { getSharePreviewResource } from '../../api/shares';
 import { useIsOnline } from '../../stores/connection';
+import { useResource } from '../../stores/useResource';
 import { createStyles } from '../../theme';
 import { EmptyState } from '../ui/EmptyState';
 import { Spinner } from '../ui/Spinner';
 
-function PreviewAttempt({ shareId, onRetry }) {
-  const styles = useStyles();
-  const [url, setUrl] = useState(null);
-  const [error, setError] = useState(null);
-  const [isLoaded, setIsLoaded] = useState(false);
+// Leaves the page a third of its address's lifetime in which to load its images.
+const MAX_URL_AGE_MS = 20 * 60 * 1000;
 
-  useEffect(() => {
-    fetchSharePreview(shareId).then((preview) => setUrl(preview.url), setError);
-  }, [shareId]);
+/** The first usable `url` of `resource`. Each refetch has a new one, which would reload the page. */
+function usePreviewUrl({ data, savedAt }) {
+  const [mountedAt] = useState(Date.now);
+  const [url, setUrl] = useState(null);
+  if (!url && data && mountedAt - savedAt < MAX_URL_AGE_MS) setUrl(data.url);
+  return url;
+}
+
+function PreviewAttempt({ resource, onRetry }) {
+  const styles = useStyles();
+  const url = usePreviewUrl(resource);
+  const [pageError, setPageError] = useState(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const error = pageError ?? (url || resource.isFetching ? null : resource.error);
 
   if (error) {
     return (
@@ -36,7 +45,7 @@ function PreviewAttempt({ shareId, onRetry }) {
           allowsInlineMediaPlayback
           aria-label="Recipient’s page"
           nestedScrollEnabled
-          onError={(event) => setError(event.nativeEvent)}
+          onError={(event) => setPageError(event.nativeEvent)}
           onLoadEnd={() => setIsLoaded(true)}
           // Keeps a link in the document from replacing the preview.
           onShouldStartLoadWithRequest={(request) => request.url === url}
@@ -53,12 +62,19 @@ function PreviewAttempt({ shareId, onRetry }) {
 export function RecipientPreview({ shareId, style }) {
   const [attemptCount, setAttemptCount] = useState(1);
   const isOnline = useIsOnline();
+  const resource = useResource(getSharePreviewResource(shareId));
+
+  function retryLoading() {
+    resource.refresh();
+    setAttemptCount(attemptCount + 1);
+  }
+
   return (
     <View style={style}>
       <PreviewAttempt
         key={`${attemptCount} ${isOnline}`}
-        onRetry={() => setAttemptCount(attemptCount + 1)}
-        shareId={shareId}
+        onRetry={retryLoading}
+        resource={resource}
       />
     </View>
   );

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { getShareResource } from '../../api/shares';
+import { getSharePreviewResource, getShareResource } from '../../api/shares';
 import { ButtonRow, Footer } from '../../components/layout/Footer';
 import { DetailHeader } from '../../components/layout/Headers';
 import { ResourceView } from '../../components/layout/ResourceView';
@@ -25,6 +25,8 @@ export function ShareReadyScreen() {
   const styles = useStyles();
   const { id } = useLocalSearchParams();
   const resource = useResource(getShareResource(id));
+  // In parallel with the share, because `RecipientPreview` mounts only after it.
+  useResource(getSharePreviewResource(id));
   const share = resource.data;
   const [sendLink] = useAction(() => sendShareLink(share));
 

@@ -2,7 +2,7 @@ import { isPast } from 'date-fns';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 
-import { createShare, getDocumentSharesResource } from '../../api/shares';
+import { createShare, getDocumentSharesResource, getShareResource } from '../../api/shares';
 import { Footer } from '../../components/layout/Footer';
 import { DetailHeader } from '../../components/layout/Headers';
 import { ResourceView } from '../../components/layout/ResourceView';
@@ -23,6 +23,8 @@ import { TextSkeleton } from '../../components/ui/Skeleton';
 import { useAction } from '../../hooks/useAction';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { goBack, routes } from '../../navigation/routes';
+import { seedResource } from '../../stores/resources';
+import { useMembership } from '../../stores/session';
 import { showSnackbar } from '../../stores/snackbar';
 import { useResource } from '../../stores/useResource';
 
@@ -66,6 +68,7 @@ async function createShareWithReminder(documentId, settings) {
 
 export function ShareSetupScreen() {
   const { documentId } = useLocalSearchParams();
+  const { memberId } = useMembership();
   const resource = useResource(getDocumentSharesResource(documentId));
   const [settings, setSettings] = useState(INITIAL_SETTINGS);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -83,6 +86,7 @@ export function ShareSetupScreen() {
       return;
     }
     const share = await createShareWithReminder(documentId, settings);
+    seedResource(memberId, getShareResource(share.id), share);
     playSuccessHaptic();
     allowLeaving();
     router.replace(routes.shareReady(share.id));

@@ -1,7 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { getShareHistoryResource, getShareResource } from '../../api/shares';
+import {
+  getShareHistoryResource,
+  getSharePreviewResource,
+  getShareResource,
+} from '../../api/shares';
 import { CardList } from '../../components/layout/CardList';
 import { ButtonRow, Footer } from '../../components/layout/Footer';
 import { DetailHeader } from '../../components/layout/Headers';
@@ -149,6 +153,8 @@ function TrackingList({ resource }) {
 export function ShareTrackingScreen() {
   const { id } = useLocalSearchParams();
   const resource = useResource(getShareResource(id));
+  // Lets the menu's Preview request its page at once.
+  useResource(getSharePreviewResource(id));
   const share = resource.data;
   useMarkActivityRead('share', id, share && `${share.events[0]?.id}:${share.refusalCount}`);
 
