@@ -89,7 +89,8 @@ export function HomeScreen() {
 
   // An empty feed hides the filters, unless they lead to snoozed items.
   const isFeedEmpty = filter === 'all' && feed.data?.items.length === 0;
-  const snoozedFeed = useResource(isFeedEmpty ? getFeedResource('snoozed') : null);
+  const canFeedBeEmpty = isFeedEmpty || (filter === 'all' && !feed.data);
+  const snoozedFeed = useResource(canFeedBeEmpty ? getFeedResource('snoozed') : null);
   const hasFilters = !isFeedEmpty || snoozedFeed.data?.items.length > 0;
   const isWaiting = waiting.data?.approvals.length > 0 || waiting.data?.reminders.length > 0;
 
