@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, PlainSerializer
 
+from sheaf.content.file_types import DocumentType
 from sheaf.models.notifications import Platform
 from sheaf.schemas.activity import Destination
 from sheaf.schemas.common import RequestSchema, Schema, TimeZoneName
@@ -62,6 +63,8 @@ class Notification(Schema):
     company_id: UUID
     item_id: UUID
     destination: Destination
+    # Null unless the item is about a document.
+    document_type: DocumentType | None
 
 
 class NotificationList(Schema):

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatTime } from '../../formatting/dates';
 import { formatCount, joinDetails } from '../../formatting/text';
 import { createStyles, radii, sizes, spacing } from '../../theme';
+import { useVideoPrefetch } from '../files/useVideoPrefetch';
 import { formatDueTime } from '../reminders/labels';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
@@ -64,6 +65,7 @@ function listPills({ versionChange, snoozedUntil }) {
  */
 export function ActivityRow({ entry, onShowMenu, ...rowProps }) {
   const styles = useStyles();
+  useVideoPrefetch(entry.target);
   const isUnread = entry.read === false;
   const time = formatTime(entry.at);
   const pills = listPills(entry);

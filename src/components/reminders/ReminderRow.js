@@ -2,6 +2,7 @@ import { formatDay, formatMoment } from '../../formatting/dates';
 import { joinDetails } from '../../formatting/text';
 import { useAction } from '../../hooks/useAction';
 import { openDestination } from '../../navigation/destinations';
+import { useVideoPrefetch } from '../files/useVideoPrefetch';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -24,6 +25,7 @@ function describeState(reminder, isDue) {
 
 /** `isDue` describes the occurrence that has fired, and adds a Done button. */
 export function ReminderRow({ reminder, isDue }) {
+  useVideoPrefetch(reminder.target);
   const [markDone, isSaving] = useAction(() => finishReminder(reminder));
   const showMenu = () => showReminderMenu(reminder);
   // A note takes the place of the target's title.

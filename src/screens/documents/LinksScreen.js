@@ -1,8 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { getDocumentResource } from '../../api/documents';
 import { createLink, deleteLink, getLinksResource } from '../../api/links';
 import { DocumentPicker } from '../../components/documents/DocumentPicker';
+import { DocumentRow } from '../../components/documents/DocumentRow';
 import { CardList } from '../../components/layout/CardList';
 import { DetailHeader } from '../../components/layout/Headers';
 import { ResourceView } from '../../components/layout/ResourceView';
@@ -10,11 +11,8 @@ import { Screen } from '../../components/layout/Screen';
 import { Sheet } from '../../components/overlays/Sheet';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
-import { ListRow } from '../../components/ui/ListRow';
-import { ItemTile } from '../../components/ui/Tiles';
 import { formatPath, joinDetails } from '../../formatting/text';
 import { requireOnline, showError, useAction } from '../../hooks/useAction';
-import { routes } from '../../navigation/routes';
 import { showOverlay } from '../../stores/overlays';
 import { showSnackbar } from '../../stores/snackbar';
 import { useResource } from '../../stores/useResource';
@@ -51,11 +49,9 @@ export function LinksScreen() {
   });
 
   const renderLink = (linked) => (
-    <ListRow
-      leading={<ItemTile item={linked} />}
-      onPress={() => router.push(routes.document(linked.id))}
+    <DocumentRow
+      document={linked}
       subtitle={joinDetails(formatPath(linked.path), `v${linked.currentVersion}`)}
-      title={linked.title}
       trailing={
         canLink && (
           <IconButton

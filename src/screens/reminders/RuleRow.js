@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { useVideoPrefetch } from '../../components/files/useVideoPrefetch';
 import { ProgressLines } from '../../components/activity/ProgressLines';
 import { showActionSheet } from '../../components/overlays/ActionSheet';
 import { openFollowSheet } from '../../components/reminders/following';
@@ -30,6 +31,7 @@ function showRuleMenu({ target, ...rule }, onDelete) {
 }
 
 export function RuleRow({ rule, rulesResource }) {
+  useVideoPrefetch(rule.target);
   const [deleteRule] = useAction(() => unfollowWithUndo(rule, rule.target.title));
   const isActive = rule.enabled && !rule.muted;
   return (

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { getRuleResource, getTimelineResource } from '../../api/followRules';
 import { ActivityRow } from '../../components/activity/ActivityRow';
 import { groupByDay } from '../../components/activity/groupByDay';
+import { useVideoPrefetch } from '../../components/files/useVideoPrefetch';
 import { ProgressLines } from '../../components/activity/ProgressLines';
 import { ButtonRow } from '../../components/layout/Footer';
 import { DetailHeader } from '../../components/layout/Headers';
@@ -40,6 +41,7 @@ const OPEN_LABELS = {
 function RuleCard({ rule }) {
   const styles = useStyles();
   const { target } = rule;
+  useVideoPrefetch(target);
 
   async function editRule() {
     const outcome = await openFollowSheet(target);

@@ -1,20 +1,17 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { getRecentlyViewedResource } from '../../api/search';
+import { DocumentRow } from '../../components/documents/DocumentRow';
 import { showItemMenu } from '../../components/items/itemMenu';
 import { StaleDataNotice } from '../../components/layout/ResourceView';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { RowCard } from '../../components/ui/Card';
 import { Chip, ChipRow } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { ListRow } from '../../components/ui/ListRow';
 import { Pill } from '../../components/ui/Pill';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { ListSkeleton } from '../../components/ui/Skeleton';
-import { ItemTile } from '../../components/ui/Tiles';
 import { formatPath } from '../../formatting/text';
-import { routes } from '../../navigation/routes';
 import { combineResources } from '../../stores/combineResources';
 import { showSnackbar } from '../../stores/snackbar';
 import { useResource } from '../../stores/useResource';
@@ -62,18 +59,16 @@ function RecentSearches({ queries, replaceQueries, onOpen }) {
 function RecentlyViewed({ documents }) {
   if (documents.length === 0) return null;
   const renderDocument = (document) => (
-    <ListRow
+    <DocumentRow
       badge={
         document.lastViewedVersion < document.currentVersion ? (
           <Pill label="Changed" tone="accent" />
         ) : null
       }
+      document={document}
       key={document.id}
-      leading={<ItemTile item={document} />}
       onLongPress={() => showItemMenu(document, { folderId: document.path.at(-1)?.id })}
-      onPress={() => router.push(routes.document(document.id))}
       subtitle={formatPath(document.path)}
-      title={document.title}
     />
   );
   return (
