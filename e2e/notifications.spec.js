@@ -1,6 +1,12 @@
 import { ApiUser } from './support/ApiUser';
 import { expect, findButton, findText, test } from './support/fixtures';
-import { followItem, openLiveApp, readNotifications, remindAfter } from './support/reminders';
+import {
+  followItem,
+  openLiveApp,
+  readNotifications,
+  remindAfter,
+  tapFirstNotification,
+} from './support/reminders';
 import { signInWithCode } from './support/steps';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -22,12 +28,6 @@ const pollNotifications = (page, name) =>
 
 const remindLiamAfter = (delayMs) =>
   remindAfter(liam, delayMs, { targetType: 'document', targetId: travelPolicy.id });
-
-async function tapFirstNotification(page) {
-  await pollNotifications(page, 'presented').toHaveLength(1);
-  const [{ identifier }] = (await readNotifications(page)).presented;
-  await page.evaluate((id) => globalThis.sheafNotifications.tapNotification(id), identifier);
-}
 
 test('a burst of saves alerts once', async ({ openApp, owner }) => {
   const page = await openLiveApp(openApp, liam, GRANTED);

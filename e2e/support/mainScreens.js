@@ -7,7 +7,7 @@ export async function createScreenData(owner, olderDocumentCount = 0) {
   const colleague = await owner.addMember('Liam Okafor');
   const folder = await owner.createFolder('Contracts');
   await owner.grantRole(colleague, 'edit', folder);
-  await owner.post('/follow-rules', { targetType: 'folder', targetId: folder.id });
+  const rule = await owner.post('/follow-rules', { targetType: 'folder', targetId: folder.id });
   for (let number = 1; number <= olderDocumentCount; number++) {
     await colleague.createDocument(`Invoice ${number}`, '<p>Paid</p>', folder);
   }
@@ -16,10 +16,10 @@ export async function createScreenData(owner, olderDocumentCount = 0) {
   await colleague.post(`/documents/${document.id}/comments`, { body: 'Is this final?' });
   await owner.put(`/documents/${document.id}/read-mark`, { versionNumber: 2 });
   await owner.post('/saved-searches', { query: 'warranty' });
-  await createShare(owner, document);
+  const share = await createShare(owner, document);
   const steps = [{ title: 'Check the register', needsAttachment: false }];
-  await owner.post('/templates', { name: 'Supplier onboarding', steps });
-  return { folder, document };
+  const template = await owner.post('/templates', { name: 'Supplier onboarding', steps });
+  return { colleague, folder, document, rule, share, template };
 }
 
 // An inactive tab stays laid out beneath the active one, so it counts as visible.

@@ -39,6 +39,16 @@ export function readNotifications(page) {
   });
 }
 
+export async function waitForNotification(page) {
+  await expect.poll(async () => (await readNotifications(page)).presented).toHaveLength(1);
+}
+
+export async function tapFirstNotification(page) {
+  await waitForNotification(page);
+  const [{ identifier }] = (await readNotifications(page)).presented;
+  await page.evaluate((id) => globalThis.sheafNotifications.tapNotification(id), identifier);
+}
+
 /** Drags a finger across `row` by `distance` points, and returns the function that lifts it. */
 export async function startSwipe(page, row, distance) {
   const { x, y, width, height } = await row.boundingBox();
