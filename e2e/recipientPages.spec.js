@@ -30,7 +30,7 @@ test('the keyboard alone opens and confirms', async ({ owner, share, openApp }) 
   await pressKeys('Tab', 'Tab', 'Enter');
   await expect(page.getByText('Net 30 days')).toBeVisible();
   await page.waitForLoadState();
-  await pressKeys('Tab', 'Tab', 'Tab', 'Enter', 'Tab', 'A', 'Enter');
+  await pressKeys('Tab', 'Tab', 'Tab', 'Tab', 'Enter', 'Tab', 'A', 'Enter');
   await expect(findButton(page, 'Confirmed')).toBeFocused();
   expect((await owner.get(`/shares/${share.id}`)).events[0].recipientName).toBe('A');
 });
