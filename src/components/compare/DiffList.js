@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,6 +6,7 @@ import { formatCount } from '../../formatting/text';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 import { Stepper } from '../documents/Stepper';
 import { Footer } from '../layout/Footer';
+import { VirtualList } from '../layout/VirtualList';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -64,7 +64,7 @@ export function DiffList({ paragraphs, changeCount, header }) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         contentContainerStyle={styles.list}
         data={rows}
         getItemType={(row) => row.type}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { use, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Spinner } from '../ui/Spinner';
 import { SheetContext, useBottomClearance } from './Screen';
 import { ScreenScrollView, useScrollProps } from './ScreenScrollView';
 import { useScrollRestoration } from './useScrollRestoration';
+import { VirtualList } from './VirtualList';
 
 function flattenSections(sections) {
   return sections
@@ -73,7 +73,7 @@ export function CardList({ ref, sections, renderItem, resource, header, empty, .
 
   const isLoadingMore = resource?.data?.nextCursor && !resource.error;
   return (
-    <FlashList
+    <VirtualList
       contentContainerStyle={{ paddingBottom, paddingHorizontal }}
       data={rows}
       getItemType={(row) => (row.item ? (row.item.type ?? 'item') : 'header')}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
 import { getMembersResource } from '../../api/companies';
@@ -8,6 +7,7 @@ import { showOverlay } from '../../stores/overlays';
 import { useActiveResource } from '../../stores/useResource';
 import { createStyles, spacing } from '../../theme';
 import { ResourceView } from '../layout/ResourceView';
+import { VirtualList } from '../layout/VirtualList';
 import { Sheet } from '../overlays/Sheet';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -69,7 +69,7 @@ export function MemberSelector({
       />
       <ResourceView resource={resource}>
         {({ items }) => (
-          <FlashList
+          <VirtualList
             data={items.filter(isEligible)}
             keyboardShouldPersistTaps="handled"
             keyExtractor={(member) => member.id}
