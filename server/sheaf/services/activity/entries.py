@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.models.companies import Member
 from sheaf.schemas.activity import Destination, Progress, Screen, Target, VersionChange
-from sheaf.services.activity.sentences import build_sentence
+from sheaf.services.activity.sentences import build_sentence, get_named_actor_ids
 from sheaf.services.participants import (
     Viewer,
     describe_participant,
@@ -121,7 +121,7 @@ def build_entry_fields(
     """Every field but `at`."""
     actors = [
         describe_participant(viewer, members_by_id[actor_id], in_collect=bool(row.in_collect))
-        for actor_id in row.actor_ids
+        for actor_id in get_named_actor_ids(row)
     ]
     text_parts = build_sentence(row, actors)
     version_change = _build_version_change(row)

@@ -2,6 +2,7 @@
 
 import re
 from typing import Any
+from uuid import UUID
 
 from sheaf.schemas.activity import TextPart
 from sheaf.schemas.common import Person
@@ -77,8 +78,18 @@ def _list_names(people: list[Person]) -> list[TextPart]:
     return parts
 
 
+def get_named_actor_ids(row: Any) -> list[UUID]:
+    """The actors whom the sentence names: of merged events, some sentences name only the last."""
+    if "{last_actor}" in _choose_template(row):
+        return [actor_id for actor_id in row.actor_ids if actor_id == row.actor_id]
+    return list(row.actor_ids)
+
+
 def build_sentence(row: Any, actors: list[Person]) -> list[TextPart]:
-    """Only the template is parsed, so braces in a title or a name stay text."""
+    """`actors` are the members of `get_named_actor_ids`.
+
+    Only the template is parsed, so braces in a title or a name stay text.
+    """
     values = row.payload | {
         "title": row.title,
         "count": row.event_count,
@@ -89,10 +100,8 @@ def build_sentence(row: Any, actors: list[Person]) -> list[TextPart]:
     for index, token in enumerate(PLACEHOLDER.split(_choose_template(row))):
         if index % 2 == 0:
             parts.append(TextPart(text=token))
-        elif token == "actors":
+        elif token in ("actors", "last_actor"):
             parts += _list_names(actors)
-        elif token == "last_actor":
-            parts += _list_names([actor for actor in actors if actor.id == row.actor_id])
         else:
             parts.append(TextPart(text=str(values[token]), is_strong=token in STRONG_VALUE_NAMES))
     return [part for part in parts if part.text]

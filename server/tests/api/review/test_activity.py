@@ -52,6 +52,15 @@ async def test_changes_decision_is_one_item_with_its_comment(
     assert (item["type"], item["quote"]) == ("approval_result", "Use 40")
 
 
+async def test_changes_decision_after_an_approval_has_only_its_own_actor(
+    owner, liam, priya, request_approval, post_decision
+):
+    approval = await request_approval(owner, liam, priya)
+    await post_decision(liam, approval, "approve")
+    await post_decision(priya, approval, "changes", comment="Use 40")
+    assert [actor["id"] for actor in (await get_only_item(owner))["actors"]] == [priya.id]
+
+
 async def test_decision_comment_reaches_follower_of_comments(
     owner, liam, priya, document, request_approval, post_decision
 ):
