@@ -1,5 +1,6 @@
 """Saving versions."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
@@ -126,7 +127,9 @@ async def insert_version(
     return version
 
 
-async def publish_version(session: AsyncSession, version: Version) -> None:
+async def publish_version(
+    session: AsyncSession, version: Version, direct_member_ids: Collection[UUID] = ()
+) -> None:
     await publish_change(session, version.company_id, "document", version.document_id)
     event = Event(
         company_id=version.company_id,
@@ -139,7 +142,7 @@ async def publish_version(session: AsyncSession, version: Version) -> None:
             "removed_word_count": version.removed_word_count,
         },
     )
-    await publish_event(session, event)
+    await publish_event(session, event, direct_member_ids)
 
 
 async def append_version(
@@ -149,11 +152,12 @@ async def append_version(
     content: Content,
     note: str,
     version_id: UUID | None = None,
+    direct_member_ids: Collection[UUID] = (),
 ) -> Version:
     """Save the next version of a locked `document`, with all of its consequences."""
     version = await insert_version(session, author, document, content, note, version_id)
     await reset_approval(session, author, document)
-    await publish_version(session, version)
+    await publish_version(session, version, direct_member_ids)
     return version
 
 

@@ -13,6 +13,7 @@ from sheaf.services.participants import Viewer
 DIRECT_REASONS = {
     "mention": "You were mentioned",
     "reply": "You commented here",
+    "new_version": "Your suggestion was accepted",
     "approval_requested": "You are an approver",
     "approval_result": "You asked for approval",
     "approval_cancelled": "You asked for approval",

@@ -58,7 +58,9 @@ async def accept_suggestion(
         )
     content = await _apply_suggestion(session, access.document, comment)
     note = note or ACCEPTED_SUGGESTION_NOTE
-    version = await append_version(session, member, access.document, content, note)
+    version = await append_version(
+        session, member, access.document, content, note, direct_member_ids=[comment.author_id]
+    )
     comment.resolution = "accepted"
     comment.resolved_by_id = member.id
     comment.accepted_version_number = version.number

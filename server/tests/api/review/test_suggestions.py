@@ -64,6 +64,12 @@ async def test_accept_uses_given_change_note(priya, suggestion, document_path):
     assert (await priya.get_json(f"{document_path}/versions/2"))["note"] == "Finance agreed"
 
 
+async def test_accept_tells_author_who_follows_nothing(liam, priya, suggestion):
+    await post_accept(priya, suggestion)
+    item = (await liam.get_json("/activity"))["items"][0]
+    assert (item["type"], item["reason"]) == ("new_version", "Your suggestion was accepted")
+
+
 async def test_accept_closes_thread(priya, suggestion):
     comment = (await post_accept(priya, suggestion)).json()
     assert (comment["resolution"], comment["acceptedVersionNumber"]) == ("accepted", 2)
