@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { expect, findButton, test } from '../support/fixtures';
 import {
   createScreenData,
   findSpinners,
@@ -6,6 +6,7 @@ import {
   openStartScreen,
 } from '../support/mainScreens';
 import { BEFORE_REQUEST_TIMEOUT, countRoundTrips, holdRequests } from '../support/roundTrips';
+import { findHit } from '../support/search';
 
 for (const screen of MAIN_SCREENS) {
   test(`${screen.name} opens with one round trip`, async ({ owner, openApp }) => {
@@ -32,3 +33,18 @@ for (const screen of MAIN_SCREENS) {
     await expect(findSpinners(page)).toHaveCount(0, BEFORE_REQUEST_TIMEOUT);
   });
 }
+
+test('a followed search opens from its rule with one round trip', async ({ owner, openApp }) => {
+  await owner.createDocument('Lease', '<p>Indemnity</p>');
+  const search = await owner.post('/saved-searches', { query: 'indemnity' });
+  const rule = await owner.post('/follow-rules', { targetType: 'search', targetId: search.id });
+  const page = await openApp(owner, 'about:blank');
+  await Promise.all([
+    page.waitForResponse('**/saved-searches'),
+    page.goto(`/follow-rules/${rule.id}`),
+  ]);
+
+  const clickOpener = () => findButton(page, 'See results').click();
+
+  expect(await countRoundTrips(page, clickOpener, findHit(page, 'Lease'))).toBe(1);
+});

@@ -2,10 +2,11 @@ import { compareDesc } from 'date-fns';
 import { useLocalSearchParams } from 'expo-router';
 
 import { getRuleResource, getTimelineResource } from '../../api/followRules';
+import { getSavedSearchesResource } from '../../api/search';
 import { ActivityRow } from '../../components/activity/ActivityRow';
 import { groupByDay } from '../../components/activity/groupByDay';
-import { useVideoPrefetch } from '../../components/files/useVideoPrefetch';
 import { ProgressLines } from '../../components/activity/ProgressLines';
+import { useVideoPrefetch } from '../../components/files/useVideoPrefetch';
 import { ButtonRow } from '../../components/layout/Footer';
 import { DetailHeader } from '../../components/layout/Headers';
 import { ResourceList } from '../../components/layout/ResourceList';
@@ -42,6 +43,8 @@ function RuleCard({ rule }) {
   const styles = useStyles();
   const { target } = rule;
   useVideoPrefetch(target);
+  // "See results" needs the saved search's query before it can request them.
+  useResource(target.type === 'search' ? getSavedSearchesResource() : null);
 
   async function editRule() {
     const outcome = await openFollowSheet(target);
