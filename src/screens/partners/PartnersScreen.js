@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { getFollowStateResource } from '../../api/followRules';
 import { getPartnersResource, updateFolderSharing } from '../../api/partners';
 import { CardList } from '../../components/layout/CardList';
 import { Footer } from '../../components/layout/Footer';
@@ -13,6 +14,7 @@ import { CollectCard } from '../../components/partners/CollectCard';
 import { describeUnsharing } from '../../components/partners/describePartners';
 import { invitePartner } from '../../components/partners/InvitePartnerSheet';
 import { PartnerRow } from '../../components/partners/PartnerRow';
+import { TriggerSwitch } from '../../components/reminders/TriggerSwitch';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -82,6 +84,12 @@ function SharedFolder({ resource, canManage }) {
   const header = (
     <>
       <CollectCard canManage={canManage} partners={partners} />
+      <TriggerSwitch
+        description="New documents and versions in this folder"
+        label="Tell me about uploads"
+        target={{ type: 'folder', id: folder.id }}
+        trigger="new_version"
+      />
       {folder.inCollect && partnerCount > 0 ? (
         <Card>
           <ProgressBar
@@ -121,6 +129,8 @@ function SharedFolder({ resource, canManage }) {
 export function PartnersScreen() {
   const { id } = useLocalSearchParams();
   const resource = useResource(getPartnersResource(id));
+  // In parallel with the partners, because `TriggerSwitch` mounts only after them.
+  useResource(getFollowStateResource({ type: 'folder', id }));
   const partners = resource.data;
   const folder = partners?.folder;
   const canManage = folder?.allowedActions.includes('share_with_partners');

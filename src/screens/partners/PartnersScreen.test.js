@@ -57,6 +57,19 @@ async function sendInvite(email) {
   await pressButton('Send invite');
 }
 
+it('follows the folder for new versions from its switch', async () => {
+  mockRequest('GET /follow-rules/state', { rule: null, inherited: [] });
+  mockRequest('PUT /follow-rules', {});
+  renderPartners();
+  await screen.findByRole('switch', { name: 'Tell me about uploads', disabled: false });
+  await pressButton('Tell me about uploads', 'switch');
+  await waitFor(() =>
+    expect(listBodies('PUT /follow-rules')).toEqual([
+      { targetType: 'folder', targetId: 'uploads', triggers: ['new_version'] },
+    ]),
+  );
+});
+
 it('shows who has delivered', async () => {
   renderPartners();
   expect(await screen.findByText('1 of 2 delivered')).toBeOnTheScreen();

@@ -6,10 +6,10 @@ import { DetailHeader } from '../../components/layout/Headers';
 import { ResourceView } from '../../components/layout/ResourceView';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { TriggerSwitch } from '../../components/reminders/TriggerSwitch';
 import { describeEnd } from '../../components/shares/describeShare';
 import { RecipientPreview } from '../../components/shares/RecipientPreview';
 import { sendShareLink, ShareLink } from '../../components/shares/ShareLink';
-import { ShareOpenedSwitch } from '../../components/shares/ShareOpenedSwitch';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -65,7 +65,12 @@ export function ShareReadyScreen() {
                 )}
               </Text>
             </Card>
-            <ShareOpenedSwitch documentId={share.document.id} />
+            <TriggerSwitch
+              description="You always hear of a confirmation"
+              label="Tell me when it’s opened"
+              target={{ type: 'document', id: share.document.id }}
+              trigger="share_opened"
+            />
             <SectionHeader
               action={{ label: 'Full screen', onPress: () => router.push(routes.sharePreview(id)) }}
               title="What they’ll see"

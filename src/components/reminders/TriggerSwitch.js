@@ -6,20 +6,18 @@ import { createStyles, spacing } from '../../theme';
 import { Card } from '../ui/Card';
 import { SwitchRow } from '../ui/SwitchRow';
 
-const TRIGGER = 'share_opened';
-
-/** Adds the trigger to the member's follow rule on the document, or takes it off again. */
-export function ShareOpenedSwitch({ documentId }) {
+/** Adds `trigger` to the member's follow rule on `target`, or takes it off again. */
+export function TriggerSwitch({ target, trigger, label, description }) {
   const styles = useStyles();
-  const { data } = useResource(getFollowStateResource({ type: 'document', id: documentId }));
+  const { data } = useResource(getFollowStateResource(target));
   const rule = data?.rule;
   const triggers = rule?.triggers ?? [];
-  const inheritedRule = data?.inherited.find((inherited) => inherited.triggers.includes(TRIGGER));
+  const inheritedRule = data?.inherited.find((inherited) => inherited.triggers.includes(trigger));
 
   const [setIsOn, isBusy] = useAction(async (isOn) => {
-    const newTriggers = isOn ? [...triggers, TRIGGER] : triggers.filter((name) => name !== TRIGGER);
+    const newTriggers = isOn ? [...triggers, trigger] : triggers.filter((name) => name !== trigger);
     if (newTriggers.length === 0) return deleteRule(rule.id);
-    await saveRule({ targetType: 'document', targetId: documentId, triggers: newTriggers });
+    await saveRule({ targetType: target.type, targetId: target.id, triggers: newTriggers });
     if (isOn) await requestPermissionOnce();
   });
 
@@ -29,15 +27,13 @@ export function ShareOpenedSwitch({ documentId }) {
     <Card style={styles.card}>
       <SwitchRow
         description={
-          inheritedRule
-            ? `On, because you follow ${inheritedRule.folderName}`
-            : 'You always hear of a confirmation'
+          inheritedRule ? `On, because you follow ${inheritedRule.folderName}` : description
         }
         disabled={!data || Boolean(inheritedRule) || isBusy}
         icon="bell-outline"
-        label="Tell me when it’s opened"
+        label={label}
         onValueChange={setIsOn}
-        value={triggers.includes(TRIGGER) || Boolean(inheritedRule)}
+        value={triggers.includes(trigger) || Boolean(inheritedRule)}
       />
     </Card>
   );
