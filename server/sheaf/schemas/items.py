@@ -56,6 +56,8 @@ class MoveImpact(Schema):
 
     members_losing_grants: list[Person]
     partners_gaining_access: list[Person]
+    # The live external shares whose creator loses the edit role.
+    revoked_share_count: int
 
 
 class TrashItem(Schema):

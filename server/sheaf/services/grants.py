@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -10,7 +10,6 @@ from sheaf.models.documents import Document
 from sheaf.models.events import Event
 from sheaf.models.folders import Folder
 from sheaf.models.grants import Grant, Role, get_role_rank, has_role
-from sheaf.models.shares import ExternalShare
 from sheaf.schemas.common import PathSegment, Person
 from sheaf.schemas.grants import GrantCreate, GrantEntry, GrantImpact, GrantList
 from sheaf.schemas.items import ItemType
@@ -34,7 +33,7 @@ from sheaf.services.grant_chains import (
 from sheaf.services.items import Item, get_item_with_role, get_title, list_people
 from sheaf.services.locks import lock_company
 from sheaf.services.members import describe_member, get_current_member
-from sheaf.services.shares import is_share_live, revoke_unsupported_shares
+from sheaf.services.shares import count_unsupported_shares
 
 
 def _get_change_refusal(
@@ -156,19 +155,11 @@ async def revoke_grant(session: AsyncSession, actor: Member, grant_id: UUID) -> 
 
 async def _count_revoked_shares(session: AsyncSession, item: Item, changes: RoleChanges) -> int:
     """Apply `changes` in a savepoint that is rolled back, and count the live shares that end."""
-    is_in_scope = is_document_within(item)
-    count_statement = (
-        select(func.count())
-        .join_from(ExternalShare, Document, Document.id == ExternalShare.document_id)
-        .where(is_in_scope, is_share_live())
-    )
-    initial_count = (await session.execute(count_statement)).scalar_one()
     savepoint = await session.begin_nested()
     await apply_role_changes(session, changes)
-    await revoke_unsupported_shares(session, item.company_id, is_in_scope)
-    remaining_count = (await session.execute(count_statement)).scalar_one()
+    share_count = await count_unsupported_shares(session, item.company_id, is_document_within(item))
     await savepoint.rollback()
-    return initial_count - remaining_count
+    return share_count
 
 
 async def get_grant_impact(

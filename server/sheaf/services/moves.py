@@ -9,12 +9,13 @@ from sheaf.models.folders import Folder
 from sheaf.schemas.items import ItemType, MoveImpact
 from sheaf.services.access import can_open_document, can_open_folder, get_folder_access
 from sheaf.services.access_changes import apply_access_loss
-from sheaf.services.folder_tree import select_subtree_ids, set_parent
+from sheaf.services.folder_tree import is_document_within, select_subtree_ids, set_parent
 from sheaf.services.grant_chains import reconcile_grants
 from sheaf.services.items import Item, get_item_with_role, list_people
 from sheaf.services.locks import lock_company
 from sheaf.services.search import enqueue_matching
 from sheaf.services.search.folder_moves import enqueue_folder_matching
+from sheaf.services.shares import count_unsupported_shares
 
 
 async def relocate_item(
@@ -71,12 +72,14 @@ async def simulate_move(
     item.deleted_at = None
     losing_member_ids = await relocate_item(session, member, item, destination_id)
     gained = await _get_partner_visibility(session, item) - visible_before
+    share_count = await count_unsupported_shares(session, item.company_id, is_document_within(item))
     await savepoint.rollback()
     return MoveImpact(
         members_losing_grants=await list_people(session, losing_member_ids),
         partners_gaining_access=await list_people(
             session, {partner_id for partner_id, _ in gained}
         ),
+        revoked_share_count=share_count,
     )
 
 

@@ -1,3 +1,6 @@
+import pytest
+
+from dev.share_recipient import create_share
 from sheaf.limits import MAX_FOLDER_DEPTH
 
 
@@ -36,6 +39,30 @@ async def test_move_impact_names_members_losing_grants(owner, liam, priya):
         f"/folders/{signed['id']}/move-impact", destinationId=finance["id"]
     )
     assert [person["id"] for person in impact["membersLosingGrants"]] == [priya.id]
+
+
+@pytest.fixture
+async def shared_folder(owner, liam):
+    """A folder with a share by a member whose edit role is on the folder's parent."""
+    legal = await owner.create_folder("Legal")
+    signed = await owner.create_folder("Signed", legal)
+    await owner.grant_role(liam, "edit", legal)
+    await create_share(liam, await liam.create_document(folder=signed))
+    return signed
+
+
+@pytest.mark.parametrize("operation", ["move", "restore"])
+@pytest.mark.parametrize(("destination_role", "expected_count"), [("view", 1), ("edit", 0)])
+async def test_impact_counts_shares_whose_creator_loses_edit(
+    owner, liam, shared_folder, operation, destination_role, expected_count
+):
+    finance = await owner.create_folder("Finance")
+    await owner.grant_role(liam, destination_role, finance)
+    path = f"/folders/{shared_folder['id']}"
+    if operation == "restore":
+        await owner.delete(path)
+    impact = await owner.get_json(f"{path}/{operation}-impact", destinationId=finance["id"])
+    assert impact["revokedShareCount"] == expected_count
 
 
 async def test_move_impact_names_partners_gaining_access(owner):

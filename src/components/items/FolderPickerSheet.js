@@ -26,12 +26,13 @@ function FolderPickerSheet({
   onClose,
 }) {
   const { rootFolderId } = useMembership();
-  const [folderIds, setFolderIds] = useState([rootFolderId]);
-  const resource = useActiveResource(getFolderResource(folderIds.at(-1), LISTING_PARAMS));
+  const [folderId, setFolderId] = useState(currentFolderId ?? rootFolderId);
+  const resource = useActiveResource(getFolderResource(folderId, LISTING_PARAMS));
   const folder = resource.data;
   const isRefused =
     Boolean(requiredAction) && folder?.allowedActions.includes(requiredAction) === false;
-  const goUp = () => (folderIds.length > 1 ? setFolderIds(folderIds.slice(0, -1)) : onClose());
+  const isRoot = folderId === rootFolderId;
+  const goUp = () => (isRoot ? onClose() : setFolderId(folder?.path.at(-1)?.id ?? rootFolderId));
 
   const footer = (
     <>
@@ -52,9 +53,7 @@ function FolderPickerSheet({
       footer={footer}
       isFullHeight
       leading={
-        folderIds.length > 1 ? (
-          <IconButton icon="arrow-left" label="Up one folder" onPress={goUp} />
-        ) : null
+        isRoot ? null : <IconButton icon="arrow-left" label="Up one folder" onPress={goUp} />
       }
       onBack={goUp}
       subtitle={folder ? formatPath([...folder.path, folder]) : ' '}
@@ -74,7 +73,7 @@ function FolderPickerSheet({
               <ListRow
                 hasChevron
                 leading={<ItemTile item={item} />}
-                onPress={() => setFolderIds([...folderIds, item.id])}
+                onPress={() => setFolderId(item.id)}
                 title={item.title}
               />
             )}
@@ -91,6 +90,6 @@ function FolderPickerSheet({
 
 /**
  * Resolves to the chosen folder. Options: title, confirmLabel, and optionally requiredAction,
- * excludedIds (hidden with their subtrees) and currentFolderId (shown, but not a choice).
+ * excludedIds (hidden with their subtrees) and currentFolderId (shown first, but not a choice).
  */
 export const pickFolder = (options) => showOverlay(FolderPickerSheet, options);

@@ -6,6 +6,7 @@ import { requireOnline } from '../../hooks/useAction';
 import { showSnackbar } from '../../stores/snackbar';
 import { confirmAction } from '../overlays/ConfirmDialog';
 import { promptForText } from '../overlays/TextPromptSheet';
+import { describeRevokedShares } from '../shares/describeShare';
 import { pickFolder } from './FolderPickerSheet';
 
 const describeItems = (items) =>
@@ -87,6 +88,7 @@ export async function chooseDestination(operation, items, currentFolderId) {
   );
   const losingMembers = mergePeople(impacts.map((impact) => impact.membersLosingGrants));
   const gainingPartners = mergePeople(impacts.map((impact) => impact.partnersGainingAccess));
+  const revokedShareCount = impacts.reduce((sum, impact) => sum + impact.revokedShareCount, 0);
   const warnings = [
     gainingPartners.length > 0
       ? `${formatNames(gainingPartners)}, from outside the company, will be able to see ${describeItems(items)}.`
@@ -94,6 +96,7 @@ export async function chooseDestination(operation, items, currentFolderId) {
         `${destination.name} is shared with partners${destination.inCollect ? ', who see its folders and their own uploads' : ', who see everything in it'}.`,
     losingMembers.length > 0 &&
       `${formatNames(losingMembers)} will lose access given by someone who can’t give it there.`,
+    revokedShareCount > 0 && describeRevokedShares(revokedShareCount),
   ].filter(Boolean);
   const isConfirmed =
     warnings.length === 0 ||

@@ -81,3 +81,6 @@ export function abbreviateUrl({ url, token }) {
   const shortToken = `${token.slice(0, TOKEN_EDGE_LENGTH)}…${token.slice(-TOKEN_EDGE_LENGTH)}`;
   return url.replace(/^https?:\/\//, '').replace(token, shortToken);
 }
+
+export const describeRevokedShares = (shareCount) =>
+  `${formatCount(shareCount, 'external share')} will stop working for good.`;

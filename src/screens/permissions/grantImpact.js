@@ -1,4 +1,5 @@
-import { formatCount, formatNames, ROLE_LABELS } from '../../formatting/text';
+import { describeRevokedShares } from '../../components/shares/describeShare';
+import { formatNames, ROLE_LABELS } from '../../formatting/text';
 
 /**
  * One sentence for each side effect of lowering the role of the member called `name` to `role`.
@@ -11,7 +12,6 @@ export function listGrantEffects({ affectedMembers, revokedShareCount }, name, r
     : `${names} will lose the access that came through ${name}.`;
   return [
     affectedMembers.length > 0 && cascade,
-    revokedShareCount > 0 &&
-      `${formatCount(revokedShareCount, 'external share')} will stop working for good.`,
+    revokedShareCount > 0 && describeRevokedShares(revokedShareCount),
   ].filter(Boolean);
 }

@@ -3,6 +3,7 @@ recipients. The names below are the ones that other services use."""
 
 from sheaf.services.shares.lifecycle import (
     count_live_shares,
+    count_unsupported_shares,
     is_share_live,
     require_new_confirmations,
     revoke_unsupported_shares,
@@ -11,6 +12,7 @@ from sheaf.services.shares.lifecycle import (
 
 __all__ = [
     "count_live_shares",
+    "count_unsupported_shares",
     "is_share_live",
     "require_new_confirmations",
     "revoke_unsupported_shares",

@@ -92,6 +92,31 @@ async def transfer_live_shares(
     await _update_shares(session, is_transferred, created_by_id=new_creator_id)
 
 
+def _is_share_unsupported(company_id: UUID) -> ColumnElement[bool]:
+    """Not revoked, although its creator lacks the edit role on its `Document`."""
+    has_lost_role = or_(
+        Member.status != "active", func.coalesce(select_document_role(Member) < "edit", True)
+    )
+    return and_(
+        ExternalShare.company_id == company_id,
+        ExternalShare.revoked_at.is_(None),
+        Member.id == ExternalShare.created_by_id,
+        has_lost_role,
+    )
+
+
+async def count_unsupported_shares(
+    session: AsyncSession, company_id: UUID, condition: ColumnElement[bool]
+) -> int:
+    """The number of live shares that `revoke_unsupported_shares` would revoke."""
+    statement = (
+        select(func.count())
+        .join_from(ExternalShare, Document, Document.id == ExternalShare.document_id)
+        .where(condition, is_share_live(), _is_share_unsupported(company_id))
+    )
+    return (await session.execute(statement)).scalar_one()
+
+
 async def revoke_unsupported_shares(
     session: AsyncSession, company_id: UUID, condition: ColumnElement[bool]
 ) -> None:
@@ -99,14 +124,5 @@ async def revoke_unsupported_shares(
 
     Expired shares are included, because extending one would otherwise revive it.
     """
-    has_lost_role = or_(
-        Member.status != "active", func.coalesce(select_document_role(Member) < "edit", True)
-    )
-    is_unsupported = and_(
-        ExternalShare.company_id == company_id,
-        condition,
-        ExternalShare.revoked_at.is_(None),
-        Member.id == ExternalShare.created_by_id,
-        has_lost_role,
-    )
+    is_unsupported = and_(condition, _is_share_unsupported(company_id))
     await _update_shares(session, is_unsupported, revoked_at=get_current_time())
