@@ -5,6 +5,9 @@ from collections.abc import Iterable, Mapping
 from typing import NamedTuple
 from uuid import UUID
 
+import regex
+
+from sheaf.content.tokenizer import WORD_CHARACTER
 from sheaf.models.companies import Member, MemberKind
 from sheaf.schemas.common import Person
 
@@ -62,7 +65,8 @@ def has_unlocated_mention(text: str, stored_names: Iterable[str]) -> bool:
     A comment of release 1.0.0 stores the names as of the upgrade, which can follow a rename.
     """
     return "@" in text and not all(
-        re.search(rf"@{re.escape(name)}(?!\w)", text) for name in stored_names
+        regex.search(rf"(?V1)@{regex.escape(name)}(?!{WORD_CHARACTER})", text)
+        for name in stored_names
     )
 
 

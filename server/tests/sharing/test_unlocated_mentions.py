@@ -129,3 +129,14 @@ async def test_partner_finds_a_mention_of_their_own_former_name(nora, add_commen
 async def test_partner_finds_a_comment_without_an_at_sign(nora, jon, add_comment):
     await add_comment("Please check", jon)
     assert await list_hit_titles(nora, "check") == ["Certificate"]
+
+
+async def test_mention_that_an_edit_removed_hides_nothing(owner, nora, jon, document, add_comment):
+    comment = await add_comment("@Jon Berg please write to legal@example.com", jon)
+    await owner.patch(f"/comments/{comment['id']}", body="Please write to legal@example.com")
+    assert await get_comment_body(nora, document) == "Please write to legal@example.com"
+
+
+async def test_mention_is_located_before_a_script_without_spaces(nora, jon, document, add_comment):
+    await add_comment("@Jon Berg请确认", jon)
+    assert await get_comment_body(nora, document) == "@Another partner请确认"

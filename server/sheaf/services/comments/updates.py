@@ -16,7 +16,7 @@ from sheaf.services.comments.permissions import (
     lock_comment,
 )
 from sheaf.services.events import publish_change
-from sheaf.services.participants import replace_mentions
+from sheaf.services.participants import has_unlocated_mention, replace_mentions
 from sheaf.services.search import index_document
 
 
@@ -27,14 +27,26 @@ async def _publish_text_change(session: AsyncSession, comment: Comment) -> None:
 
 
 async def _store_edited_body(session: AsyncSession, comment: Comment, body: str) -> None:
-    """Masking finds a mention by its stored name, and `body` can have a member's newer name."""
+    """Masking finds a mention by its stored name, and `body` can have a member's newer name.
+
+    A mention that the edit removed is dropped, or masking would take it for an unlocated one.
+    """
     current_names = [
         (await session.get_one(Member, member_id)).display_name
         for member_id in comment.mentioned_member_ids
     ]
     replacements = dict(zip(comment.mentioned_names, current_names, strict=True))
-    comment.body = replace_mentions(body, replacements | {name: name for name in current_names})
-    comment.mentioned_names = current_names
+    new_body = replace_mentions(body, replacements | {name: name for name in current_names})
+    names_by_id = {
+        member_id: current_name
+        for member_id, stored_name, current_name in zip(
+            comment.mentioned_member_ids, comment.mentioned_names, current_names, strict=True
+        )
+        if f"@{current_name}" in new_body or has_unlocated_mention(comment.body, [stored_name])
+    }
+    comment.body = new_body
+    comment.mentioned_member_ids = list(names_by_id)
+    comment.mentioned_names = list(names_by_id.values())
 
 
 async def edit_comment(
