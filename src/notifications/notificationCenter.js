@@ -48,7 +48,7 @@ async function dismissMatching(isMatch) {
 
 /** @param {import('../api/schema').components['schemas']['Notification']} notification */
 export function showNotification(memberId, notification) {
-  const { identifier, channel, title, body, at, itemId, destination, documentType } = notification;
+  const { identifier, channel, title, body, at, itemId, destination, opensVideo } = notification;
   return changeNotifications(memberId, async (alertLog) => {
     // Android can be late with a scheduled notification, and then this one takes its place.
     const scheduled = await adapters.notifications.listScheduled();
@@ -61,9 +61,7 @@ export function showNotification(memberId, notification) {
     const data = { memberId, itemId, href: getDestinationHref(destination) };
     await adapters.notifications.postNotification({ identifier, channel, title, body, data });
     alertLog.set(identifier, at);
-    if (documentType === 'video' && destination.screen === 'document') {
-      prefetchVideoDocument(memberId, destination.documentId);
-    }
+    if (opensVideo) prefetchVideoDocument(memberId, destination.documentId);
   });
 }
 

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, PlainSerializer
 
-from sheaf.content.file_types import DocumentType
 from sheaf.models.notifications import Platform
 from sheaf.schemas.activity import Destination
 from sheaf.schemas.common import RequestSchema, Schema, TimeZoneName
@@ -63,8 +62,8 @@ class Notification(Schema):
     company_id: UUID
     item_id: UUID
     destination: Destination
-    # Null unless the item is about a document.
-    document_type: DocumentType | None
+    # `destination` is the screen of a video, whose document the app prefetches.
+    opens_video: bool
 
 
 class NotificationList(Schema):

@@ -63,7 +63,7 @@ def _build_notification(loaded: LoadedItem) -> Notification:
         company_id=row.company_id,
         item_id=item.id,
         destination=item.destination,
-        document_type=item.target.document_type,
+        opens_video=item.target.document_type == "video" and item.destination.screen == "document",
     )
 
 
