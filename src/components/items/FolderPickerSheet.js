@@ -53,7 +53,14 @@ function FolderPickerSheet({
       footer={footer}
       isFullHeight
       leading={
-        isRoot ? null : <IconButton icon="arrow-left" label="Up one folder" onPress={goUp} />
+        isRoot ? null : (
+          <IconButton
+            disabled={!folder && !resource.error}
+            icon="arrow-left"
+            label="Up one folder"
+            onPress={goUp}
+          />
+        )
       }
       onBack={goUp}
       subtitle={folder ? formatPath([...folder.path, folder]) : ' '}

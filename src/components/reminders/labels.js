@@ -1,6 +1,7 @@
 import { differenceInCalendarDays, format } from 'date-fns';
 
 import { formatMoment, formatTime } from '../../formatting/dates';
+import { DETAIL_SEPARATOR } from '../../formatting/text';
 
 /** `label` names a trigger in the Follow sheet, and `shortLabel` in a rule's summary. */
 export const TRIGGERS = {
@@ -68,7 +69,7 @@ export function describeRule({ muted, enabled, triggers, deliveryMode }) {
   if (!enabled) return 'Off';
   const labels = triggers.map((trigger) => TRIGGERS[trigger].shortLabel);
   const mode = DELIVERY_MODES.find(({ value }) => value === deliveryMode);
-  return (deliveryMode === 'immediate' ? labels : [...labels, mode.label]).join(' · ');
+  return (deliveryMode === 'immediate' ? labels : [...labels, mode.label]).join(DETAIL_SEPARATOR);
 }
 
 /** "Buenos Aires" for "America/Argentina/Buenos_Aires". */

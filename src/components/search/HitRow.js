@@ -25,10 +25,10 @@ function Segments({ segments }) {
 }
 
 function describeDocument({ currentVersion, updatedAt, savedAt, savedVersion }) {
-  if (!savedAt) return `v${currentVersion} · ${formatShortMoment(updatedAt)}`;
+  if (!savedAt) return joinDetails(`v${currentVersion}`, formatShortMoment(updatedAt));
   const moment = formatShortMoment(savedAt);
   const isRelative = isToday(savedAt) || isYesterday(savedAt);
-  return `v${savedVersion} · Saved ${isRelative ? moment.toLowerCase() : moment}`;
+  return joinDetails(`v${savedVersion}`, `Saved ${isRelative ? moment.toLowerCase() : moment}`);
 }
 
 function listPills(hit, isOffline) {

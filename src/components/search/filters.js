@@ -5,7 +5,7 @@
 import { addDays } from 'date-fns';
 
 import { formatDate } from '../../formatting/dates';
-import { APPROVAL_STATUSES } from '../../formatting/text';
+import { APPROVAL_STATUSES, DETAIL_SEPARATOR } from '../../formatting/text';
 import { getCalendarDay, getDayStart } from '../../formatting/timeZones';
 
 export const RELATION_LABELS = {
@@ -94,7 +94,7 @@ export const listActiveFilters = (filters) =>
 export const describeFilters = (filters, timeZone) =>
   listActiveFilters(filters)
     .map((name) => describeFilter(filters, name, timeZone))
-    .join(' · ');
+    .join(DETAIL_SEPARATOR);
 
 export function dropFilter(filters, name) {
   if (name in RELATION_LABELS) {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { useVideoPrefetch } from '../../components/files/useVideoPrefetch';
 import { ProgressLines } from '../../components/activity/ProgressLines';
+import { useVideoPrefetch } from '../../components/files/useVideoPrefetch';
 import { showActionSheet } from '../../components/overlays/ActionSheet';
 import { openFollowSheet } from '../../components/reminders/following';
 import { describeRule } from '../../components/reminders/labels';
