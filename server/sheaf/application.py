@@ -36,7 +36,7 @@ def create_routed_app() -> FastAPI:
     """The routes without a runtime, which is enough to export the OpenAPI document."""
     app = FastAPI(
         title="Sheaf",
-        version="1.1.0",
+        version="1.2.0",
         lifespan=manage_lifespan,
         # The built-in documentation pages load their scripts from a third-party host.
         docs_url=None,
