@@ -5,6 +5,10 @@ from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 CONNECT_TIMEOUT_SECONDS = 5
+# Both hold every statement of the routes. With the defaults of 100 and 500, varied requests evict
+# each other's, which are then compiled, prepared and planned again.
+PREPARED_STATEMENT_CACHE_SIZE = 600
+COMPILED_STATEMENT_CACHE_SIZE = 1200
 SERVER_SETTINGS = {
     # JIT compilation takes longer than any of the product's queries.
     "jit": "off",
@@ -22,7 +26,12 @@ def create_database_engine(database_url: str, pool_size: int = 20) -> AsyncEngin
         pool_use_lifo=True,
         # Parameters hold document text, which must stay out of exception messages and logs.
         hide_parameters=True,
-        connect_args={"server_settings": SERVER_SETTINGS, "timeout": CONNECT_TIMEOUT_SECONDS},
+        query_cache_size=COMPILED_STATEMENT_CACHE_SIZE,
+        connect_args={
+            "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
+            "server_settings": SERVER_SETTINGS,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+        },
     )
     event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
     return engine
