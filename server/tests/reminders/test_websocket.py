@@ -167,6 +167,16 @@ async def test_change_reaches_only_members_who_can_open_the_target(
     assert await collect_frames(unauthorized_websocket, "change") == []
 
 
+async def test_change_reaches_member_with_a_grant_on_the_document_alone(
+    owner, priya, policy, open_socket, collect_frames
+):
+    await owner.grant_role(priya, "view", policy)
+    websocket = await open_socket(priya)
+    await owner.patch(f"/documents/{policy['id']}", title="Renamed")
+    expected = {"type": "change", "topic": "document", "id": policy["id"]}
+    assert expected in await collect_frames(websocket, "change")
+
+
 async def test_reading_tells_the_members_other_devices(
     owner, follower, policy, websocket, collect_frames
 ):

@@ -36,7 +36,9 @@ def select_folder_role(member: MemberSource, folder_id: Any = Folder.id) -> Scal
     )
 
 
-def select_document_role(member: MemberSource) -> ColumnElement[Role]:
+def select_document_role(
+    member: MemberSource, folder_id: Any = Document.folder_id
+) -> ColumnElement[Role]:
     """The highest role granted on `Document` or a folder above it. Ignores trash."""
     direct_role = (
         select(_grant.role)
@@ -44,7 +46,7 @@ def select_document_role(member: MemberSource) -> ColumnElement[Role]:
         .correlate_except(_grant)
         .scalar_subquery()
     )
-    inherited_role = select_folder_role(member, Document.folder_id)
+    inherited_role = select_folder_role(member, folder_id)
     return func.greatest(direct_role, inherited_role, type_=role_type)
 
 
@@ -87,6 +89,15 @@ def select_folder_members(folder_ids: Select[Any]) -> Select[UUID, UUID]:
         select(_ancestor.folder_id, _grant.member_id)
         .join(_grant, _grant.folder_id == _ancestor.ancestor_id)
         .where(_ancestor.folder_id.in_(folder_ids))
+    )
+
+
+def has_document_role(document_id: Any) -> ColumnElement[bool]:
+    """Whether `Member` has any role on one document, for statements that check many members."""
+    folder_id = select(Document.folder_id).where(Document.id == document_id).correlate(None)
+    return or_(
+        Member.id.in_(select_folder_members(folder_id).with_only_columns(_grant.member_id)),
+        Member.id.in_(select(_grant.member_id).where(_grant.document_id == document_id)),
     )
 
 

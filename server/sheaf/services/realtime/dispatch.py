@@ -14,7 +14,13 @@ from sheaf.models.documents import Document
 from sheaf.models.folders import Folder
 from sheaf.models.shares import ExternalShare
 from sheaf.models.work import Run
-from sheaf.services.access import can_open_document, can_open_folder, can_track_share
+from sheaf.services.access import (
+    can_open_document,
+    can_open_folder,
+    can_track_share,
+    has_document_role,
+    is_document_available,
+)
 from sheaf.services.activity.feed import IS_AWAKE
 from sheaf.services.activity.items import LoadedItem, load_items
 from sheaf.services.activity.notifications import build_notifications
@@ -53,14 +59,17 @@ def _select_audience(topic: ChangeTopic) -> AnySelect:
         runner_id = select(Run.member_id).where(Run.id == TARGET_ID).scalar_subquery()
         return members.where(can_member_read_record(runner_id))
     if topic == "share":
-        members = (
+        return (
             members.join(ExternalShare, ExternalShare.id == TARGET_ID)
             .join(Document, Document.id == ExternalShare.document_id)
-            .where(can_track_share(Member))
+            .join(Folder, Folder.id == Document.folder_id)
+            .where(can_track_share(Member), can_open_document(Member))
         )
-    else:
-        members = members.join(Document, Document.id == TARGET_ID)
-    return members.join(Folder, Folder.id == Document.folder_id).where(can_open_document(Member))
+    return (
+        members.join(Document, Document.id == TARGET_ID)
+        .join(Folder, Folder.id == Document.folder_id)
+        .where(is_document_available(Member), has_document_role(TARGET_ID))
+    )
 
 
 @cache
