@@ -49,11 +49,11 @@ class ListingOptions:
     folders_only: bool = False
 
 
+FOLDER_ID = bindparam("folder_id", type_=Uuid)
 FOLDER_ROWS = select_folder_rows(BOUND_MEMBER)
-DOCUMENT_ROWS = select_document_rows(BOUND_MEMBER)
 CHILD_ROWS: dict[ItemModel, AnySelect] = {
-    Folder: FOLDER_ROWS.where(Folder.parent_id == bindparam("folder_id")),
-    Document: DOCUMENT_ROWS.where(Document.folder_id == bindparam("folder_id")),
+    Folder: FOLDER_ROWS.where(Folder.parent_id == FOLDER_ID),
+    Document: select_document_rows(BOUND_MEMBER, FOLDER_ID).where(Document.folder_id == FOLDER_ID),
 }
 # For a member without a role on the root: the granted items whose parent is hidden.
 TOP_LEVEL_ROWS: dict[ItemModel, AnySelect] = {
@@ -61,7 +61,7 @@ TOP_LEVEL_ROWS: dict[ItemModel, AnySelect] = {
         Folder.id.in_(select(Grant.folder_id).where(Grant.member_id == BOUND_MEMBER.id)),
         select_folder_role(BOUND_MEMBER, Folder.parent_id).is_(None),
     ),
-    Document: DOCUMENT_ROWS.where(
+    Document: select_document_rows(BOUND_MEMBER).where(
         Document.id.in_(select_granted_document_ids(BOUND_MEMBER)),
         select_folder_role(BOUND_MEMBER).is_(None),
     ),

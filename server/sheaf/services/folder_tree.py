@@ -25,7 +25,7 @@ from sheaf.services.sql_expressions import is_any_of
 CLOSURE_COLUMNS = ["company_id", "folder_id", "ancestor_id", "distance"]
 
 
-def select_subtree_ids(folder_id: UUID) -> Select[UUID]:
+def select_subtree_ids(folder_id: UUID | ColumnElement[UUID]) -> Select[UUID]:
     """The folder and every folder beneath it."""
     link = aliased(FolderAncestor)
     return select(link.folder_id).where(link.ancestor_id == folder_id)

@@ -19,7 +19,6 @@ from sheaf.models.grants import Grant
 from sheaf.models.shares import ExternalShare
 from sheaf.schemas.items import DocumentItem, FolderItem
 from sheaf.services.access import (
-    can_open_document,
     can_open_folder,
     can_track_share,
     get_document_actions,
@@ -79,7 +78,11 @@ def build_folder_item(member: Member, row: Row[*tuple[Any, ...]]) -> FolderItem:
     )
 
 
-def select_document_rows(member: Member) -> Select[*tuple[Any, ...]]:
+def select_document_rows(
+    member: Member, folder_id: Any = Document.folder_id
+) -> Select[*tuple[Any, ...]]:
+    """With the `folder_id` of all the rows, what they inherit from it is computed only once."""
+    role = select_document_role(member, folder_id)
     last_viewed_version = select(ReadMark.last_viewed_version).where(
         ReadMark.document_id == Document.id, ReadMark.member_id == member.id
     )
@@ -92,14 +95,14 @@ def select_document_rows(member: Member) -> Select[*tuple[Any, ...]]:
     return (
         select(
             Document,
-            select_document_role(member).label("role"),
+            role.label("role"),
             last_viewed_version.label("last_viewed_version"),
             active_share_count.label("active_share_count"),
-            is_following_document(member).label("is_following"),
+            is_following_document(member, folder_id).label("is_following"),
             Folder.in_collect,
         )
         .join(Folder, Folder.id == Document.folder_id)
-        .where(can_open_document(member))
+        .where(is_document_available(member), role.is_not(None))
     )
 
 

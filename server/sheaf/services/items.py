@@ -39,6 +39,8 @@ def get_title(item: Item) -> str:
 
 
 async def list_people(session: AsyncSession, member_ids: Collection[UUID]) -> list[Person]:
+    if not member_ids:
+        return []
     statement = select(Member.id, Member.display_name).where(Member.id.in_(member_ids))
     rows = await session.execute(statement.order_by(Member.display_name))
     return [Person.model_validate(row) for row in rows]

@@ -1,6 +1,7 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Executable, Uuid, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf.models.companies import Member
@@ -41,10 +42,11 @@ async def move_item(
     await apply_access_loss(session, member.company_id, item)
 
 
-async def _get_partner_visibility(session: AsyncSession, item: Item) -> set[tuple[UUID, UUID]]:
-    """Pairs of a partner and a folder or document, in or at `item`, that the partner can open."""
+@cache
+def _select_partner_visibility(is_document: bool) -> Executable:
+    item_id = bindparam("item_id", type_=Uuid)
     partners = select(Member.id).where(
-        Member.company_id == item.company_id,
+        Member.company_id == bindparam("company_id"),
         Member.kind == "partner",
         Member.status != "removed",
         Folder.in_shared,
@@ -52,15 +54,20 @@ async def _get_partner_visibility(session: AsyncSession, item: Item) -> set[tupl
     documents = partners.add_columns(Document.id).where(
         Folder.id == Document.folder_id, can_open_document(Member)
     )
-    if isinstance(item, Document):
-        rows = await session.execute(documents.where(Document.id == item.id))
-        return {(partner_id, item_id) for partner_id, item_id in rows}
-    in_subtree = Folder.id.in_(select_subtree_ids(item.id))
+    if is_document:
+        return documents.where(Document.id == item_id)
+    in_subtree = Folder.id.in_(select_subtree_ids(item_id))
     folders = partners.add_columns(Folder.id).where(
         Folder.company_id == Member.company_id, can_open_folder(Member)
     )
-    statement = documents.where(in_subtree).union_all(folders.where(in_subtree))
-    return {(partner_id, item_id) for partner_id, item_id in await session.execute(statement)}
+    return documents.where(in_subtree).union_all(folders.where(in_subtree))
+
+
+async def _get_partner_visibility(session: AsyncSession, item: Item) -> set[tuple[UUID, UUID]]:
+    """Pairs of a partner and a folder or document, in or at `item`, that the partner can open."""
+    statement = _select_partner_visibility(isinstance(item, Document))
+    rows = await session.execute(statement, {"company_id": item.company_id, "item_id": item.id})
+    return {(partner_id, item_id) for partner_id, item_id in rows}
 
 
 async def simulate_move(

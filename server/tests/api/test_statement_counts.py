@@ -6,7 +6,7 @@ from tests.support.openapi import OPERATIONS, build_valid_value, resolve_schema
 
 LIST_PROPERTY_NAMES = {"items", "members", "approvals", "grants", "memberships"}
 EXPECTED_COUNT_BY_PATH = {
-    "/activity": 4,
+    "/activity": 5,
     "/activity/waiting": 3,
     "/company/directory": 3,
     "/documents/{document_id}/approvals": 6,
@@ -17,7 +17,7 @@ EXPECTED_COUNT_BY_PATH = {
     "/documents/{document_id}/versions": 3,
     "/folders/{folder_id}": 5,
     "/folders/{folder_id}/partners": 5,
-    "/follow-rules": 7,
+    "/follow-rules": 8,
     "/follow-rules/{rule_id}/timeline": 5,
     "/grants": 5,
     "/me": 4,

@@ -151,13 +151,13 @@ async def test_pages_hold_each_item_once_when_times_are_equal(clock, owner, foll
     assert second["nextCursor"] is None
 
 
-async def test_feed_takes_four_statements(owner, follower, policies, record_statements):
+async def test_feed_takes_five_statements(owner, follower, policies, record_statements):
     await follow_item(follower, policies)
     for index in range(3):
         await owner.create_document(f"Document {index}", folder=policies)
     with record_statements() as statements:
         await follower.get_json("/activity")
-    assert len(statements) == 4
+    assert len(statements) == 5
 
 
 async def test_approval_waits_until_the_member_decides(owner, follower, editor, policy):

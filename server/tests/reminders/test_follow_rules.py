@@ -176,13 +176,13 @@ async def test_search_progress_counts_new_matches(owner, follower, policies, run
     assert await list_progress(follower) == ["1 new match"]
 
 
-async def test_list_takes_seven_statements(owner, policies, record_statements):
+async def test_list_takes_eight_statements(owner, policies, record_statements):
     await follow_item(owner, policies)
     for index in range(3):
         await owner.create_document(f"Document {index}")
     with record_statements() as statements:
         await list_rules(owner)
-    assert len(statements) == 7
+    assert len(statements) == 8
 
 
 async def test_folder_timeline_lists_events_newest_first(owner, follower, policies, policy):

@@ -2,8 +2,8 @@ from uuid import uuid4
 
 from sqlalchemy import text
 
-from sheaf.services.search.item_statements import PLANNER_SETTINGS_STATEMENT
 from sheaf.services.search.posting_lists import LOAD_TERMS_STATEMENT
+from sheaf.services.sql_expressions import PLANNER_SETTINGS_STATEMENT
 
 
 async def test_posting_key_covers_the_ranking_columns(runtime):

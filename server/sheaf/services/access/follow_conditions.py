@@ -45,9 +45,11 @@ def is_following_folder(member: Member) -> ColumnElement[bool]:
     return func.coalesce(_select_nearest_rule_state(member, Folder.id), false())
 
 
-def is_following_document(member: Member) -> ColumnElement[bool]:
+def is_following_document(
+    member: Member, folder_id: Any = Document.folder_id
+) -> ColumnElement[bool]:
     return func.coalesce(
         _select_rule_state(member, Document.id),
-        _select_nearest_rule_state(member, Document.folder_id),
+        _select_nearest_rule_state(member, folder_id),
         false(),
     )

@@ -26,7 +26,7 @@ from sheaf.services.events.recipients import AnySelect
 from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 from sheaf.services.pagination import BOUND_TIME_CURSOR, encode_cursor, get_time_cursor_parameters
 from sheaf.services.shares.tracking import get_tracked_share
-from sheaf.services.sql_expressions import inline_integer, is_any_of
+from sheaf.services.sql_expressions import PLANNER_SETTINGS_STATEMENT, inline_integer, is_any_of
 from sheaf.services.work.run_details import load_readable_run
 
 # Each counted item needs an access check, so the count is bounded. Badges show "99+".
@@ -115,6 +115,7 @@ async def get_feed(
     cursor: str | None,
     limit: int,
 ) -> Feed:
+    await session.execute(PLANNER_SETTINGS_STATEMENT)
     statement = _select_page(activity_filter, bool(cursor), limit)
     parameters = get_member_parameters(member) | get_time_cursor_parameters(cursor)
     items = [loaded.item for loaded in await load_items(session, statement, parameters)]

@@ -1,10 +1,10 @@
 """The events on a followed target, one per row, whether or not they were delivered."""
 
+from functools import cache
 from typing import Annotated
-from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import ColumnElement, and_, case, func, literal, or_, select
+from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,6 +18,8 @@ from sheaf.schemas.activity import TimelineEntry
 from sheaf.schemas.common import Page
 from sheaf.services.activity.entries import build_entry_fields, load_named_members
 from sheaf.services.activity.statements import TO_VERSION, add_entry_columns, can_see_event
+from sheaf.services.events.recipients import AnySelect
+from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 from sheaf.services.pagination import decode_cursor, encode_cursor
 from sheaf.services.sql_expressions import is_any_of
 
@@ -33,37 +35,39 @@ DOCUMENT_EVENT_TYPES: tuple[EventType, ...] = (
     "share_confirmed",
 )
 
-
-async def _build_folder_condition(session: AsyncSession, folder_id: UUID) -> ColumnElement[bool]:
-    """A small folder's events are found through its documents, and a large one's by reading the
-    company's events newest first. The planner cannot tell which a folder is."""
-    subtree_ids = select(FolderAncestor.folder_id).where(FolderAncestor.ancestor_id == folder_id)
-    is_inside = is_any_of(Document.folder_id, subtree_ids)
-    document_ids = select(Document.id).where(is_inside).correlate(None)
-    counted_ids = document_ids.limit(SMALL_FOLDER_SIZE).subquery()
-    document_count = await session.scalar(select(func.count()).select_from(counted_ids))
-    if document_count == SMALL_FOLDER_SIZE:
-        return Document.folder_id.in_(subtree_ids)
-    return is_any_of(Event.document_id, document_ids)
-
-
-async def _build_target_condition(session: AsyncSession, rule: FollowRule) -> ColumnElement[bool]:
-    if rule.target_type == "member":
-        is_step = and_(Event.run_id.is_not(None), Event.type == "step_done")
-        return and_(Event.actor_id == rule.target_id, is_step)
-    if rule.target_type == "search":
-        return Event.saved_search_id == rule.target_id
-    is_inside = Event.document_id == rule.target_id
-    if rule.target_type == "folder":
-        is_inside = await _build_folder_condition(session, rule.target_id)
-    is_not_deleted = or_(Event.type != "comment", Comment.deleted_at.is_(None))
-    return and_(is_inside, Event.type.in_(DOCUMENT_EVENT_TYPES), is_not_deleted)
+TARGET_ID = bindparam("target_id", type_=Uuid)
+_subtree_ids = select(FolderAncestor.folder_id).where(FolderAncestor.ancestor_id == TARGET_ID)
+_document_ids = (
+    select(Document.id).where(is_any_of(Document.folder_id, _subtree_ids)).correlate(None)
+)
+FOLDER_SIZE_STATEMENT = select(func.count()).select_from(
+    _document_ids.limit(SMALL_FOLDER_SIZE).subquery()
+)
+_is_document_event = and_(
+    Event.type.in_(DOCUMENT_EVENT_TYPES), or_(Event.type != "comment", Comment.deleted_at.is_(None))
+)
+# A small folder's events are found through its documents, and a large one's by reading the
+# company's events newest first. The planner cannot tell which a folder is.
+CONDITIONS_BY_SCOPE: dict[str, ColumnElement[bool]] = {
+    "member": and_(
+        Event.actor_id == TARGET_ID, Event.run_id.is_not(None), Event.type == "step_done"
+    ),
+    "search": Event.saved_search_id == TARGET_ID,
+    "document": and_(Event.document_id == TARGET_ID, _is_document_event),
+    "small_folder": and_(is_any_of(Event.document_id, _document_ids), _is_document_event),
+    "large_folder": and_(Document.folder_id.in_(_subtree_ids), _is_document_event),
+}
 
 
-async def get_timeline(
-    session: AsyncSession, member: Member, rule: FollowRule, cursor: str | None, limit: int
-) -> Page[TimelineEntry]:
-    is_on_target = await _build_target_condition(session, rule)
+async def _get_scope(session: AsyncSession, rule: FollowRule) -> str:
+    if rule.target_type != "folder":
+        return rule.target_type
+    document_count = await session.scalar(FOLDER_SIZE_STATEMENT, {"target_id": rule.target_id})
+    return "large_folder" if document_count == SMALL_FOLDER_SIZE else "small_folder"
+
+
+@cache
+def _select_page(scope: str, has_cursor: bool) -> AnySelect:
     statement = (
         add_entry_columns(
             select(Event.id, Event.at).select_from(Event),
@@ -72,13 +76,28 @@ async def get_timeline(
             actor_ids=func.array_remove(array([Event.actor_id]), None),
             from_version=case((Event.type == "new_version", TO_VERSION - 1)),
         )
-        .where(Event.company_id == member.company_id, is_on_target, can_see_event(member))
+        .where(
+            Event.company_id == BOUND_MEMBER.company_id,
+            CONDITIONS_BY_SCOPE[scope],
+            can_see_event(BOUND_MEMBER),
+        )
         .order_by(Event.id.desc())
-        .limit(limit + 1)
+        .limit(bindparam("row_count"))
     )
+    return statement.where(Event.id < bindparam("cursor_id")) if has_cursor else statement
+
+
+async def get_timeline(
+    session: AsyncSession, member: Member, rule: FollowRule, cursor: str | None, limit: int
+) -> Page[TimelineEntry]:
+    statement = _select_page(await _get_scope(session, rule), bool(cursor))
+    parameters = get_member_parameters(member) | {
+        "target_id": rule.target_id,
+        "row_count": limit + 1,
+    }
     if cursor:
-        statement = statement.where(Event.id < decode_cursor(cursor, TIMELINE_CURSOR)[0])
-    rows = (await session.execute(statement)).all()
+        parameters["cursor_id"] = decode_cursor(cursor, TIMELINE_CURSOR)[0]
+    rows = (await session.execute(statement, parameters)).all()
     members_by_id = await load_named_members(session, rows)
     return Page(
         items=[

@@ -4,11 +4,10 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import ColumnElement, Uuid, and_, any_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY, distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sheaf.clock import get_current_time
 from sheaf.models.approvals import ApprovalRequest, Approver
 from sheaf.models.companies import Member
 from sheaf.models.documents import Document, ReadMark
@@ -19,8 +18,64 @@ from sheaf.models.work import Run
 from sheaf.schemas.activity import Progress, Target
 from sheaf.services.access import can_open_document, can_track_share
 from sheaf.services.activity.sentences import format_count
+from sheaf.services.member_parameters import BOUND_MEMBER, BOUND_NOW, get_member_parameters
 
 ProgressById = dict[UUID, Progress]
+
+TARGET_IDS = bindparam("target_ids", type_=ARRAY(Uuid))
+_unread_count = Document.current_version - ReadMark.last_viewed_version
+UNREAD_VERSIONS_STATEMENT = (
+    select(Document.id, _unread_count)
+    .join(
+        ReadMark, and_(ReadMark.document_id == Document.id, ReadMark.member_id == BOUND_MEMBER.id)
+    )
+    .where(Document.id == any_(TARGET_IDS), _unread_count > 0)
+)
+SHARE_COUNTS_STATEMENT = (
+    select(
+        Document.id,
+        func.count().label("share_count"),
+        func.count().filter(ExternalShare.opener_count > 0).label("opened_count"),
+        func.count(ExternalShare.confirmed_version).label("confirmed_count"),
+    )
+    .join(ExternalShare, ExternalShare.document_id == Document.id)
+    .where(
+        Document.id == any_(TARGET_IDS),
+        ExternalShare.revoked_at.is_(None),
+        ExternalShare.expires_at > BOUND_NOW,
+        can_track_share(BOUND_MEMBER),
+    )
+    .group_by(Document.id)
+)
+CHANGED_DOCUMENTS_STATEMENT = (
+    select(FolderAncestor.ancestor_id, func.count())
+    .select_from(ReadMark)
+    .join(Document, Document.id == ReadMark.document_id)
+    .join(Folder, Folder.id == Document.folder_id)
+    .join(FolderAncestor, FolderAncestor.folder_id == Folder.id)
+    .where(
+        ReadMark.member_id == BOUND_MEMBER.id,
+        ReadMark.last_viewed_version < Document.current_version,
+        FolderAncestor.ancestor_id == any_(TARGET_IDS),
+        can_open_document(BOUND_MEMBER),
+    )
+    .group_by(FolderAncestor.ancestor_id)
+)
+NEW_MATCHES_STATEMENT = (
+    select(SearchMatch.saved_search_id, func.count())
+    .join(Document, Document.search_key == SearchMatch.document_key)
+    .join(Folder, Folder.id == Document.folder_id)
+    .where(
+        SearchMatch.saved_search_id == any_(TARGET_IDS),
+        SearchMatch.is_new,
+        can_open_document(BOUND_MEMBER),
+    )
+    .group_by(SearchMatch.saved_search_id)
+)
+
+
+def _build_parameters(member: Member, target_ids: Collection[UUID]) -> dict[str, Any]:
+    return get_member_parameters(member) | {"target_ids": list(target_ids)}
 
 
 async def load_approval_progress(
@@ -65,12 +120,7 @@ async def load_run_progress(
 async def _load_unread_versions(
     session: AsyncSession, member: Member, document_ids: Collection[UUID]
 ) -> ProgressById:
-    unread_count = Document.current_version - ReadMark.last_viewed_version
-    rows = await session.execute(
-        select(Document.id, unread_count)
-        .join(ReadMark, and_(ReadMark.document_id == Document.id, ReadMark.member_id == member.id))
-        .where(Document.id.in_(document_ids), unread_count > 0)
-    )
+    rows = await session.execute(UNREAD_VERSIONS_STATEMENT, _build_parameters(member, document_ids))
     return {
         document_id: Progress(kind="versions", label=f"{format_count(count, 'version')} unread")
         for document_id, count in rows
@@ -80,22 +130,7 @@ async def _load_unread_versions(
 async def _load_share_progress(
     session: AsyncSession, member: Member, document_ids: Collection[UUID]
 ) -> ProgressById:
-    rows = await session.execute(
-        select(
-            Document.id,
-            func.count().label("share_count"),
-            func.count().filter(ExternalShare.opener_count > 0).label("opened_count"),
-            func.count(ExternalShare.confirmed_version).label("confirmed_count"),
-        )
-        .join(ExternalShare, ExternalShare.document_id == Document.id)
-        .where(
-            Document.id.in_(document_ids),
-            ExternalShare.revoked_at.is_(None),
-            ExternalShare.expires_at > get_current_time(),
-            can_track_share(member),
-        )
-        .group_by(Document.id)
-    )
+    rows = await session.execute(SHARE_COUNTS_STATEMENT, _build_parameters(member, document_ids))
     return {
         row.id: Progress(
             kind="share",
@@ -111,20 +146,7 @@ async def _load_share_progress(
 async def _load_changed_documents(
     session: AsyncSession, member: Member, folder_ids: Collection[UUID]
 ) -> ProgressById:
-    rows = await session.execute(
-        select(FolderAncestor.ancestor_id, func.count())
-        .select_from(ReadMark)
-        .join(Document, Document.id == ReadMark.document_id)
-        .join(Folder, Folder.id == Document.folder_id)
-        .join(FolderAncestor, FolderAncestor.folder_id == Folder.id)
-        .where(
-            ReadMark.member_id == member.id,
-            ReadMark.last_viewed_version < Document.current_version,
-            FolderAncestor.ancestor_id.in_(folder_ids),
-            can_open_document(member),
-        )
-        .group_by(FolderAncestor.ancestor_id)
-    )
+    rows = await session.execute(CHANGED_DOCUMENTS_STATEMENT, _build_parameters(member, folder_ids))
     return {
         folder_id: Progress(kind="versions", label=f"{count} changed since you read")
         for folder_id, count in rows
@@ -134,17 +156,7 @@ async def _load_changed_documents(
 async def _load_new_matches(
     session: AsyncSession, member: Member, search_ids: Collection[UUID]
 ) -> ProgressById:
-    rows = await session.execute(
-        select(SearchMatch.saved_search_id, func.count())
-        .join(Document, Document.search_key == SearchMatch.document_key)
-        .join(Folder, Folder.id == Document.folder_id)
-        .where(
-            SearchMatch.saved_search_id.in_(search_ids),
-            SearchMatch.is_new,
-            can_open_document(member),
-        )
-        .group_by(SearchMatch.saved_search_id)
-    )
+    rows = await session.execute(NEW_MATCHES_STATEMENT, _build_parameters(member, search_ids))
     return {
         search_id: Progress(kind="matches", label=format_count(count, "new match", "new matches"))
         for search_id, count in rows

@@ -33,7 +33,7 @@ from sheaf.services.follows.targets import (
 )
 from sheaf.services.member_parameters import BOUND_MEMBER, get_member_parameters
 from sheaf.services.pagination import BOUND_TIME_CURSOR, encode_cursor, get_time_cursor_parameters
-from sheaf.services.sql_expressions import inline_integer, is_any_of
+from sheaf.services.sql_expressions import PLANNER_SETTINGS_STATEMENT, inline_integer, is_any_of
 
 # Each counted rule needs an access check, so the count is bounded. The app shows "99+".
 MAX_RULE_COUNT = 100
@@ -125,6 +125,7 @@ async def list_rules(
     cursor: str | None,
     limit: int,
 ) -> FollowRuleList:
+    await session.execute(PLANNER_SETTINGS_STATEMENT)
     parameters = get_member_parameters(member) | get_time_cursor_parameters(cursor)
     rows = (await session.execute(_select_page(target_type, bool(cursor), limit), parameters)).all()
     items = await _describe_rules(session, member, rows[:limit])

@@ -23,7 +23,6 @@ from sheaf.services.job_queue import enqueue_job
 from sheaf.services.search.filters import list_document_types
 from sheaf.services.search.indexing import load_item_postings
 from sheaf.services.search.item_checks import ItemChecker
-from sheaf.services.search.item_statements import PLANNER_SETTINGS_STATEMENT
 from sheaf.services.search.plan import QueryPlan, build_plan, list_requirements, list_term_ranges
 from sheaf.services.search.posting_lists import (
     PostingLists,
@@ -31,6 +30,7 @@ from sheaf.services.search.posting_lists import (
     load_posting_lists,
 )
 from sheaf.services.search.scoring import score_items
+from sheaf.services.sql_expressions import PLANNER_SETTINGS_STATEMENT
 
 MATCHING_JOB = "match_saved_searches"
 

@@ -9,7 +9,6 @@ from sheaf.services.access import get_folder_access
 from sheaf.services.search.correction import build_corrected_text, correct_query, has_unindexed_word
 from sheaf.services.search.filters import drop_filter, list_active_filters
 from sheaf.services.search.hits import build_hits
-from sheaf.services.search.item_statements import PLANNER_SETTINGS_STATEMENT
 from sheaf.services.search.matches import (
     PARTIAL_TIER,
     MatchList,
@@ -18,6 +17,7 @@ from sheaf.services.search.matches import (
     prepare_query,
 )
 from sheaf.services.search.paging import PagePosition, load_position, store_page
+from sheaf.services.sql_expressions import PLANNER_SETTINGS_STATEMENT
 
 
 async def search_items(
