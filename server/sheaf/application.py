@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from sheaf import api, pages
-from sheaf.api import search
+from sheaf.api import activity, documents, folders, search
 from sheaf.api.cache_control import NoStoreMiddleware
 from sheaf.api.error_handlers import register_error_handlers
 from sheaf.api.request_limits import RequestLimitMiddleware
@@ -44,8 +44,9 @@ def create_routed_app() -> FastAPI:
         responses={"4XX": {"model": ErrorResponse, "description": "The request was refused"}},
     )
     routers = collect_attributes(api, "router") + collect_attributes(pages, "router")
-    # Routes are matched in order, and search is requested at each keystroke.
-    for router in sorted(routers, key=lambda router: router is not search.router):
+    # Routes are matched in order, so the most requested ones come first.
+    first_routers = [search.router, folders.router, documents.router, activity.router]
+    for router in first_routers + [router for router in routers if router not in first_routers]:
         app.include_router(router)
     register_error_handlers(app)
     app.add_middleware(RequestLimitMiddleware)

@@ -23,7 +23,9 @@ async def get_runtime(connection: HTTPConnection) -> Runtime:
 RuntimeDependency = Annotated[Runtime, Depends(get_runtime)]
 
 
-async def open_transaction(runtime: RuntimeDependency) -> AsyncIterator[AsyncSession]:
+# Not `RuntimeDependency` here or in `get_identity`: FastAPI walks a dependency at each of its uses.
+async def open_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    runtime = await get_runtime(connection)
     async with runtime.sessions() as session:
         yield session
         await session.commit()
@@ -34,7 +36,7 @@ Session = Annotated[AsyncSession, Depends(open_transaction, scope="function")]
 
 
 async def get_identity(
-    runtime: RuntimeDependency,
+    connection: HTTPConnection,
     session: Session,
     credentials: Annotated[
         HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -42,6 +44,7 @@ async def get_identity(
 ) -> Identity:
     if credentials is None:
         raise UnauthorizedError("not_signed_in", "Sign in to continue.")
+    runtime = await get_runtime(connection)
     return await authenticate_token(session, runtime.settings, credentials.credentials)
 
 

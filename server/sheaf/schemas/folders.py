@@ -1,7 +1,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from sheaf.models.grants import Action, Role
 from sheaf.schemas.common import Name, PathSegment, Person, RequestSchema, Schema
@@ -43,7 +43,8 @@ class FolderDetail(Schema):
 
 
 class FolderListing(FolderDetail):
-    items: list[FolderItem | DocumentItem]
+    # Without a discriminator, validation reads each document as a folder first.
+    items: list[Annotated[FolderItem | DocumentItem, Field(discriminator="type")]]
     next_cursor: str | None
     # Whom to ask, when a staff member can open nothing.
     access_contact: Person | None
