@@ -39,6 +39,9 @@ class Approver(Base):
     """One member asked in an approval request, with their decision once it is made."""
 
     __tablename__ = "approver"
+    __table_args__ = (
+        Index("approver_undecided_index", "member_id", postgresql_where=text("decision IS NULL")),
+    )
 
     approval_id: Mapped[UUID] = mapped_column(
         ForeignKey("approval_request.id", ondelete="CASCADE"), primary_key=True
