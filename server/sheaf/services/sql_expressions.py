@@ -1,4 +1,4 @@
-"""SQL that steer PostgreSQL's planner."""
+"""SQL that steers PostgreSQL's planner."""
 
 from typing import Any
 
